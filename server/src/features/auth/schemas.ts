@@ -2,6 +2,17 @@ import { z } from "zod";
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
+export const signInCodeSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/, "must be six digits");
+
+export const displayNameSchema = z
+  .string()
+  .trim()
+  .max(60)
+  .refine((displayName) => !/\p{Cc}/u.test(displayName), "must not contain control characters");
+
 export const userSchema = z
   .object({
     id: z.string(),
@@ -11,4 +22,12 @@ export const userSchema = z
   })
   .meta({ id: "User" });
 
+export const tokenPairSchema = z
+  .object({ accessToken: z.string(), refreshToken: z.string() })
+  .meta({ id: "TokenPair" });
+
+export const sessionSchema = z.object({ ...tokenPairSchema.shape, user: userSchema }).meta({ id: "Session" });
+
+export type TokenPair = z.infer<typeof tokenPairSchema>;
+export type Session = z.infer<typeof sessionSchema>;
 export type User = z.infer<typeof userSchema>;

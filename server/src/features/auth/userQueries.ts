@@ -17,3 +17,7 @@ export function findOrCreateUser({ database, getCurrentTime }: ServerContext, em
      ON CONFLICT (email) DO UPDATE SET email = email RETURNING ${USER_COLUMNS}`,
   ).get(randomUUID(), email, getCurrentTime().toISOString()) as User;
 }
+
+export function updateDisplayName({ database }: ServerContext, userId: string, displayName: string | null): void {
+  getStatement(database, "UPDATE users SET display_name = ? WHERE id = ?").run(displayName, userId);
+}
