@@ -1,7 +1,31 @@
 import { Router } from "express";
 import type { ServerContext } from "../../composition/ServerContext";
+import { ApplicationError } from "../../errors";
+import { MEDIA_DIRECTORY_NAME } from "./mediaFiles";
+import { listPublishedMediaUses } from "./queries";
+import { sendStoredFile } from "./sendStoredFile";
+import { verifySignedUrl } from "./signedUrls";
 
-/** Serves the bytes behind signed URLs, and posters. */
-export function createFileRouter(_context: ServerContext): Router {
-  return Router();
+/** Serves the bytes behind signed URLs, and posters. Neither needs a token, since players and image views send none. */
+export function createFileRouter(context: ServerContext): Router {
+  const router = Router();
+
+  router.get("/files/:directoryName/:fileName", async (request, response) => {
+    verifySignedUrl(context, request.params, request.query);
+    // The app keeps its own copies; an HTTP cache on the phone would outlive a sign-out.
+    await sendStoredFile(context, response, { ...request.params, cacheControl: "no-store" });
+  });
+
+  router.get("/posters/:posterKey", async ({ params: { posterKey } }, response) => {
+    if (!listPublishedMediaUses(context, posterKey).some(({ isPoster }) => isPoster)) {
+      throw new ApplicationError("not_found", "posterKey is not the poster of a published item");
+    }
+    await sendStoredFile(context, response, {
+      directoryName: MEDIA_DIRECTORY_NAME,
+      fileName: posterKey,
+      cacheControl: "public, max-age=31536000, immutable",
+    });
+  });
+
+  return router;
 }
