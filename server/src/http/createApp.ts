@@ -5,11 +5,13 @@ import { ApplicationError } from "../errors";
 import { createFileRouter } from "../features/media/createFileRouter";
 import { apiRoutes } from "./apiRoutes";
 import { createErrorHandler } from "./createErrorHandler";
+import { createRequestLogger } from "./createRequestLogger";
 
 export function createApp(context: ServerContext): Express {
   const app = express();
   app.set("trust proxy", context.trustedProxyCount);
   app.set("etag", false);
+  app.use(createRequestLogger(context.logger));
   app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
   app.use(createFileRouter(context));
 

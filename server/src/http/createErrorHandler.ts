@@ -25,6 +25,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const { code, message, retryAfterSec, cause } = toApplicationError(error);
     const status = STATUS_BY_ERROR_CODE[code];
+    response.locals.errorCode = code;
     if (status >= 500) logger.error({ err: cause, code }, message);
     if (response.headersSent) return void response.destroy();
     if (retryAfterSec !== undefined) response.set("Retry-After", String(retryAfterSec));

@@ -1,0 +1,31 @@
+import { join } from "node:path";
+import { parseArgs } from "node:util";
+import { z } from "zod";
+import { runEntryPoint, waitForShutdownSignal } from "../src/composition/processLifecycle";
+import { parseInput } from "../src/http/parseInput";
+import { startDevServer } from "./startDevServer";
+
+const DATA_DIRECTORY = join(import.meta.dirname, "../../.data");
+
+await runEntryPoint(async () => {
+  const { values: flags } = parseArgs({
+    options: {
+      localhost: { type: "boolean" },
+      port: { type: "string", default: "4000" },
+      "in-memory": { type: "boolean" },
+    },
+  });
+
+  const shutdownSignal = waitForShutdownSignal();
+  const server = await startDevServer({
+    port: parseInput(z.coerce.number().int().min(0).max(65_535), flags.port, "--port"),
+    listensOnAllInterfaces: !flags.localhost,
+    dataDirectory: flags["in-memory"] ? undefined : DATA_DIRECTORY,
+    onEmail: ({ to, subject, text }) => console.log(`\nEmail to ${to}: ${subject}\n${text}\n`),
+  });
+  console.log(`OnLevel API listening on ${server.url}`);
+
+  await shutdownSignal;
+  await server.close();
+  return 0;
+});

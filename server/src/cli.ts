@@ -1,0 +1,50 @@
+import { destination } from "pino";
+import { createServerContext } from "./composition/createServerContext";
+import { parseConfiguration } from "./composition/parseConfiguration";
+import { runEntryPoint } from "./composition/processLifecycle";
+import type { ServerContext } from "./composition/ServerContext";
+import { runGrantPlanCommand } from "./features/entitlement/grantPlanCommand";
+
+interface Command {
+  name: string;
+  parameters: string;
+  summary: string;
+  /** Returns the exit code. */
+  run: (context: ServerContext, args: string[]) => Promise<number>;
+}
+
+const COMMANDS: Command[] = [
+  {
+    name: "grant-plan",
+    parameters: "<email> <plan> <days>",
+    summary: "Gives a user the four_way or eight_way plan without a purchase.",
+    run: runGrantPlanCommand,
+  },
+];
+
+const USAGE = [
+  "Usage: npm --prefix server run cli -- <command>",
+  ...COMMANDS.map(({ name, parameters, summary }) => `  ${name} ${parameters}\n      ${summary}`),
+].join("\n\n");
+
+await runEntryPoint(async () => {
+  const [commandName, ...args] = process.argv.slice(2);
+  if (commandName === "help" || process.argv.some((argument) => ["--help", "-h"].includes(argument))) {
+    console.log(USAGE);
+    return 0;
+  }
+  const command = COMMANDS.find(({ name }) => name === commandName);
+  if (!command) {
+    console.error(commandName ? `Unknown command "${commandName}"\n\n${USAGE}` : USAGE);
+    return 1;
+  }
+
+  const context = createServerContext(parseConfiguration(process.env), destination(process.stderr.fd));
+  try {
+    // npm runs scripts in server/, but a relative path argument starts where the command was typed.
+    if (process.env.INIT_CWD) process.chdir(process.env.INIT_CWD);
+    return await command.run(context, args);
+  } finally {
+    context.database.close();
+  }
+});

@@ -1,0 +1,23 @@
+import { destination } from "pino";
+import { createServerContext } from "./composition/createServerContext";
+import { parseConfiguration } from "./composition/parseConfiguration";
+import { runEntryPoint, waitForShutdownSignal } from "./composition/processLifecycle";
+import { createApp } from "./http/createApp";
+import { startHttpServer } from "./http/startHttpServer";
+
+/** Below the 10 s after which Docker kills a stopping container. */
+const SHUTDOWN_GRACE_PERIOD_MS = 8_000;
+
+await runEntryPoint(async () => {
+  const configuration = parseConfiguration(process.env);
+  const { host, port } = configuration;
+  const context = createServerContext(configuration, destination(process.stdout.fd));
+  const shutdownSignal = waitForShutdownSignal();
+  const server = await startHttpServer(createApp(context), { host, port });
+  context.logger.info({ host, port: server.port }, "listening");
+
+  context.logger.info({ signal: await shutdownSignal }, "shutting down");
+  await server.close(SHUTDOWN_GRACE_PERIOD_MS);
+  context.database.close();
+  return 0;
+});
