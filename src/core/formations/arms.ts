@@ -1,0 +1,88 @@
+import {
+  ARM_REACH,
+  FOREARM_LENGTH,
+  getBodyPoint,
+  getPerspectiveScale,
+  getSideSign,
+  LEG_GRIPPER,
+  RESTING_HAND,
+  SHOULDER,
+  UPPER_ARM_LENGTH,
+} from "./body";
+import { getElement } from "./getElement";
+import type { FlyerPose, Frame, Grip, Point, Side } from "./types";
+import { clamp, getDistance, getHeading, interpolatePoint, movePoint, RADIANS_PER_DEGREE } from "./vectors";
+
+export interface Arm {
+  shoulder: Point;
+  elbow: Point;
+  hand: Point;
+}
+
+export type Arms = Record<Side, Arm>;
+
+/** A hand nearer than this also drops below the shoulder, so its bones look shorter from above. */
+const FORESHORTENING_DISTANCE = 52;
+/** An arm grip follows an elbow that may itself be reaching for a grip; repeated passes converge. */
+const GRIP_PASS_COUNT = 3;
+
+/** Two-bone inverse kinematics with the elbow outward. The hand stops short of a `target` that is out of reach. */
+export function solveArm(pose: FlyerPose, side: Side, target: Point): Arm {
+  "worklet";
+  const scale = getPerspectiveScale(pose.height);
+  const shoulder = getBodyPoint(pose, SHOULDER, side);
+  const heading = getHeading(shoulder, target);
+  const distance = clamp(getDistance(shoulder, target) / scale, 1, ARM_REACH);
+  const foreshortening = clamp(distance / FORESHORTENING_DISTANCE, 0.7, 1);
+  const upperArm = UPPER_ARM_LENGTH * foreshortening;
+  const forearm = FOREARM_LENGTH * foreshortening;
+  const cosine = (upperArm ** 2 + distance ** 2 - forearm ** 2) / (2 * upperArm * distance);
+  const shoulderAngle = Math.acos(clamp(cosine, -1, 1)) / RADIANS_PER_DEGREE;
+  return {
+    shoulder,
+    elbow: movePoint(shoulder, heading + shoulderAngle * getSideSign(side), upperArm * scale),
+    hand: movePoint(shoulder, heading, distance * scale),
+  };
+}
+
+export function getRestingArms(pose: FlyerPose): Arms {
+  "worklet";
+  return {
+    left: solveArm(pose, "left", getBodyPoint(pose, RESTING_HAND, "left")),
+    right: solveArm(pose, "right", getBodyPoint(pose, RESTING_HAND, "right")),
+  };
+}
+
+/** The hands that a grip occupies. */
+export function getGripHands(grip: Grip): { slot: number; side: Side }[] {
+  "worklet";
+  const holder = { slot: grip.slot, side: grip.hand };
+  return grip.part === "wrist" ? [holder, { slot: grip.targetSlot, side: grip.side }] : [holder];
+}
+
+export function getGripPoint(grip: Grip, poses: readonly FlyerPose[], arms: readonly Arms[]): Point {
+  "worklet";
+  const target = getElement(poses, grip.targetSlot);
+  if (grip.part === "leg") return getBodyPoint(target, LEG_GRIPPER, grip.side);
+  if (grip.part === "arm") return getElement(arms, grip.targetSlot)[grip.side].elbow;
+  const holderHand = getBodyPoint(getElement(poses, grip.slot), RESTING_HAND, grip.hand);
+  return interpolatePoint(holderHand, getBodyPoint(target, RESTING_HAND, grip.side), 0.5);
+}
+
+/** Both arms of every flyer in `frame`. */
+export function solveArms(frame: Frame): Arms[] {
+  "worklet";
+  const arms = frame.poses.map((pose) => getRestingArms(pose));
+  for (let pass = 0; pass < GRIP_PASS_COUNT; pass++) {
+    for (const grip of frame.grips) {
+      if (pass > 0 && grip.part !== "arm") continue;
+      const gripPoint = getGripPoint(grip, frame.poses, arms);
+      for (const { slot, side } of getGripHands(grip)) {
+        const pose = getElement(frame.poses, slot);
+        const target = interpolatePoint(getBodyPoint(pose, RESTING_HAND, side), gripPoint, grip.closure);
+        getElement(arms, slot)[side] = solveArm(pose, side, target);
+      }
+    }
+  }
+  return arms;
+}

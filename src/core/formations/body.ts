@@ -1,0 +1,92 @@
+import type { FlyerPose, Point, Side } from "./types";
+import { getDistance, RADIANS_PER_DEGREE, rotatePoint } from "./vectors";
+
+// Body coordinates, in centimetres: the origin is the centre of the rig and the head points along -y.
+// Points are those of the right side; the left side negates x.
+export const SHOULDER = { x: 18, y: -30 };
+export const RESTING_HAND = { x: 42, y: -75 };
+export const LEG_GRIPPER = { x: 35, y: 55 };
+export const HELMET = { x: 0, y: -52, radius: 15 };
+export const UPPER_ARM_LENGTH = 32;
+export const FOREARM_LENGTH = 36;
+export const ARM_REACH = UPPER_ARM_LENGTH + FOREARM_LENGTH;
+/** No part of a flyer, arms included, is further than this from the origin. */
+export const BODY_RADIUS = 106;
+/** Flyers whose heights differ by at least this can pass over each other. */
+export const LEVEL_SEPARATION = 40;
+
+const CAMERA_HEIGHT = 700;
+
+export interface Circle extends Point {
+  radius: number;
+}
+
+const LEG_CIRCLES = [
+  { x: 17, y: 36, radius: 12 },
+  { x: 27, y: 57, radius: 11 },
+  { x: 31, y: 74, radius: 8 },
+  { x: 35, y: 89, radius: 8 },
+];
+
+/** The helmet, torso and legs as collision circles. Arms are left out, because they reach over other flyers. */
+export const BODY_CIRCLES: readonly Circle[] = [
+  HELMET,
+  { x: 0, y: -20, radius: 22 },
+  { x: 0, y: 12, radius: 20 },
+  ...LEG_CIRCLES,
+  ...LEG_CIRCLES.map((circle) => ({ ...circle, x: -circle.x })),
+];
+
+export function getSideSign(side: Side): number {
+  "worklet";
+  return side === "right" ? 1 : -1;
+}
+
+/** A higher flyer is nearer to the camera and is drawn larger. */
+export function getPerspectiveScale(height: number | undefined): number {
+  "worklet";
+  return 1 + (height ?? 0) / CAMERA_HEIGHT;
+}
+
+/** Converts points from body coordinates to formation coordinates. */
+export function transformBodyPoints(pose: FlyerPose, points: readonly Point[]): Point[] {
+  "worklet";
+  const scale = getPerspectiveScale(pose.height);
+  const cosine = Math.cos(pose.heading * RADIANS_PER_DEGREE) * scale;
+  const sine = Math.sin(pose.heading * RADIANS_PER_DEGREE) * scale;
+  return points.map(({ x, y }) => ({ x: pose.x + x * cosine - y * sine, y: pose.y + x * sine + y * cosine }));
+}
+
+/** Converts a right-side body point, or its left counterpart, to formation coordinates. */
+export function getBodyPoint(pose: FlyerPose, point: Point, side: Side): Point {
+  "worklet";
+  const scale = getPerspectiveScale(pose.height);
+  const offset = rotatePoint({ x: point.x * getSideSign(side) * scale, y: point.y * scale }, pose.heading);
+  return { x: pose.x + offset.x, y: pose.y + offset.y };
+}
+
+export function getBodyCircles(pose: FlyerPose): Circle[] {
+  return BODY_CIRCLES.map((circle) => ({
+    ...getBodyPoint({ ...pose, height: 0 }, circle, "right"),
+    radius: circle.radius,
+  }));
+}
+
+export interface Contact {
+  /** Negative where the bodies overlap. */
+  gap: number;
+  first: Point;
+  second: Point;
+}
+
+/** The nearest pair of circles of two bodies. */
+export function findContact(firstCircles: readonly Circle[], secondCircles: readonly Circle[]): Contact {
+  let contact: Contact = { gap: Infinity, first: HELMET, second: HELMET };
+  for (const first of firstCircles) {
+    for (const second of secondCircles) {
+      const gap = getDistance(first, second) - first.radius - second.radius;
+      if (gap < contact.gap) contact = { gap, first, second };
+    }
+  }
+  return contact;
+}

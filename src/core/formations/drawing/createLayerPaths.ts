@@ -1,0 +1,53 @@
+import { getGripHands, solveArms } from "../arms";
+import { getBodyPoint, HELMET } from "../body";
+import { getElement } from "../getElement";
+import { SLOTS } from "../slots";
+import type { Discipline, FlyerPose, Frame } from "../types";
+import { createFigurePaths, createSuitPath, RIG_CENTER } from "./createFigurePaths";
+import { createLettersPath } from "./createLettersPath";
+import type { Layer, LayerPart } from "./layers";
+import { createCirclePath } from "./pathData";
+
+const MARKER_RADIUS = 6.4;
+/** A marker appears once its grip is at least this far closed. */
+const MARKER_CLOSURE = 0.9;
+const SHADOW_OFFSET_PER_HEIGHT = 0.2;
+
+function isRaised(pose: FlyerPose): boolean {
+  "worklet";
+  return (pose.height ?? 0) > 0;
+}
+
+function createShadowPath(pose: FlyerPose): string {
+  "worklet";
+  const offset = (pose.height ?? 0) * SHADOW_OFFSET_PER_HEIGHT;
+  const shadowPose = { ...pose, x: pose.x + offset, y: pose.y + offset };
+  return createSuitPath(shadowPose) + createCirclePath(getBodyPoint(shadowPose, HELMET, "right"), HELMET.radius);
+}
+
+/** The path data of each of `layers` in `frame`; an empty string where a layer has nothing to draw. */
+export function createLayerPaths(frame: Frame, discipline: Discipline, layers: readonly Layer[]): string[] {
+  "worklet";
+  const arms = solveArms(frame);
+  const flyerPaths = frame.poses.map((pose, flyer): Record<LayerPart, string> => {
+    const { letters } = getElement<{ letters: string }>(SLOTS[discipline], flyer);
+    return {
+      ...createFigurePaths(pose, getElement(arms, flyer)),
+      letters: createLettersPath(letters, getBodyPoint(pose, RIG_CENTER, "right")),
+      shadow: isRaised(pose) ? createShadowPath(pose) : "",
+      markers: "",
+    };
+  });
+  for (const grip of frame.grips) {
+    if (grip.closure < MARKER_CLOSURE) continue;
+    const marker = createCirclePath(getElement(arms, grip.slot)[grip.hand].hand, MARKER_RADIUS);
+    for (const { slot } of getGripHands(grip)) getElement(flyerPaths, slot).markers += marker;
+  }
+
+  return layers.map((layer) =>
+    layer.flyers
+      .filter((flyer) => isRaised(getElement(frame.poses, flyer)) === layer.isRaised)
+      .map((flyer) => getElement(flyerPaths, flyer)[layer.part])
+      .join(""),
+  );
+}
