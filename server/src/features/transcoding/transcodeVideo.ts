@@ -8,6 +8,7 @@ import { probeVideo, type VideoProbe } from "./probeVideo";
 import { createInputArguments, runMediaTool } from "./runMediaTool";
 import { selectFrameRate } from "./selectFrameRate";
 
+export const VIDEO_EXTENSIONS = ".mp4 .m4v .mov .3gp .mkv .webm .avi .mts .m2ts .ts .mpg .mpeg .wmv".split(" ");
 export const MAX_VIDEO_SIZE_BYTES = 4096 * MEBIBYTE;
 const MAX_DURATION_SEC = 2 * 60 * 60;
 const MAX_EDGE_PIXELS = 8192;
