@@ -2,6 +2,7 @@ import { destination } from "pino";
 import { createServerContext } from "./composition/createServerContext";
 import { parseConfiguration } from "./composition/parseConfiguration";
 import { runEntryPoint, waitForShutdownSignal } from "./composition/processLifecycle";
+import { deleteOrphanFiles } from "./features/media/deleteOrphanFiles";
 import { createApp } from "./http/createApp";
 import { startHttpServer } from "./http/startHttpServer";
 
@@ -15,6 +16,7 @@ await runEntryPoint(async () => {
   const shutdownSignal = waitForShutdownSignal();
   const server = await startHttpServer(createApp(context), { host, port });
   context.logger.info({ host, port: server.port }, "listening");
+  await deleteOrphanFiles(context).catch((err: unknown) => context.logger.error({ err }, "orphan cleanup failed"));
 
   context.logger.info({ signal: await shutdownSignal }, "shutting down");
   await server.close(SHUTDOWN_GRACE_PERIOD_MS);

@@ -18,7 +18,11 @@ export function applyMigrations(database: Database, directory: string = MIGRATIO
     if (storedChecksum !== undefined) {
       throw new Error(`Migration ${name} changed after it was applied; restore it and add a new migration`);
     }
-    database.exec(sql);
+    try {
+      database.exec(sql);
+    } catch (cause) {
+      throw new Error(`Migration ${name} failed: ${(cause as Error).message}`, { cause });
+    }
     database.prepare("INSERT INTO schema_migrations (name, checksum) VALUES (?, ?)").run(name, checksum);
   });
 
