@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 import { z } from "zod";
 import { runEntryPoint, waitForShutdownSignal } from "../src/composition/processLifecycle";
 import { parseInput } from "../src/http/parseInput";
+import { seedSampleData, TEST_LOGINS } from "./sample-data/seedSampleData";
 import { startDevServer } from "./startDevServer";
 
 const DATA_DIRECTORY = join(import.meta.dirname, "../../.data");
@@ -21,8 +22,11 @@ await runEntryPoint(async () => {
     port: parseInput(z.coerce.number().int().min(0).max(65_535), flags.port, "--port"),
     listensOnAllInterfaces: !flags.localhost,
     dataDirectory: flags["in-memory"] ? undefined : DATA_DIRECTORY,
+    seedData: seedSampleData,
     onEmail: ({ to, subject, text }) => console.log(`\nEmail to ${to}: ${subject}\n${text}\n`),
   });
+  console.log("Test logins (each sign-in code is printed here):");
+  for (const { email, description } of TEST_LOGINS) console.log(`  ${email.padEnd(26)}${description}`);
   console.log(`OnLevel API listening on ${server.url}`);
 
   await shutdownSignal;

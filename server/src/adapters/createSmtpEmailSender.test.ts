@@ -22,6 +22,12 @@ it("delivers plain text over SMTP", async () => {
   ]);
 });
 
+it("delivers to a loopback relay that offers STARTTLS with a self-signed certificate", async () => {
+  const { url, inbox } = await startSmtpServer({ disabledCommands: [] });
+  await createSmtpEmailSender({ smtpUrl: url, mailFrom })(email);
+  expect(inbox).toHaveLength(1);
+});
+
 it("adds no header for a line break in the subject", async () => {
   const { url, inbox } = await startSmtpServer();
   await createSmtpEmailSender({ smtpUrl: url, mailFrom })({ ...email, subject: "Hello\r\nX-Injected: yes" });

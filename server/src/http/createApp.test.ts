@@ -9,7 +9,12 @@ describe("a bad request", () => {
     { name: "malformed JSON", body: '{"email":', headers: {}, expected: [400, "invalid_request"] },
     { name: "a JSON array", body: "[]", headers: {}, expected: [400, "invalid_request"] },
     { name: "an empty body", body: "", headers: {}, expected: [400, "invalid_request"] },
-    { name: "deep nesting", body: "[".repeat(30_000) + "]".repeat(30_000), headers: {}, expected: [400, "invalid_request"] },
+    {
+      name: "deep nesting",
+      body: "[".repeat(30_000) + "]".repeat(30_000),
+      headers: {},
+      expected: [400, "invalid_request"],
+    },
     { name: "a text body", body: "{}", headers: { "Content-Type": "text/plain" }, expected: [400, "invalid_request"] },
     { name: "corrupt gzip", body: "{}", headers: { "Content-Encoding": "gzip" }, expected: [400, "invalid_request"] },
     { name: "a 100 kB body", body: `"${"x".repeat(100_000)}"`, headers: {}, expected: [413, "payload_too_large"] },

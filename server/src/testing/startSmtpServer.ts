@@ -10,6 +10,7 @@ export async function startSmtpServer(options: SMTPServerOptions = {}): Promise<
   const smtpServer = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
+    disabledCommands: ["STARTTLS"],
     closeTimeout: 1,
     onData: async (stream, _session, accept) => {
       inbox.push(await simpleParser(stream));

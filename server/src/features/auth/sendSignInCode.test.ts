@@ -21,14 +21,17 @@ it("stores neither the code nor the unverified address", async () => {
   );
 });
 
-it.each(["", "sam", "a@example.com, b@example.com", "a@example.com\r\nBcc: b@example.com", `${"a".repeat(250)}@example.com`])(
-  "refuses the address %j",
-  async (email) => {
-    const { requestCode, sentEmails } = createSignInClient();
-    const { status, body } = await requestCode(email);
-    expect([status, body.code, sentEmails]).toEqual([400, "invalid_request", []]);
-  },
-);
+it.each([
+  "",
+  "sam",
+  "a@example.com, b@example.com",
+  "a@example.com\r\nBcc: b@example.com",
+  `${"a".repeat(250)}@example.com`,
+])("refuses the address %j", async (email) => {
+  const { requestCode, sentEmails } = createSignInClient();
+  const { status, body } = await requestCode(email);
+  expect([status, body.code, sentEmails]).toEqual([400, "invalid_request", []]);
+});
 
 it("refuses a sixth unused code in ten minutes and says when to retry", async () => {
   const { requestCode, advanceClock } = createSignInClient();
