@@ -4,6 +4,7 @@ import { parseConfiguration } from "./composition/parseConfiguration";
 import { runEntryPoint } from "./composition/processLifecycle";
 import type { ServerContext } from "./composition/ServerContext";
 import { runGrantPlanCommand } from "./features/entitlement/grantPlanCommand";
+import { runImportContentCommand } from "./features/import/importContentCommand";
 
 interface Command {
   name: string;
@@ -14,6 +15,12 @@ interface Command {
 }
 
 const COMMANDS: Command[] = [
+  {
+    name: "import-content",
+    parameters: "<directory>",
+    summary: "Imports the items that items.csv lists, and formations.json if the directory has one.",
+    run: runImportContentCommand,
+  },
   {
     name: "grant-plan",
     parameters: "<email> <plan> <days>",
