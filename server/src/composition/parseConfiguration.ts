@@ -39,7 +39,7 @@ const environmentSchema = z.object({
     (url) => url.search === "" || isLoopbackUrl(url),
     "must have no query parameters unless its host is loopback, because they can disable TLS",
   ),
-  MAIL_FROM: requiredString.refine(isSingleMailbox, "must be one address, such as OnLevel <sign-in@example.com>"),
+  MAIL_FROM: requiredString.refine(isSingleMailbox, "must be one email address, alone or as Name <address>"),
   HOST: z.string().default("127.0.0.1"),
   TRUSTED_PROXY_COUNT: createIntegerSchema(10).optional(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
