@@ -15,3 +15,26 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// Screens are tested alone, so navigation is recorded on `router` instead of performed.
+jest.mock("expo-router", () => {
+  const { useEffect } = jest.requireActual("react");
+  const router = Object.fromEntries(
+    ["push", "navigate", "replace", "back", "dismissTo", "setParams"].map((name) => [name, jest.fn()]),
+  );
+  return {
+    router: { ...router, canGoBack: () => true },
+    Stack: { Screen: () => null },
+    useIsFocused: () => true,
+    useFocusEffect: (effect: () => void) => useEffect(effect, [effect]),
+    useNavigation: () => ({ dispatch: jest.fn(), setOptions: jest.fn() }),
+  };
+});
+jest.mock("expo-router/react-navigation", () => ({ usePreventRemove: jest.fn() }));
+
+// Timers only advance when a test says so, and none outlives its test.
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "Date"] });
+});
+afterEach(() => jest.clearAllTimers());

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require("./createMetro.config");
+
+module.exports = createMetroConfig(__dirname);

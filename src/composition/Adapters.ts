@@ -1,0 +1,21 @@
+import type { CrashReporter } from "../ports/CrashReporter";
+import type { KeyValueStorage } from "../ports/KeyValueStorage";
+import type { NetworkMonitor } from "../ports/NetworkMonitor";
+import type { TokenStore } from "../ports/TokenStore";
+
+/** Everything that an entry point or a test hands to the app. */
+export interface Adapters {
+  /** The server's origin, without a trailing slash. */
+  apiUrl: string;
+  fetch: (url: string, options: RequestInit) => Promise<Response>;
+  keyValueStorage: KeyValueStorage;
+  tokenStore: TokenStore;
+  networkMonitor: NetworkMonitor;
+  crashReporter: CrashReporter;
+  subscribeToForeground: (listener: () => void) => () => void;
+  lockOrientation: (orientation: "portrait" | "landscape") => Promise<void>;
+  getCurrentTime: () => Date;
+  createUuid: () => string;
+  /** Returns an integer from 0 to `exclusiveMax - 1`. */
+  getRandomInt: (exclusiveMax: number) => number;
+}

@@ -1,0 +1,18 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import { useTheme } from "../theme/ThemeScope";
+import { useServices } from "./ServicesContext";
+import { UserScopeProvider } from "./UserScopeContext";
+
+export function SignedInLayout(): ReactElement | null {
+  const { colors } = useTheme();
+  const scope = useStore(useServices().userScopeStore);
+  if (!scope) return null;
+
+  return (
+    <UserScopeProvider scope={scope}>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+    </UserScopeProvider>
+  );
+}

@@ -1,0 +1,25 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { createCrashReporter } from "../adapters/createCrashReporter";
+import { createNetworkMonitor } from "../adapters/createNetworkMonitor";
+import { createSecureTokenStore } from "../adapters/createSecureTokenStore";
+import { getRandomInt } from "../adapters/getRandomInt";
+import { lockOrientation } from "../adapters/lockOrientation";
+import { subscribeToForeground } from "../adapters/subscribeToForeground";
+import type { Adapters } from "./Adapters";
+
+export function createPhoneAdapters(apiUrl: string): Adapters {
+  return {
+    apiUrl: new URL(apiUrl).origin,
+    fetch: (url, options) => fetch(url, options),
+    keyValueStorage: AsyncStorage,
+    tokenStore: createSecureTokenStore(),
+    networkMonitor: createNetworkMonitor(),
+    crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    subscribeToForeground,
+    lockOrientation,
+    getCurrentTime: () => new Date(),
+    createUuid: randomUUID,
+    getRandomInt,
+  };
+}

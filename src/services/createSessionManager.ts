@@ -1,0 +1,86 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { ApiError, hasErrorCode } from "../api/ApiError";
+import { getResponseData, type ApiClient } from "../api/createApiClient";
+import type { Session, User } from "../api/types";
+import type { TokenStore } from "../ports/TokenStore";
+import type { DeviceStorage } from "./storage/createDeviceStorage";
+
+export type SessionState =
+  | { status: "restoring" | "unreadable" | "signed_out"; session?: undefined }
+  | { status: "signed_in"; session: Session };
+
+export interface SessionManager {
+  store: StoreApi<SessionState>;
+  /** Reads the stored session. Sends no request, so an expired access token never delays launch. */
+  restore: () => Promise<void>;
+  signIn: (session: Session) => Promise<void>;
+  /** Ends the session on the phone at once, and revokes it on the server if that is reachable. */
+  signOut: () => Promise<void>;
+  updateUser: (user: User) => Promise<void>;
+  /** Rotates the tokens; concurrent calls share one request. Only the server's refusal signs the user out. */
+  refresh: () => Promise<void>;
+}
+
+interface Dependencies {
+  publicApi: ApiClient;
+  tokenStore: TokenStore;
+  deviceStorage: DeviceStorage;
+}
+
+export function createSessionManager({ publicApi, tokenStore, deviceStorage }: Dependencies): SessionManager {
+  const store = createStore<SessionState>(() => ({ status: "restoring" }));
+  let pendingRefresh: Promise<void> | undefined;
+
+  async function restore(): Promise<void> {
+    try {
+      // The iOS keychain outlives an uninstall; AsyncStorage, which holds the marker, does not.
+      if (!(await deviceStorage.readData("installMarker"))) {
+        await tokenStore.deleteSession();
+        await deviceStorage.writeData("installMarker", true);
+      }
+      const session = await tokenStore.readSession();
+      store.setState(session ? { status: "signed_in", session } : { status: "signed_out" }, true);
+    } catch {
+      store.setState({ status: "unreadable" }, true);
+    }
+  }
+
+  // The new tokens are used only once stored: using one invalidates its predecessor, which the next launch would read.
+  async function saveSession(session: Session): Promise<void> {
+    await tokenStore.writeSession(session);
+    store.setState({ status: "signed_in", session }, true);
+  }
+
+  async function signOut(): Promise<void> {
+    const refreshToken = store.getState().session?.refreshToken;
+    await tokenStore.deleteSession();
+    store.setState({ status: "signed_out" }, true);
+    if (refreshToken) publicApi.POST("/auth/sign-out", { body: { refreshToken } }).catch(() => undefined);
+  }
+
+  async function rotateTokens(): Promise<void> {
+    const refreshToken = store.getState().session?.refreshToken;
+    if (!refreshToken) throw new ApiError("unauthorized", "There is no session to refresh");
+    try {
+      const tokens = await getResponseData(publicApi.POST("/auth/refresh", { body: { refreshToken } }));
+      const { session } = store.getState();
+      if (session?.refreshToken === refreshToken) await saveSession({ ...session, ...tokens });
+    } catch (error) {
+      const isCurrentSession = store.getState().session?.refreshToken === refreshToken;
+      if (isCurrentSession && hasErrorCode(error, "invalid_refresh_token")) await signOut();
+      throw error;
+    }
+  }
+
+  return {
+    store,
+    restore,
+    signIn: saveSession,
+    signOut,
+    updateUser: async (user) => {
+      const { session } = store.getState();
+      if (session?.user.id === user.id) await saveSession({ ...session, user });
+    },
+    refresh: () => (pendingRefresh ??= rotateTokens().finally(() => (pendingRefresh = undefined))),
+  };
+}

@@ -1,0 +1,47 @@
+import { decodeJwt } from "jose/jwt/decode";
+import { ApiError, hasErrorCode } from "../api/ApiError";
+import type { ApiRequest, SendRequest } from "../api/createRequestSender";
+import type { SessionManager } from "./createSessionManager";
+
+interface Dependencies {
+  sendPublicRequest: SendRequest;
+  sessionManager: SessionManager;
+  getCurrentTime: () => Date;
+}
+
+/** Sends requests as `userId` and as nobody else. On a 401 it refreshes once, and signs out on a second. */
+export function createUserRequestSender(
+  { sendPublicRequest, sessionManager, getCurrentTime }: Dependencies,
+  userId: string,
+): SendRequest {
+  function getAccessToken(): string {
+    const { session } = sessionManager.store.getState();
+    if (session?.user.id !== userId) throw new ApiError("unauthorized", "The request's user has signed out");
+    return session.accessToken;
+  }
+
+  function sendWithToken(request: ApiRequest, accessToken: string): Promise<string> {
+    return sendPublicRequest({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
+  }
+
+  return async (request) => {
+    const expiresAtMs = (decodeJwt(getAccessToken()).exp ?? 0) * 1000;
+    if (expiresAtMs <= getCurrentTime().getTime()) await sessionManager.refresh();
+
+    const firstToken = getAccessToken();
+    try {
+      return await sendWithToken(request, firstToken);
+    } catch (error) {
+      if (!hasErrorCode(error, "unauthorized")) throw error;
+    }
+
+    if (getAccessToken() === firstToken) await sessionManager.refresh();
+    const secondToken = getAccessToken();
+    try {
+      return await sendWithToken(request, secondToken);
+    } catch (error) {
+      if (hasErrorCode(error, "unauthorized") && getAccessToken() === secondToken) await sessionManager.signOut();
+      throw error;
+    }
+  };
+}
