@@ -33,6 +33,8 @@ export default defineConfig(
     ),
   },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  // Playwright requires a fixture's first parameter to be an object pattern.
+  { files: ["e2e/**"], rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] } },
   { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
   {
     files: ["**/*.{ts,tsx}"],

@@ -4,7 +4,8 @@ import which from "which";
 const BROWSER_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
 function findBrowserPath(): string {
-  const path = process.env.CHROMIUM_PATH ?? BROWSER_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  const path =
+    process.env.CHROMIUM_PATH ?? BROWSER_COMMANDS.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!path) throw new Error("Chromium is not on PATH; install it or set CHROMIUM_PATH to its executable");
   return path;
 }

@@ -15,10 +15,14 @@ export interface RunningServer {
 
 /** The real API on an in-memory database with sample data and the `/dev` test controls. */
 export function startApiServer(): Promise<RunningServer> {
-  const child = spawn(process.execPath, ["--import", "tsx", "dev/main.ts", "--localhost", "--in-memory", "--port", "0"], {
-    cwd: join(ROOT_DIRECTORY, "server"),
-    stdio: ["ignore", "pipe", "inherit"],
-  });
+  const child = spawn(
+    process.execPath,
+    ["--import", "tsx", "dev/main.ts", "--localhost", "--in-memory", "--port", "0"],
+    {
+      cwd: join(ROOT_DIRECTORY, "server"),
+      stdio: ["ignore", "pipe", "inherit"],
+    },
+  );
   const exit = once(child, "exit");
   return new Promise((resolve, reject) => {
     void exit.then(([exitCode]) => reject(new Error(`The API server exited with code ${exitCode} before listening`)));
@@ -31,7 +35,10 @@ export function startApiServer(): Promise<RunningServer> {
 
 /** Serves the output of `npm run build:preview`. */
 export async function startPreviewServer(): Promise<RunningServer> {
-  const server = createServer(sirv(join(ROOT_DIRECTORY, "dev/dist"), { single: true, dev: true })).listen(0, "127.0.0.1");
+  const server = createServer(sirv(join(ROOT_DIRECTORY, "dev/dist"), { single: true, dev: true })).listen(
+    0,
+    "127.0.0.1",
+  );
   await once(server, "listening");
   return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, stop: async () => server.close() };
 }

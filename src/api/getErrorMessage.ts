@@ -17,7 +17,8 @@ const MESSAGE_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
   question_limit_reached: "You can send 5 questions a day.",
   thread_closed: "The coaches have closed this thread.",
   invalid_purchase: "The store couldn't confirm this purchase.",
-  purchase_owned_by_another_user: "This purchase belongs to another OnLevel account. Sign in with that account to use it.",
+  purchase_owned_by_another_user:
+    "This purchase belongs to another OnLevel account. Sign in with that account to use it.",
   billing_unavailable: "The store can't be reached right now. Try again later.",
 };
 

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Button } from "./Button";
+import { StarIllustration } from "./formations/StarIllustration";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -17,10 +18,12 @@ export function EmptyState({ title, message, icon, action }: EmptyStateProps): R
   const isShortScreen = useWindowDimensions().height < 700;
   return (
     <View className={`grow items-center justify-center gap-2 px-4 ${isShortScreen ? "py-3" : "py-10"}`}>
-      {icon && (
+      {icon ? (
         <View className="h-20 w-20 items-center justify-center rounded-full bg-input">
           <Icon icon={icon} size={34} color="secondary" />
         </View>
+      ) : (
+        <StarIllustration size={isShortScreen ? 104 : 156} />
       )}
       <Text variant="heading" role="heading" className="mt-2 text-center">
         {title}

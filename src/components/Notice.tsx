@@ -24,7 +24,11 @@ export function Notice({ message, tone = "neutral", action }: NoticeProps): Reac
         {message}
       </Text>
       {action && (
-        <Touchable accessibilityLabel={action.label} onPress={action.onPress} className="min-h-11 min-w-11 justify-center">
+        <Touchable
+          accessibilityLabel={action.label}
+          onPress={action.onPress}
+          className="min-h-11 min-w-11 justify-center"
+        >
           <Text variant="captionStrong" color={isProblem ? color : "primary"} className="text-right">
             {action.label}
           </Text>

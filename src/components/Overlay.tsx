@@ -31,8 +31,18 @@ export function Overlay({
       onDismiss={onDismissed}
     >
       <ThemeScope scheme={scheme}>
-        <Pressable aria-hidden accessible={false} onPress={onClose} className="bg-backdrop" style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1, justifyContent: alignment }}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={onClose}
+          className="bg-backdrop"
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={{ flex: 1, justifyContent: alignment }}
+        >
           {children}
         </KeyboardAvoidingView>
       </ThemeScope>

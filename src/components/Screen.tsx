@@ -39,7 +39,10 @@ export function Screen({ isScrollable = true, onRefresh, footer, children, ...he
           </View>
         )}
         {footer && (
-          <View className="gap-2 border-t border-border bg-surface px-4 pt-3" style={{ paddingBottom: 12 + bottomInset }}>
+          <View
+            className="gap-2 border-t border-border bg-surface px-4 pt-3"
+            style={{ paddingBottom: 12 + bottomInset }}
+          >
             {footer}
           </View>
         )}

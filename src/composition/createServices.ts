@@ -33,7 +33,15 @@ export function createServices(adapters: Adapters): Services {
   const sessionManager = createSessionManager({ publicApi, tokenStore: adapters.tokenStore, deviceStorage });
   const themeStore = createRecordStore(deviceStorage, "theme", "system" as ThemePreference);
   const userScopeStore = createStore<UserScope | null>(() => null);
-  const services = { ...adapters, sendPublicRequest, publicApi, connectivity, sessionManager, themeStore, userScopeStore };
+  const services = {
+    ...adapters,
+    sendPublicRequest,
+    publicApi,
+    connectivity,
+    sessionManager,
+    themeStore,
+    userScopeStore,
+  };
 
   sessionManager.store.subscribe(({ session }) => {
     const previousScope = userScopeStore.getState();

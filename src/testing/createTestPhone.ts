@@ -41,7 +41,10 @@ export function createTestPhone(overrides: Partial<Adapters> = {}) {
       writeSession: async (session) => void (storedSession = session),
       deleteSession: async () => void (storedSession = null),
     },
-    networkMonitor: { getState: async () => networkState, subscribe: (listener) => addListener(networkListeners, listener) },
+    networkMonitor: {
+      getState: async () => networkState,
+      subscribe: (listener) => addListener(networkListeners, listener),
+    },
     crashReporter: { setUserId: () => undefined, reportError: () => undefined },
     subscribeToForeground: (listener) => addListener(foregroundListeners, listener),
     lockOrientation: async () => undefined,

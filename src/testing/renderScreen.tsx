@@ -12,7 +12,9 @@ export async function renderScreen(element: ReactElement, services: Services): P
   render(
     <ServicesContext value={services}>
       <GestureHandlerRootView>
-        <ToastProvider>{scope ? <UserScopeProvider scope={scope}>{element}</UserScopeProvider> : element}</ToastProvider>
+        <ToastProvider>
+          {scope ? <UserScopeProvider scope={scope}>{element}</UserScopeProvider> : element}
+        </ToastProvider>
       </GestureHandlerRootView>
     </ServicesContext>,
   );

@@ -36,7 +36,9 @@ export function createUserStorage(storage: KeyValueStorage, userId: string): Use
       const keys = await storage.getAllKeys().catch((cause: unknown) => {
         throw new StorageError("read", prefix, cause);
       });
-      return keys.filter((key) => key.startsWith(dataPrefix + prefix)).map((key) => key.slice(dataPrefix.length) as DataKey);
+      return keys
+        .filter((key) => key.startsWith(dataPrefix + prefix))
+        .map((key) => key.slice(dataPrefix.length) as DataKey);
     },
     readCache: <Value>(key: CacheKey) => readRecord<Value>(storage, cachePrefix + key).catch(() => undefined),
     writeCache: async (key, value) =>

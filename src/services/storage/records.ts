@@ -5,7 +5,10 @@ import { StorageError } from "./StorageError";
 const FORMAT_VERSION = 1;
 const CACHE_KEY_PATTERN = /^user\/[^/]+\/cache\//;
 
-export async function removeMatchingRecords(storage: KeyValueStorage, isMatch: (key: string) => boolean): Promise<void> {
+export async function removeMatchingRecords(
+  storage: KeyValueStorage,
+  isMatch: (key: string) => boolean,
+): Promise<void> {
   const keys = (await storage.getAllKeys()).filter(isMatch);
   if (keys.length > 0) await storage.multiRemove(keys);
 }

@@ -2,5 +2,9 @@ import type { ReactElement } from "react";
 import { Screen } from "../../../components/Screen";
 
 export function AccountScreen(): ReactElement {
-  return <Screen isTab title="Account">{null}</Screen>;
+  return (
+    <Screen isTab title="Account">
+      {null}
+    </Screen>
+  );
 }

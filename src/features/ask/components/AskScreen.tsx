@@ -2,5 +2,9 @@ import type { ReactElement } from "react";
 import { Screen } from "../../../components/Screen";
 
 export function AskScreen(): ReactElement {
-  return <Screen isTab title="Ask">{null}</Screen>;
+  return (
+    <Screen isTab title="Ask">
+      {null}
+    </Screen>
+  );
 }

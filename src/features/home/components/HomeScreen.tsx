@@ -2,5 +2,9 @@ import type { ReactElement } from "react";
 import { Screen } from "../../../components/Screen";
 
 export function HomeScreen(): ReactElement {
-  return <Screen isTab title="Home">{null}</Screen>;
+  return (
+    <Screen isTab title="Home">
+      {null}
+    </Screen>
+  );
 }

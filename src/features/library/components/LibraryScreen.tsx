@@ -2,5 +2,9 @@ import type { ReactElement } from "react";
 import { Screen } from "../../../components/Screen";
 
 export function LibraryScreen(): ReactElement {
-  return <Screen isTab title="Library">{null}</Screen>;
+  return (
+    <Screen isTab title="Library">
+      {null}
+    </Screen>
+  );
 }

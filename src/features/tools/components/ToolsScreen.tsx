@@ -2,5 +2,9 @@ import type { ReactElement } from "react";
 import { Screen } from "../../../components/Screen";
 
 export function ToolsScreen(): ReactElement {
-  return <Screen isTab title="Tools">{null}</Screen>;
+  return (
+    <Screen isTab title="Tools">
+      {null}
+    </Screen>
+  );
 }
