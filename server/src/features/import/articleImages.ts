@@ -11,7 +11,7 @@ function assertNoMalformedImage(token: Token): void {
   if (token.type === "html" && /<img\b/i.test(token.raw)) {
     throw createArticleError("HTML images are not supported; write ![description](picture.jpg)");
   }
-  const malformedImage = token.type === "text" && !token.tokens && /!\[[^\]]*\]\(.*/.exec(token.raw);
+  const malformedImage = token.type === "text" && !token.tokens && /!\[[^[\]]*\]\(.*/.exec(token.raw);
   if (malformedImage) {
     const example = "![description](<my picture.jpg>)";
     throw createArticleError(`"${malformedImage[0]}" is not a valid image; write a name with spaces as ${example}`);

@@ -3,6 +3,7 @@ import { ApplicationError } from "../../errors";
 
 const DELIMITERS = [",", ";", "\t"];
 const MAX_HEADER_ROW_NUMBER = 20;
+const MAX_ROW_COUNT = 10_000;
 const PARSE_OPTIONS: Options = { relax_column_count: true, relax_quotes: true, ltrim: true };
 
 export interface CsvColumns {
@@ -46,9 +47,15 @@ function findHeader(text: string, required: readonly string[]): { delimiter: str
   );
 }
 
-function parseRecords(text: string, delimiter: string): string[][] {
+/** Excel writes a blank row for every row that was ever formatted, which can be a million. */
+function removeTrailingBlankRows(text: string): string {
+  const lines = text.split("\n");
+  return lines.slice(0, lines.findLastIndex((line) => /[^\s,;]/.test(line)) + 1).join("\n");
+}
+
+function parseRecords(text: string, delimiter: string, maxRecordCount: number): string[][] {
   try {
-    return parse(text, { ...PARSE_OPTIONS, delimiter }).map((record) => record.map(normalizeCell));
+    return parse(text, { ...PARSE_OPTIONS, delimiter, to: maxRecordCount }).map((record) => record.map(normalizeCell));
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     const cause = error.code === "CSV_QUOTE_NOT_CLOSED" ? "a quotation mark is never closed" : error.message;
@@ -63,7 +70,13 @@ export function parseCsvTable(text: string, { required, optional }: CsvColumns):
   const repeatedName = knownNames.find((name) => names.indexOf(name) !== names.lastIndexOf(name));
   if (repeatedName) throw new ApplicationError("invalid_request", `the column "${repeatedName}" appears twice`);
 
-  const rows = parseRecords(text, delimiter).flatMap((record, index) => {
+  const maxRowNumber = headerIndex + 1 + MAX_ROW_COUNT;
+  const records = parseRecords(removeTrailingBlankRows(text), delimiter, maxRowNumber + 1);
+  if (records.length > maxRowNumber) {
+    throw new ApplicationError("payload_too_large", `the file has too many rows; the limit is ${MAX_ROW_COUNT}`);
+  }
+
+  const rows = records.flatMap((record, index) => {
     const isRepeatedHeader = required.every((name) => record[names.indexOf(name)]?.toLowerCase() === name);
     if (index <= headerIndex || isRepeatedHeader || record.every((cell) => cell === "")) return [];
     const cells = Object.fromEntries(knownNames.map((name) => [name, record[names.indexOf(name)] ?? ""]));

@@ -22,10 +22,13 @@ export interface ItemRow {
   metadata: ItemMetadata;
 }
 
-/** Maps each value to its spellings, compared in lower case without spaces or dashes. The first is the usual one. */
+/** Maps each value to its spellings, compared in lower case without separators. The first is the usual one. */
 function createChoiceSchema<Value>(choices: [value: Value, spellings: string[]][]): z.ZodType<Value, string> {
   return z.string().transform((text, refinement) => {
-    const spelling = text.toLowerCase().replace(/(?<=\w)[\s\p{Pd}_]+(?=\w)/gu, "");
+    const spelling = text
+      .normalize("NFKC")
+      .toLowerCase()
+      .replace(/(?<=\w)[\s\p{Pd}_.]+/gu, "");
     const choice = choices.find(([, spellings]) => spellings.includes(spelling));
     if (choice) return choice[0];
     const expected = choices.map(([, spellings]) => spellings[0]).join(", ");
@@ -50,7 +53,8 @@ const formationCodesSchema = z.string().transform((text, refinement) => {
 const requiredTextSchema = z.string().min(1, { error: "must not be empty", abort: true });
 
 const rowSchema = z.object({
-  id: z.string(),
+  // A spreadsheet may save the id 7 as 007 or 7.0, which must not create a second item.
+  id: z.string().transform((text) => text.replace(/^0*(\d{1,20})(\.0+)?$/, "$1")),
   file: requiredTextSchema,
   title: requiredTextSchema.pipe(contentItemSchema.shape.title),
   discipline: createChoiceSchema<ContentItem["discipline"]>([

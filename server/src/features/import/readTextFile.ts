@@ -1,4 +1,5 @@
 import { readFile, stat } from "node:fs/promises";
+import { stripVTControlCharacters } from "node:util";
 import { ApplicationError } from "../../errors";
 import { assertSizeWithinLimit } from "../transcoding/assertSizeWithinLimit";
 
@@ -13,11 +14,11 @@ function decodeUtf8(bytes: Buffer): string {
   }
 }
 
-/** Returns the text in composed form (NFC), without a byte order mark and with `\n` line ends. */
+/** Returns the text in composed form (NFC), with `\n` line ends and without a byte order mark or terminal escapes. */
 export async function readTextFile(path: string, maxSizeBytes: number): Promise<string> {
   assertSizeWithinLimit((await stat(path)).size, maxSizeBytes);
   const text = decodeUtf8(await readFile(path));
   // UTF-16 without a byte order mark is valid UTF-8 with a NUL after every ASCII character.
   if (text.includes("\0")) throw new ApplicationError("invalid_request", ENCODING_MESSAGE);
-  return text.replace(/\r\n?/g, "\n").normalize();
+  return stripVTControlCharacters(text).replace(/\r\n?/g, "\n").normalize();
 }

@@ -42,7 +42,9 @@ function createColorFilters(probe: VideoProbe, { width, height }: FrameSize): st
   // Players read untagged HD video as BT.709, where the scale filter would assume BT.601.
   const isUntaggedHd = probe.colorSpace === "unknown" && Math.min(probe.width, probe.height) >= 720;
   const inputMatrix = isUntaggedHd ? "bt709" : "auto";
-  return [`scale=${width}:${height}:in_color_matrix=${inputMatrix}:out_color_matrix=bt709:out_range=tv`];
+  const conversion = `in_color_matrix=${inputMatrix}:out_color_matrix=bt709:out_range=tv`;
+  // With its default rounding, a matrix conversion darkens the picture and tints greys.
+  return [`scale=${width}:${height}:${conversion}:flags=bicubic+accurate_rnd+full_chroma_int`];
 }
 
 function createFilterGraph({ probe, frameRate, outputs }: EncodePlan): string {

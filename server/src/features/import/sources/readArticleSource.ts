@@ -10,8 +10,8 @@ import type { ItemSource } from "./ItemSource";
 export const MAX_ARTICLE_SIZE_BYTES = Math.floor(0.1 * MEBIBYTE);
 
 export async function readArticleSource(rootDirectory: string, article: ImportPath): Promise<ItemSource> {
-  const markdown = await readTextFile(article.path, MAX_ARTICLE_SIZE_BYTES);
-  if (markdown.trim() === "") throw new ApplicationError("invalid_request", "the article is empty");
+  const markdown = (await readTextFile(article.path, MAX_ARTICLE_SIZE_BYTES)).trimEnd();
+  if (markdown === "") throw new ApplicationError("invalid_request", "the article is empty");
   const fileBySource = new Map<string, ImportPath>();
   for (const source of listArticleImageSources(markdown)) {
     fileBySource.set(source, await resolveImportFile(rootDirectory, dirname(article.name), unescape(source)));
