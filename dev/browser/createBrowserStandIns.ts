@@ -2,6 +2,8 @@ import type { Session } from "../../src/api/types";
 import type { Adapters } from "../../src/composition/Adapters";
 import type { NetworkMonitor, NetworkState } from "../../src/ports/NetworkMonitor";
 import type { TokenStore } from "../../src/ports/TokenStore";
+import { createBrowserFileStore } from "./createBrowserFileStore";
+import { createBrowserShareSheet } from "./createBrowserShareSheet";
 
 const SESSION_KEY = "dev/session";
 
@@ -35,6 +37,8 @@ function createBrowserNetworkMonitor(): NetworkMonitor {
 export function createBrowserStandIns(): Partial<Adapters> {
   return {
     tokenStore: createBrowserTokenStore(),
+    fileStore: createBrowserFileStore(),
+    shareSheet: createBrowserShareSheet(),
     networkMonitor: createBrowserNetworkMonitor(),
     lockOrientation: async () => undefined,
   };

@@ -1,6 +1,9 @@
 import type { CrashReporter } from "../ports/CrashReporter";
+import type { FileStore } from "../ports/FileStore";
 import type { KeyValueStorage } from "../ports/KeyValueStorage";
+import type { MediaPicker } from "../ports/MediaPicker";
 import type { NetworkMonitor } from "../ports/NetworkMonitor";
+import type { ShareSheet } from "../ports/ShareSheet";
 import type { TokenStore } from "../ports/TokenStore";
 
 /** Everything that an entry point or a test hands to the app. */
@@ -10,6 +13,9 @@ export interface Adapters {
   fetch: (url: string, options: RequestInit) => Promise<Response>;
   keyValueStorage: KeyValueStorage;
   tokenStore: TokenStore;
+  fileStore: FileStore;
+  shareSheet: ShareSheet;
+  mediaPicker: MediaPicker;
   networkMonitor: NetworkMonitor;
   crashReporter: CrashReporter;
   subscribeToForeground: (listener: () => void) => () => void;

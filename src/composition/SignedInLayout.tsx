@@ -1,13 +1,17 @@
 import { Stack } from "expo-router";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useStore } from "zustand";
 import { useTheme } from "../theme/ThemeScope";
 import { useServices } from "./ServicesContext";
+import { startUserServices } from "./startUserServices";
 import { UserScopeProvider } from "./UserScopeContext";
 
 export function SignedInLayout(): ReactElement | null {
   const { colors } = useTheme();
   const scope = useStore(useServices().userScopeStore);
+  useEffect(() => {
+    if (scope) startUserServices(scope);
+  }, [scope]);
   if (!scope) return null;
 
   return (

@@ -1,8 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { createCrashReporter } from "../adapters/createCrashReporter";
+import { createFileStore } from "../adapters/createFileStore";
+import { createMediaPicker } from "../adapters/createMediaPicker";
 import { createNetworkMonitor } from "../adapters/createNetworkMonitor";
 import { createSecureTokenStore } from "../adapters/createSecureTokenStore";
+import { createShareSheet } from "../adapters/createShareSheet";
 import { getRandomInt } from "../adapters/getRandomInt";
 import { lockOrientation } from "../adapters/lockOrientation";
 import { subscribeToForeground } from "../adapters/subscribeToForeground";
@@ -14,6 +17,9 @@ export function createPhoneAdapters(apiUrl: string): Adapters {
     fetch: (url, options) => fetch(url, options),
     keyValueStorage: AsyncStorage,
     tokenStore: createSecureTokenStore(),
+    fileStore: createFileStore(),
+    shareSheet: createShareSheet(),
+    mediaPicker: createMediaPicker(),
     networkMonitor: createNetworkMonitor(),
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     subscribeToForeground,

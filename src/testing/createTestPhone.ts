@@ -5,6 +5,7 @@ import { createServices, type Services } from "../composition/createServices";
 import type { UserScope } from "../composition/createUserScope";
 import type { NetworkState } from "../ports/NetworkMonitor";
 import { createFakeApi } from "./createFakeApi";
+import { createMemoryFileStore } from "./createMemoryFileStore";
 import { createMemoryStorage } from "./createMemoryStorage";
 
 export const TEST_START_TIME = "2027-03-01T12:00:00.000Z";
@@ -24,6 +25,7 @@ export type TestPhone = ReturnType<typeof createTestPhone>;
 export function createTestPhone(overrides: Partial<Adapters> = {}) {
   const api = createFakeApi();
   const storage = createMemoryStorage();
+  const fileStore = createMemoryFileStore();
   const networkListeners = new Set<(state: NetworkState) => void>();
   const foregroundListeners = new Set<() => void>();
   let networkState: NetworkState = { isConnected: true, isWifi: true };
@@ -41,6 +43,9 @@ export function createTestPhone(overrides: Partial<Adapters> = {}) {
       writeSession: async (session) => void (storedSession = session),
       deleteSession: async () => void (storedSession = null),
     },
+    fileStore,
+    shareSheet: { shareText: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}), shareCsv: jest.fn(async () => {}) },
+    mediaPicker: { pickPhoto: async () => ({ status: "cancelled" }), pickVideo: async () => ({ status: "cancelled" }) },
     networkMonitor: {
       getState: async () => networkState,
       subscribe: (listener) => addListener(networkListeners, listener),
@@ -75,6 +80,7 @@ export function createTestPhone(overrides: Partial<Adapters> = {}) {
     adapters,
     api,
     storage,
+    fileStore,
     launch,
     launchSignedIn,
     advanceClock: (durationMs: number) => void (currentTimeMs += durationMs),

@@ -1,0 +1,9 @@
+import { createPreferencesStore } from "../services/createPreferencesStore";
+import type { UserScope, UserServiceFactory } from "./createUserScope";
+
+/** The services that work in the background, whichever screen is open. */
+const BACKGROUND_SERVICES: UserServiceFactory<unknown>[] = [createPreferencesStore];
+
+export function startUserServices(scope: UserScope): void {
+  BACKGROUND_SERVICES.forEach((createService) => scope.getService(createService));
+}
