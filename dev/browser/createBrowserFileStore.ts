@@ -33,7 +33,9 @@ export function createBrowserFileStore(): FileStore {
         () => null,
       ),
     listFileNames: async (directoryPath) =>
-      (await listPaths(directoryPath)).map((path) => path.slice(directoryPath.length + 1)).filter((name) => !name.includes("/")),
+      (await listPaths(directoryPath))
+        .map((path) => path.slice(directoryPath.length + 1))
+        .filter((name) => !name.includes("/")),
     getFreeBytes: async () => Number(localStorage.getItem("dev/freeBytes") ?? 32e9),
     downloadFile: async (url, path, { signal, onProgress }) => {
       const response = await fetch(url, { signal, cache: "no-store" });
@@ -53,7 +55,8 @@ export function createBrowserFileStore(): FileStore {
       await deleteFile(sourcePath);
     },
     deleteFile,
-    deleteDirectory: async (directoryPath) => void (await Promise.all((await listPaths(directoryPath)).map(deleteFile))),
+    deleteDirectory: async (directoryPath) =>
+      void (await Promise.all((await listPaths(directoryPath)).map(deleteFile))),
     openFormPart: readBlob,
   };
 }

@@ -20,7 +20,9 @@ export function createMemoryFileStore(): MemoryFileStore {
     getUri: async (path) => `file:///documents/${path}`,
     getSizeBytes: async (path) => files.get(path) ?? null,
     listFileNames: async (directoryPath) =>
-      listPaths(directoryPath).map((path) => path.slice(directoryPath.length + 1)).filter((name) => !name.includes("/")),
+      listPaths(directoryPath)
+        .map((path) => path.slice(directoryPath.length + 1))
+        .filter((name) => !name.includes("/")),
     getFreeBytes: async () => 32e9,
     downloadFile: () => Promise.reject(new Error("Unable to download a file: Could not connect to the server")),
     copyFile: async (_sourceUri, path) => void files.set(path, 1000),

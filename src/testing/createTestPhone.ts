@@ -44,7 +44,11 @@ export function createTestPhone(overrides: Partial<Adapters> = {}) {
       deleteSession: async () => void (storedSession = null),
     },
     fileStore,
-    shareSheet: { shareText: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}), shareCsv: jest.fn(async () => {}) },
+    shareSheet: {
+      shareText: jest.fn(async () => {}),
+      sharePdf: jest.fn(async () => {}),
+      shareCsv: jest.fn(async () => {}),
+    },
     mediaPicker: { pickPhoto: async () => ({ status: "cancelled" }), pickVideo: async () => ({ status: "cancelled" }) },
     networkMonitor: {
       getState: async () => networkState,
