@@ -11,7 +11,16 @@ import {
 } from "./body";
 import { getElement } from "./getElement";
 import type { FlyerPose, Frame, Grip, Point, Side } from "./types";
-import { clamp, getDistance, getHeading, interpolatePoint, movePoint, RADIANS_PER_DEGREE } from "./vectors";
+import {
+  clamp,
+  getDistance,
+  getHeading,
+  interpolatePoint,
+  movePoint,
+  RADIANS_PER_DEGREE,
+  rotatePoint,
+  subtractPoints,
+} from "./vectors";
 
 export interface Arm {
   shoulder: Point;
@@ -60,12 +69,18 @@ export function getGripHands(grip: Grip): { slot: number; side: Side }[] {
   return grip.part === "wrist" ? [holder, { slot: grip.targetSlot, side: grip.side }] : [holder];
 }
 
+function getNearestLegPoint(pose: FlyerPose, side: Side, point: Point): Point {
+  "worklet";
+  const bodyY = rotatePoint(subtractPoints(point, pose), -pose.heading).y / getPerspectiveScale(pose.height);
+  return getBodyPoint(pose, { x: LEG_GRIPPER.x, y: clamp(bodyY, LEG_GRIPPER.kneeY, LEG_GRIPPER.ankleY) }, side);
+}
+
 export function getGripPoint(grip: Grip, poses: readonly FlyerPose[], arms: readonly Arms[]): Point {
   "worklet";
   const target = getElement(poses, grip.targetSlot);
-  if (grip.part === "leg") return getBodyPoint(target, LEG_GRIPPER, grip.side);
   if (grip.part === "arm") return getElement(arms, grip.targetSlot)[grip.side].elbow;
   const holderHand = getBodyPoint(getElement(poses, grip.slot), RESTING_HAND, grip.hand);
+  if (grip.part === "leg") return getNearestLegPoint(target, grip.side, holderHand);
   return interpolatePoint(holderHand, getBodyPoint(target, RESTING_HAND, grip.side), 0.5);
 }
 

@@ -1,11 +1,13 @@
+import { getElement } from "./getElement";
 import type { FlyerPose, Point, Side } from "./types";
-import { getDistance, RADIANS_PER_DEGREE, rotatePoint } from "./vectors";
+import { getHeading, RADIANS_PER_DEGREE, rotatePoint } from "./vectors";
 
 // Body coordinates, in centimetres: the origin is the centre of the rig and the head points along -y.
 // Points are those of the right side; the left side negates x.
 export const SHOULDER = { x: 18, y: -30 };
 export const RESTING_HAND = { x: 42, y: -75 };
-export const LEG_GRIPPER = { x: 35, y: 55 };
+/** A leg is gripped anywhere along its outer side from the knee to the ankle. */
+export const LEG_GRIPPER = { x: 36, kneeY: 56, ankleY: 86 };
 export const HELMET = { x: 0, y: -52, radius: 15 };
 export const UPPER_ARM_LENGTH = 32;
 export const FOREARM_LENGTH = 36;
@@ -29,7 +31,7 @@ const LEG_CIRCLES = [
 ];
 
 /** The helmet, torso and legs as collision circles. Arms are left out, because they reach over other flyers. */
-export const BODY_CIRCLES: readonly Circle[] = [
+const BODY_CIRCLES: readonly Circle[] = [
   HELMET,
   { x: 0, y: -20, radius: 22 },
   { x: 0, y: 12, radius: 20 },
@@ -65,28 +67,35 @@ export function getBodyPoint(pose: FlyerPose, point: Point, side: Side): Point {
   return { x: pose.x + offset.x, y: pose.y + offset.y };
 }
 
-export function getBodyCircles(pose: FlyerPose): Circle[] {
-  return BODY_CIRCLES.map((circle) => ({
-    ...getBodyPoint({ ...pose, height: 0 }, circle, "right"),
-    radius: circle.radius,
+export function getBodyCircles({ x, y, heading }: FlyerPose): Circle[] {
+  return transformBodyPoints({ x, y, heading }, BODY_CIRCLES).map((center, index) => ({
+    x: center.x,
+    y: center.y,
+    radius: getElement(BODY_CIRCLES, index).radius,
   }));
 }
 
 export interface Contact {
   /** Negative where the bodies overlap. */
   gap: number;
-  first: Point;
-  second: Point;
+  /** The centre of the second body's nearest circle. */
+  point: Point;
+  /** From the second body towards the first. */
+  heading: number;
 }
 
-/** The nearest pair of circles of two bodies. */
-export function findContact(firstCircles: readonly Circle[], secondCircles: readonly Circle[]): Contact {
-  let contact: Contact = { gap: Infinity, first: HELMET, second: HELMET };
-  for (const first of firstCircles) {
-    for (const second of secondCircles) {
-      const gap = getDistance(first, second) - first.radius - second.radius;
-      if (gap < contact.gap) contact = { gap, first, second };
+/** Where two bodies are nearest, with the first moved by `offset`. */
+export function findContact(first: readonly Circle[], second: readonly Circle[], offset?: Point): Contact {
+  let nearest = { gap: Infinity, x: 0, y: 0, point: { x: 0, y: 0 } };
+  for (const circle of first) {
+    const x = circle.x + (offset?.x ?? 0);
+    const y = circle.y + (offset?.y ?? 0);
+    for (const point of second) {
+      const deltaX = x - point.x;
+      const deltaY = y - point.y;
+      const gap = Math.sqrt(deltaX * deltaX + deltaY * deltaY) - circle.radius - point.radius;
+      if (gap < nearest.gap) nearest = { gap, x, y, point };
     }
   }
-  return contact;
+  return { gap: nearest.gap, point: nearest.point, heading: getHeading(nearest.point, nearest) };
 }

@@ -30,20 +30,15 @@ const VISOR_HALF: Outline = [[6, -67.5], [12, -62], [15, -55], [8, -60]];
 const LEG_STRAP: Outline = [[4, 34], [11, 26], [22, 21], [24, 26], [14, 30], [6, 39]];
 
 const SUIT = toPoints([...SUIT_HALF, ...mirrorOutline(SUIT_HALF)]);
-const GEAR = [
-  [...RIG_HALF, ...mirrorOutline(RIG_HALF)],
-  [...VISOR_HALF, ...mirrorOutline(VISOR_HALF)],
-  BOOTIE,
-  mirrorOutline(BOOTIE),
-  LEG_STRAP,
-  mirrorOutline(LEG_STRAP),
-].map(toPoints);
+const LEG_GEAR = [BOOTIE, LEG_STRAP].flatMap((outline) => [toPoints(outline), toPoints(mirrorOutline(outline))]);
+const GEAR = [RIG_HALF, VISOR_HALF].map((half) => toPoints([...half, ...mirrorOutline(half)]));
 const GLOVE_RADIUS = 6;
 
 export const RIG_CENTER = { x: 0, y: -3 };
 
 export interface FigurePaths {
   suit: string;
+  legGear: string;
   armsAndHelmet: string;
   gear: string;
 }
@@ -67,6 +62,11 @@ function createSleevePath({ shoulder, elbow, hand }: Arm): string {
   return `M${out[0]}L${out[1]}Q${out[2]} ${out[3]}L${out[4]} ${back[4]} ${back[3]}Q${back[2]} ${back[1]}L${back[0]}`;
 }
 
+function createOutlinesPath(pose: FlyerPose, outlines: readonly Point[][]): string {
+  "worklet";
+  return outlines.map((outline) => createRoundedPath(transformBodyPoints(pose, outline))).join("");
+}
+
 export function createSuitPath(pose: FlyerPose): string {
   "worklet";
   return createRoundedPath(transformBodyPoints(pose, SUIT));
@@ -80,7 +80,8 @@ export function createFigurePaths(pose: FlyerPose, arms: Arms): FigurePaths {
   const gloves = createCirclePath(arms.left.hand, GLOVE_RADIUS) + createCirclePath(arms.right.hand, GLOVE_RADIUS);
   return {
     suit: createSuitPath(pose),
+    legGear: createOutlinesPath(pose, LEG_GEAR),
     armsAndHelmet: createSleevePath(arms.left) + createSleevePath(arms.right) + helmet,
-    gear: GEAR.map((outline) => createRoundedPath(transformBodyPoints(pose, outline))).join("") + gloves,
+    gear: createOutlinesPath(pose, GEAR) + gloves,
   };
 }

@@ -9,7 +9,7 @@ export interface Paint {
   strokeWidth: number;
 }
 
-export type LayerPart = "shadow" | "suit" | "armsAndHelmet" | "gear" | "letters" | "markers";
+export type LayerPart = "shadow" | "suit" | "legGear" | "armsAndHelmet" | "gear" | "letters" | "markers";
 
 /** One path of a diagram. Its paint is constant, so an animation changes only path data. */
 export interface Layer {
@@ -40,14 +40,13 @@ export function createLayers(discipline: Discipline, highlightedSlot?: number | 
       flyers: [flyer],
       paint: { fill: getColor(flyer, color), stroke: getColor(flyer, INK_COLOR), strokeWidth: OUTLINE_WIDTH },
     }));
+  const createInkLayers = (part: LayerPart): Omit<Layer, "isRaised">[] =>
+    groups.map(({ flyers, ink }) => ({ part, flyers, paint: { fill: ink, stroke: "none", strokeWidth: 0 } }));
   const levelLayers: Omit<Layer, "isRaised">[] = [
     ...createColoredLayers("suit"),
+    ...createInkLayers("legGear"),
     ...createColoredLayers("armsAndHelmet"),
-    ...groups.map(({ flyers, ink }) => ({
-      part: "gear" as const,
-      flyers,
-      paint: { fill: ink, stroke: "none", strokeWidth: 0 },
-    })),
+    ...createInkLayers("gear"),
     {
       part: "letters",
       flyers: allFlyers,

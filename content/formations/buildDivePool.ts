@@ -1,0 +1,20 @@
+import { COMPETITION_CLASSES } from "./classes";
+import { listFormationKeys, loadFormation } from "./loadPool";
+import type { Formation } from "./solver/solveFormation";
+
+export interface DivePool {
+  formations: Formation[];
+  classes: typeof COMPETITION_CLASSES;
+}
+
+/** The content of `formations.json`. A class lists only codes that have a source, so every code in it can be drawn. */
+export function buildDivePool(): DivePool {
+  const keys = listFormationKeys();
+  const classes = COMPETITION_CLASSES.map((competitionClass) => ({
+    ...competitionClass,
+    formationCodes: competitionClass.formationCodes.filter((code) =>
+      keys.includes(`${competitionClass.discipline}/${code}`),
+    ),
+  }));
+  return { formations: keys.map(loadFormation), classes };
+}
