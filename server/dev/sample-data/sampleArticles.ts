@@ -1,5 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
+import type { ServerContext } from "../../src/composition/ServerContext";
+import { storeClipFile } from "./sampleClips";
 import type { SampleItem } from "./sampleItem";
 
 /** Each article's text is `articles/<id>.md`. */
@@ -66,10 +68,19 @@ const ARTICLES: Omit<SampleItem, "type" | "createContent">[] = [
   },
 ];
 
+const CLIP_IMAGE_EXPRESSION = /\.\.\/\.\.\/clips\/([\w.-]+)/g;
+
+/** Returns the article's Markdown, with each image from the clips directory stored as media. */
+async function createBody(context: ServerContext, articleId: string): Promise<string> {
+  let body = await readFile(join(import.meta.dirname, "articles", `${articleId}.md`), "utf8");
+  for (const [source, fileName = ""] of body.matchAll(CLIP_IMAGE_EXPRESSION)) {
+    body = body.replace(source, `media:${(await storeClipFile(context, fileName)).mediaKey}`);
+  }
+  return body;
+}
+
 export const SAMPLE_ARTICLES: SampleItem[] = ARTICLES.map((article) => ({
   ...article,
   type: "article",
-  createContent: async () => ({
-    body: await readFile(join(import.meta.dirname, "articles", `${article.id}.md`), "utf8"),
-  }),
+  createContent: async (context) => ({ body: await createBody(context, article.id) }),
 }));

@@ -6,6 +6,7 @@ import { findItemRecord, saveItem } from "../../src/features/catalogue/itemStore
 import { getEntitlement } from "../../src/features/entitlement/getEntitlement";
 import { grantPlan } from "../../src/features/entitlement/planGrants";
 import { SAMPLE_ARTICLES } from "./sampleArticles";
+import { SAMPLE_STILLS, SAMPLE_VIDEOS } from "./sampleClips";
 import { SAMPLE_CONTINUITY_PLANS } from "./sampleContinuityPlans";
 import { SAMPLE_EXITS } from "./sampleExits";
 
@@ -18,7 +19,7 @@ export const TEST_LOGINS: { email: string; description: string }[] = [
 ];
 
 /** Newest first. */
-const SAMPLE_ITEMS = [...SAMPLE_ARTICLES, ...SAMPLE_CONTINUITY_PLANS, ...SAMPLE_EXITS];
+const SAMPLE_ITEMS = [...SAMPLE_VIDEOS, ...SAMPLE_ARTICLES, ...SAMPLE_CONTINUITY_PLANS, SAMPLE_STILLS, ...SAMPLE_EXITS];
 
 function seedUsers(context: ServerContext): void {
   findOrCreateUser(context, ATHLETE_EMAIL);
