@@ -27,7 +27,11 @@ describe("seedSampleData", () => {
   it("seeds a video that the free athlete can stream", async () => {
     const { app, items, signIn } = await createSeededServer();
     const mediaKey = items.find(({ type, free }) => type === "video" && free)?.mediaKeys[0];
-    const { url } = (await request(app).get(`/media/${mediaKey}`).set((await signIn()).headers)).body;
+    const { url } = (
+      await request(app)
+        .get(`/media/${mediaKey}`)
+        .set((await signIn()).headers)
+    ).body;
     const { pathname, search } = new URL(url);
     expect((await request(app).get(pathname + search)).type).toBe("video/mp4");
   });
