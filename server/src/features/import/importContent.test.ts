@@ -4,9 +4,9 @@ import { createTemporaryDirectory } from "../../testing/createTemporaryDirectory
 import { saveItem, withdrawItem } from "../catalogue/itemStore";
 import { getDivePool } from "../formations/divePoolStore";
 import { getMediaDirectory } from "../media/mediaFiles";
-import { createClip } from "../transcoding/testing/testClips";
+import { createClip } from "../../testing/testClips";
 import { importContent } from "./importContent";
-import { createImportFixture, createItemsCsv, createPng, HEADER } from "./testing/createImportFixture";
+import { createImportFixture, createItemsCsv, createPng, HEADER } from "../../testing/createImportFixture";
 
 async function createImportedArticle() {
   const files = { "items.csv": createItemsCsv("a.md"), "a.md": "![](a.png)", "a.png": await createPng() };

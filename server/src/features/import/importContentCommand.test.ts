@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished, vi } from "vitest";
 import { runImportContentCommand } from "./importContentCommand";
-import { createImportFixture, createItemsCsv } from "./testing/createImportFixture";
+import { createImportFixture, createItemsCsv } from "../../testing/createImportFixture";
 
 async function runCommand(files: Record<string, string>, args?: string[]) {
   const { context, directory } = createImportFixture(files);

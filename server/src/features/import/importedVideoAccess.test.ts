@@ -2,8 +2,8 @@ import { readFileSync } from "node:fs";
 import request from "supertest";
 import { expect, it } from "vitest";
 import { grantPlan } from "../entitlement/planGrants";
-import { createClip } from "../transcoding/testing/testClips";
-import { createImportFixture, createItemsCsv } from "./testing/createImportFixture";
+import { createClip } from "../../testing/testClips";
+import { createImportFixture, createItemsCsv } from "../../testing/createImportFixture";
 
 async function importPaidVideo() {
   const fixture = createImportFixture({ "items.csv": createItemsCsv("a.mov"), "a.mov": readFileSync(createClip()) });

@@ -63,7 +63,7 @@ function parseRecords(text: string, delimiter: string, maxRecordCount: number): 
   }
 }
 
-/** Reads a table as spreadsheets save it: any of three delimiters, any header case, title rows and blank rows. */
+/** Reads a table as spreadsheets save it, detecting the delimiter and skipping title rows and blank rows. */
 export function parseCsvTable(text: string, { required, optional }: CsvColumns): CsvTable {
   const { delimiter, index: headerIndex, names } = findHeader(text, required);
   const knownNames = [...required, ...optional];

@@ -6,7 +6,7 @@ import { join } from "node:path";
 import { expect, it, onTestFinished } from "vitest";
 import { createTemporaryDirectory } from "../../testing/createTemporaryDirectory";
 import { createInputArguments, runMediaTool } from "./runMediaTool";
-import { createClip, readEntries, SMALL_CLIP } from "./testing/testClips";
+import { createClip, readEntries, SMALL_CLIP } from "../../testing/testClips";
 
 const REFUSAL = "is not an MP4, MOV";
 

@@ -1,7 +1,7 @@
 import { readFileSync, statSync, truncateSync, writeFileSync } from "node:fs";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createTemporaryDirectory } from "../../testing/createTemporaryDirectory";
-import { createClip, decodeClip, readEntries, readFirstPixel, SMALL_CLIP } from "./testing/testClips";
+import { createClip, decodeClip, readEntries, readFirstPixel, SMALL_CLIP } from "../../testing/testClips";
 import { MAX_VIDEO_SIZE_BYTES, transcodeVideo, type TranscodeOptions } from "./transcodeVideo";
 
 async function transcode(inputPath: string, options?: TranscodeOptions) {

@@ -2,8 +2,8 @@ import { readFileSync, symlinkSync, writeFileSync } from "node:fs";
 import { join, relative } from "node:path";
 import { describe, expect, it } from "vitest";
 import { createTemporaryDirectory } from "../../../testing/createTemporaryDirectory";
-import { createClip } from "../../transcoding/testing/testClips";
-import { createImportFixture, createItemsCsv, createPng } from "../testing/createImportFixture";
+import { createClip } from "../../../testing/testClips";
+import { createImportFixture, createItemsCsv, createPng } from "../../../testing/createImportFixture";
 
 const SLOT_ROW = { grips: "Both wrists", partner: "Tail", turn: "None", key: "" };
 

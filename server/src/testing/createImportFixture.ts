@@ -1,12 +1,12 @@
 import { existsSync, mkdirSync, readdirSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import sharp from "sharp";
-import { createTemporaryDirectory } from "../../../testing/createTemporaryDirectory";
-import { createTestServer, type TestServer } from "../../../testing/createTestServer";
-import type { ItemRecord } from "../../catalogue/itemRecord";
-import { findItemRecord } from "../../catalogue/itemStore";
-import { getMediaDirectory } from "../../media/mediaFiles";
-import { importContent, type ImportOptions } from "../importContent";
+import { createTemporaryDirectory } from "./createTemporaryDirectory";
+import { createTestServer, type TestServer } from "./createTestServer";
+import type { ItemRecord } from "../features/catalogue/itemRecord";
+import { findItemRecord } from "../features/catalogue/itemStore";
+import { getMediaDirectory } from "../features/media/mediaFiles";
+import { importContent, type ImportOptions } from "../features/import/importContent";
 
 type FileContents = Record<string, string | Buffer>;
 

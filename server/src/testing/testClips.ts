@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { join } from "node:path";
-import { createTemporaryDirectory } from "../../../testing/createTemporaryDirectory";
+import { createTemporaryDirectory } from "./createTemporaryDirectory";
 
 /** `options` is split at spaces; each of `paths` is passed whole. */
 function runTool(tool: string, options: string, ...paths: string[]): Buffer {
