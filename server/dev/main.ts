@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 import { z } from "zod";
 import { runEntryPoint, waitForShutdownSignal } from "../src/composition/processLifecycle";
 import { parseInput } from "../src/http/parseInput";
+import { loadStarterLibrary } from "./sample-data/loadStarterLibrary";
 import { seedSampleData, TEST_LOGINS } from "./sample-data/seedSampleData";
 import { startDevServer } from "./startDevServer";
 
@@ -22,7 +23,10 @@ await runEntryPoint(async () => {
     port: parseInput(z.coerce.number().int().min(0).max(65_535), flags.port, "--port"),
     listensOnAllInterfaces: !flags.localhost,
     dataDirectory: flags["in-memory"] ? undefined : DATA_DIRECTORY,
-    seedData: seedSampleData,
+    seedData: async (context) => {
+      await loadStarterLibrary(context);
+      await seedSampleData(context);
+    },
     onEmail: ({ to, subject, text }) => console.log(`\nEmail to ${to}: ${subject}\n${text}\n`),
   });
   console.log("Test logins (each sign-in code is printed here):");
