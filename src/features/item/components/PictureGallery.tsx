@@ -1,0 +1,48 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import type { Schemas } from "../../../api/types";
+import { createPicturePage } from "../../media/components/createPicturePage";
+import { MediaImage } from "../../media/components/MediaImage";
+import { PictureViewer } from "../../media/components/PictureViewer";
+import { Figure, PictureFrame } from "./Figure";
+
+interface PictureGalleryProps {
+  pictures: Schemas["Picture"][];
+  header: ReactElement;
+}
+
+export function PictureGallery({ pictures, header }: PictureGalleryProps): ReactElement {
+  const [openIndex, setOpenIndex] = useState<number>();
+  return (
+    <>
+      <FlashList
+        data={pictures}
+        ListHeaderComponent={header}
+        contentContainerStyle={{ padding: 16, paddingBottom: 24 }}
+        renderItem={({ item: { mediaKey, caption, width, height }, index }) => (
+          <View className="pt-5">
+            <Figure caption={caption}>
+              <PictureFrame aspectRatio={width / height}>
+                <MediaImage
+                  mediaKey={mediaKey}
+                  accessibilityLabel={`Picture ${index + 1} of ${pictures.length}`}
+                  onPress={() => setOpenIndex(index)}
+                />
+              </PictureFrame>
+            </Figure>
+          </View>
+        )}
+      />
+      {openIndex !== undefined && (
+        <PictureViewer
+          pages={pictures.map(({ mediaKey, caption, width, height }) =>
+            createPicturePage(mediaKey, caption, width / height),
+          )}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(undefined)}
+        />
+      )}
+    </>
+  );
+}

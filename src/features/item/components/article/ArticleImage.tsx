@@ -1,0 +1,48 @@
+import { useContext, useState, type ReactElement } from "react";
+import { createPicturePage } from "../../../media/components/createPicturePage";
+import { MediaImage } from "../../../media/components/MediaImage";
+import { PictureViewer } from "../../../media/components/PictureViewer";
+import { parseImageSource } from "../../core/parseImageSource";
+import { Figure, PictureFrame } from "../Figure";
+import { ArticleText, TextFormatContext } from "./ArticleText";
+import { FormationFigure } from "./FormationFigure";
+
+const DEFAULT_ASPECT_RATIO = 4 / 3;
+
+/** Shows only the caption for an unsupported source, and inside text such as a heading or a table cell. */
+export function ArticleImage({ source, caption }: { source: string; caption: string }): ReactElement {
+  const isInsideText = useContext(TextFormatContext) !== undefined;
+  const image = parseImageSource(source);
+  if (!image || isInsideText) return <ArticleText format={{ color: "secondary" }}>{caption}</ArticleText>;
+  return (
+    <Figure caption={caption}>
+      {image.kind === "media" ? (
+        <ArticlePicture mediaKey={image.mediaKey} caption={caption} />
+      ) : (
+        <FormationFigure discipline={image.discipline} code={image.code} />
+      )}
+    </Figure>
+  );
+}
+
+function ArticlePicture({ mediaKey, caption }: { mediaKey: string; caption: string }): ReactElement {
+  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  return (
+    <PictureFrame aspectRatio={aspectRatio}>
+      <MediaImage
+        mediaKey={mediaKey}
+        accessibilityLabel={caption || "Picture"}
+        onLoad={setAspectRatio}
+        onPress={() => setIsViewerOpen(true)}
+      />
+      {isViewerOpen && (
+        <PictureViewer
+          pages={[createPicturePage(mediaKey, caption, aspectRatio)]}
+          initialIndex={0}
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
+    </PictureFrame>
+  );
+}

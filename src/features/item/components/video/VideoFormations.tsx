@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import type { ContentItem } from "../../../../api/types";
+import { FormationDiagram } from "../../../../components/formations/FormationDiagram";
+import { ListRow } from "../../../../components/ListRow";
+import { RowGroup } from "../../../../components/RowGroup";
+import { SectionHeader } from "../../../../components/SectionHeader";
+import { useFormations } from "../../../catalogue/hooks/useFormations";
+
+/** Lists the video's formations in the order in which they are flown. */
+export function VideoFormations({ item }: { item: ContentItem }): ReactElement | null {
+  const formations = useFormations(item.discipline);
+  if (item.formationCodes.length === 0) return null;
+  return (
+    <View className="mt-2 gap-3">
+      <SectionHeader title={item.formationCodes.length === 1 ? "Formation" : "Formations"} />
+      <RowGroup>
+        {item.formationCodes.map((code, index) => {
+          const formation = formations.find((candidate) => candidate.code === code);
+          if (!formation) return <ListRow key={index} title={code} />;
+          return (
+            <ListRow
+              key={index}
+              title={`${code} · ${formation.name}`}
+              subtitle={formation.kind === "block" ? "Block" : "Random"}
+              leading={<FormationDiagram formation={formation} size={56} />}
+            />
+          );
+        })}
+      </RowGroup>
+    </View>
+  );
+}
