@@ -1,1 +1,15 @@
-export { LibraryScreen as default } from "../../../src/features/library/components/LibraryScreen";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { LibraryScreen } from "../../../src/features/library/components/LibraryScreen";
+
+export default function LibraryRoute(): ReactElement {
+  // A parameter that a link repeats arrives as an array.
+  const { query, formationCode, discipline } = useLocalSearchParams();
+  return (
+    <LibraryScreen
+      query={query?.toString()}
+      formationCode={formationCode?.toString()}
+      discipline={discipline?.toString()}
+    />
+  );
+}

@@ -1,10 +1,67 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
+import { View } from "react-native";
+import { DisciplineToggle } from "../../../components/DisciplineToggle";
 import { Screen } from "../../../components/Screen";
+import { usePreferences } from "../../../services/usePreferences";
+import { SyncFailureNotice } from "../../catalogue/components/SyncFailureNotice";
+import { useCatalogue } from "../../catalogue/hooks/useCatalogue";
+import { hasActiveFilters } from "../core/libraryFilters";
+import { useLibraryFilters, type LibraryLink } from "../hooks/useLibraryFilters";
+import { useLibraryItems } from "../hooks/useLibraryItems";
+import { FilterChips } from "./FilterChips";
+import { LibraryEmptyState } from "./LibraryEmptyState";
+import { LibraryList } from "./LibraryList";
+import { ResultSummary } from "./ResultSummary";
+import { SearchField } from "./SearchField";
+import { SectionTabs } from "./SectionTabs";
 
-export function LibraryScreen(): ReactElement {
+export function LibraryScreen(link: LibraryLink): ReactElement {
+  const [{ discipline }, savePreferences] = usePreferences();
+  const { hasData } = useCatalogue();
+  const { filters, onChange, onClear } = useLibraryFilters(link);
+  // Typing stays responsive while the new rows render.
+  const listFilters = useDeferredValue(filters);
+  const { items, isSectionEmpty } = useLibraryItems(discipline, listFilters);
+  const isFiltered = hasActiveFilters(listFilters);
+
   return (
-    <Screen isTab title="Library">
-      {null}
+    <Screen
+      isTab
+      isScrollable={false}
+      title="Library"
+      actions={<DisciplineToggle value={discipline} onChange={(value) => savePreferences({ discipline: value })} />}
+    >
+      <View className="px-4 pb-1 pt-3">
+        <SearchField
+          value={filters.query}
+          isFocusRequested={link.query === ""}
+          onChange={(query) => onChange({ query })}
+        />
+      </View>
+      <SectionTabs value={filters.section} onChange={(section) => onChange({ section })} />
+      <LibraryList
+        items={items}
+        hasSectionHeadings={!isFiltered && listFilters.section === null}
+        scrollResetKey={JSON.stringify([discipline, listFilters])}
+        header={
+          <View className="gap-1.5 pt-2">
+            {hasData && (isFiltered || !isSectionEmpty) && (
+              <FilterChips discipline={discipline} filters={filters} onChange={onChange} />
+            )}
+            <SyncFailureNotice />
+            {isFiltered && items.length > 0 && <ResultSummary resultCount={items.length} onClear={onClear} />}
+          </View>
+        }
+        emptyState={
+          <LibraryEmptyState
+            discipline={discipline}
+            isSectionEmpty={isSectionEmpty}
+            filters={listFilters}
+            onChange={onChange}
+            onClear={onClear}
+          />
+        }
+      />
     </Screen>
   );
 }

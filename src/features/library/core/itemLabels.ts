@@ -26,6 +26,8 @@ export const SECTION_LABELS: Record<ItemSection, string> = {
   training: "Training",
 };
 
+export const SECTIONS = Object.keys(SECTION_LABELS) as ItemSection[];
+
 /** A video tagged `animation` is labelled so, and never passes for footage. */
 export function getTypeLabel({ type, tags }: Pick<ContentItem, "type" | "tags">): string {
   const isAnimation = type === "video" && tags.some((tag) => tag.toLowerCase() === "animation");

@@ -1,0 +1,40 @@
+import type { ContentItem } from "../../../api/types";
+import { getFormationCodeRank } from "../../../core/compareFormationCodes";
+import { SECTIONS, type ItemLevel, type ItemType } from "./itemLabels";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const MAX_DAY_NUMBER = 999_999;
+
+const RANK_BY_LEVEL: Record<ItemLevel, number> = { beginner: 0, all: 1, advanced: 2 };
+const RANK_BY_TYPE: Record<ItemType, number> = { article: 0, video: 1, continuity_plan: 2, pictures: 3, chart: 4 };
+
+function padNumber(value: number | string): string {
+  return String(value).padStart(6, "0");
+}
+
+function getRanksWithinSection({ section, type, level, formationCodes, publishedAt }: ContentItem): number[] {
+  if (section === "training") return [MAX_DAY_NUMBER - Math.floor(Date.parse(publishedAt) / DAY_MS)];
+  const [code] = formationCodes;
+  const formationRank = code !== undefined && formationCodes.length === 1 ? getFormationCodeRank(code) : 0;
+  if (section !== "basics") return [formationRank, RANK_BY_TYPE[type], RANK_BY_LEVEL[level]];
+  return type === "article"
+    ? [RANK_BY_TYPE[type], RANK_BY_LEVEL[level], formationRank]
+    : [RANK_BY_TYPE[type], formationRank, RANK_BY_LEVEL[level]];
+}
+
+/** Comparing prepared keys avoids `Intl.Collator`, which on Android crosses into Java for every comparison. */
+function getSortKey(item: ContentItem): string {
+  const ranks = [SECTIONS.indexOf(item.section), ...getRanksWithinSection(item)];
+  return `${ranks.map(padNumber).join("")}${item.title.toLowerCase().replace(/\d+/g, padNumber)}\n${item.id}`;
+}
+
+/**
+ * Sorts by section. Basics starts with its articles, easiest first, and Training with the latest day's dives.
+ * The other sections follow the dive pool, after their general items. Ties go by title, with 2 before 10.
+ */
+export function sortLibraryItems(items: readonly ContentItem[]): ContentItem[] {
+  return items
+    .map((item) => ({ item, sortKey: getSortKey(item) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ item }) => item);
+}
