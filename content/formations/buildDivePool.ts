@@ -1,10 +1,10 @@
+import type { CompetitionClass, Formation } from "../../src/api/types";
 import { COMPETITION_CLASSES } from "./classes";
 import { listFormationKeys, loadFormation } from "./loadPool";
-import type { Formation } from "./solver/solveFormation";
 
 export interface DivePool {
   formations: Formation[];
-  classes: typeof COMPETITION_CLASSES;
+  classes: CompetitionClass[];
 }
 
 /** The content of `formations.json`. A class lists only codes that have a source, so every code in it can be drawn. */

@@ -1,7 +1,6 @@
-import type { components } from "../../src/api/schema";
+import type { CompetitionClass } from "../../src/api/types";
 import { BLOCK_CODES, RANDOM_CODES } from "./codes";
 
-type CompetitionClass = components["schemas"]["CompetitionClass"];
 type ClassSource = Omit<CompetitionClass, "formationCodes"> & { blocks: readonly (number | string)[] };
 
 const OPEN_EDITION = "FAI 2026 and USPA November 2026";

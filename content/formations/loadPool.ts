@@ -1,9 +1,11 @@
 import { readdirSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
+import type { Formation } from "../../src/api/types";
+import { DISCIPLINES } from "../../src/core/disciplines";
 import type { Discipline } from "../../src/core/formations/types";
-import { BLOCK_CODES, DISCIPLINES, RANDOM_CODES } from "./codes";
-import { solveFormation, type Formation, type PoolEntry } from "./solver/solveFormation";
+import { BLOCK_CODES, RANDOM_CODES } from "./codes";
+import { solveFormation, type PoolEntry } from "./solver/solveFormation";
 import type { FormationSource } from "./source";
 
 const CODES = [...RANDOM_CODES, ...BLOCK_CODES];

@@ -2,8 +2,8 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
 import type { Sharp } from "sharp";
+import { DISCIPLINES } from "../../src/core/disciplines";
 import { registerFonts } from "../rasterizeSvg";
-import { DISCIPLINES } from "./codes";
 import { listFormationKeys, loadFormation } from "./loadPool";
 import { createBlockSheet, createOverviewSheet } from "./review/createSheet";
 

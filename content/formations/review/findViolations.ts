@@ -3,35 +3,21 @@ import { getInterMotion } from "../../../src/core/formations/motion/getInterMoti
 import { getMotionFrame, getShapeFrame, sampleKeyframes } from "../../../src/core/formations/motion/getMotionFrame";
 import { getSlot } from "../../../src/core/formations/slots";
 import type { Discipline, Grip, Motion, Shape, Subgroup } from "../../../src/core/formations/types";
-import { normalizeDegrees } from "../../../src/core/formations/vectors";
-import { parseShape } from "../solver/parseShape";
-import { relaxShape } from "../solver/relaxShape";
 import { solveFormation, type PoolEntry } from "../solver/solveFormation";
 import type { ShapeSource, SubgroupSource } from "../source";
+import { findDriftViolations } from "./findDriftViolations";
 import { findFrameViolations, type Violation } from "./findFrameViolations";
 
 const INTER_SAMPLE_COUNT = 120;
 /** Formations are bent as they are flown, and the rules ask only for roughly the printed degrees. */
 const TURN_TOLERANCE_DEGREES = 45;
-/** A solved heading further than this from the rough one points to a wrong hand or side in a grip. */
-const HEADING_DRIFT_DEGREES = 35;
 
 function addPrefix(prefix: string, violations: readonly Violation[]): Violation[] {
   return violations.map((violation) => ({ ...violation, message: `${prefix}: ${violation.message}` }));
 }
 
-function findHeadingDrift(source: ShapeSource<string>, discipline: Discipline): Violation[] {
-  const rough = parseShape(source, discipline);
-  return relaxShape(rough).poses.flatMap((pose, slot): Violation[] => {
-    const drift = Math.round(normalizeDegrees(pose.heading - getElement(rough.poses, slot).heading));
-    if (Math.abs(drift) <= HEADING_DRIFT_DEGREES) return [];
-    const message = `${getSlot(discipline, slot).letters} turned ${drift}° from its rough pose; check the sides of its grips`;
-    return [{ rule: "source", message }];
-  });
-}
-
 function findShapeViolations(shape: Shape, source: ShapeSource<string>, discipline: Discipline): Violation[] {
-  return [...findFrameViolations(getShapeFrame(shape), discipline), ...findHeadingDrift(source, discipline)];
+  return [...findFrameViolations(getShapeFrame(shape), discipline), ...findDriftViolations(source, discipline)];
 }
 
 function isConnected(slots: readonly number[], grips: readonly Grip[]): boolean {

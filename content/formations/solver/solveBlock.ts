@@ -90,7 +90,7 @@ function parseNextSlots(source: BlockSource<string>, discipline: Discipline): nu
 /** Derives the inter from the solved `first` shape, the second shape, and each subgroup's turn. */
 export function solveBlock(source: BlockSource<string>, first: Shape, discipline: Discipline): Block {
   const subgroups = parseSubgroups(source.inter, discipline);
-  const relaxedSecond = relaxShape(parseShape(source.second, discipline));
+  const relaxedSecond = source.second === source.first ? first : relaxShape(parseShape(source.second, discipline));
   const second = roundShape(relaxedSecond, findSecondRotation(first, relaxedSecond, subgroups));
   const heldGrips = first.grips.filter(
     (grip) =>

@@ -1,12 +1,10 @@
-import type { components } from "../../../src/api/schema";
+import type { Formation } from "../../../src/api/types";
 import { getSlots } from "../../../src/core/formations/slots";
 import type { Discipline } from "../../../src/core/formations/types";
 import type { FormationSource } from "../source";
 import { parseShape } from "./parseShape";
 import { relaxShape, roundShape } from "./relaxShape";
 import { solveBlock } from "./solveBlock";
-
-export type Formation = components["schemas"]["Formation"];
 
 export interface PoolEntry {
   discipline: Discipline;

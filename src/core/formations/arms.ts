@@ -54,11 +54,14 @@ export function solveArm(pose: FlyerPose, side: Side, target: Point): Arm {
   };
 }
 
-export function getRestingArms(pose: FlyerPose): Arms {
+const RESTING_ARM = solveArm({ x: 0, y: 0, heading: 0 }, "right", RESTING_HAND);
+
+export function getRestingArm(pose: FlyerPose, side: Side): Arm {
   "worklet";
   return {
-    left: solveArm(pose, "left", getBodyPoint(pose, RESTING_HAND, "left")),
-    right: solveArm(pose, "right", getBodyPoint(pose, RESTING_HAND, "right")),
+    shoulder: getBodyPoint(pose, RESTING_ARM.shoulder, side),
+    elbow: getBodyPoint(pose, RESTING_ARM.elbow, side),
+    hand: getBodyPoint(pose, RESTING_ARM.hand, side),
   };
 }
 
@@ -87,7 +90,7 @@ export function getGripPoint(grip: Grip, poses: readonly FlyerPose[], arms: read
 /** Both arms of every flyer in `frame`. */
 export function solveArms(frame: Frame): Arms[] {
   "worklet";
-  const arms = frame.poses.map((pose) => getRestingArms(pose));
+  const arms = frame.poses.map((pose) => ({ left: getRestingArm(pose, "left"), right: getRestingArm(pose, "right") }));
   for (let pass = 0; pass < GRIP_PASS_COUNT; pass++) {
     for (const grip of frame.grips) {
       if (pass > 0 && grip.part !== "arm") continue;

@@ -1,4 +1,3 @@
-import { getElement } from "./getElement";
 import type { FlyerPose, Point, Side } from "./types";
 import { getHeading, RADIANS_PER_DEGREE, rotatePoint } from "./vectors";
 
@@ -50,28 +49,23 @@ export function getPerspectiveScale(height: number | undefined): number {
   return 1 + (height ?? 0) / CAMERA_HEIGHT;
 }
 
-/** Converts points from body coordinates to formation coordinates. */
-export function transformBodyPoints(pose: FlyerPose, points: readonly Point[]): Point[] {
-  "worklet";
-  const scale = getPerspectiveScale(pose.height);
-  const cosine = Math.cos(pose.heading * RADIANS_PER_DEGREE) * scale;
-  const sine = Math.sin(pose.heading * RADIANS_PER_DEGREE) * scale;
-  return points.map(({ x, y }) => ({ x: pose.x + x * cosine - y * sine, y: pose.y + x * sine + y * cosine }));
-}
-
 /** Converts a right-side body point, or its left counterpart, to formation coordinates. */
 export function getBodyPoint(pose: FlyerPose, point: Point, side: Side): Point {
   "worklet";
   const scale = getPerspectiveScale(pose.height);
-  const offset = rotatePoint({ x: point.x * getSideSign(side) * scale, y: point.y * scale }, pose.heading);
-  return { x: pose.x + offset.x, y: pose.y + offset.y };
+  const x = side === "right" ? point.x : -point.x;
+  const radians = pose.heading * RADIANS_PER_DEGREE;
+  const cosine = Math.cos(radians) * scale;
+  const sine = Math.sin(radians) * scale;
+  return { x: pose.x + x * cosine - point.y * sine, y: pose.y + x * sine + point.y * cosine };
 }
 
-export function getBodyCircles({ x, y, heading }: FlyerPose): Circle[] {
-  return transformBodyPoints({ x, y, heading }, BODY_CIRCLES).map((center, index) => ({
-    x: center.x,
-    y: center.y,
-    radius: getElement(BODY_CIRCLES, index).radius,
+export function getBodyCircles(pose: FlyerPose): Circle[] {
+  const { x: cosine, y: sine } = rotatePoint({ x: 1, y: 0 }, pose.heading);
+  return BODY_CIRCLES.map(({ x, y, radius }) => ({
+    x: pose.x + x * cosine - y * sine,
+    y: pose.y + x * sine + y * cosine,
+    radius,
   }));
 }
 

@@ -51,8 +51,8 @@ export function rotatePoint(point: Point, degrees: number): Point {
 /** The point at `distance` from `origin` along `heading`. */
 export function movePoint(origin: Point, heading: number, distance: number): Point {
   "worklet";
-  const offset = rotatePoint({ x: 0, y: -distance }, heading);
-  return { x: origin.x + offset.x, y: origin.y + offset.y };
+  const radians = heading * RADIANS_PER_DEGREE;
+  return { x: origin.x + Math.sin(radians) * distance, y: origin.y - Math.cos(radians) * distance };
 }
 
 export function getHeading(from: Point, to: Point): number {

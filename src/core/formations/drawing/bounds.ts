@@ -1,4 +1,5 @@
-import { getBodyCircles, getBodyPoint, RESTING_HAND, type Circle } from "../body";
+import { getRestingArm } from "../arms";
+import { getBodyCircles, type Circle } from "../body";
 import type { Frame } from "../types";
 import { toPathUnits } from "./pathData";
 
@@ -11,15 +12,15 @@ export interface Bounds {
 }
 
 const PADDING = 20;
-const RESTING_ELBOW = { x: 50, y: -40 };
+const ARM_RADIUS = 7;
 
 /** Circles that cover every flyer of `frame`, arms included. */
 export function getFrameCircles(frame: Frame): Circle[] {
   return frame.poses.flatMap((pose) => [
     ...getBodyCircles(pose),
-    ...[RESTING_HAND, RESTING_ELBOW].flatMap((point) => [
-      { ...getBodyPoint(pose, point, "left"), radius: 7 },
-      { ...getBodyPoint(pose, point, "right"), radius: 7 },
+    ...[getRestingArm(pose, "left"), getRestingArm(pose, "right")].flatMap(({ elbow, hand }) => [
+      { ...elbow, radius: ARM_RADIUS },
+      { ...hand, radius: ARM_RADIUS },
     ]),
   ]);
 }

@@ -1,13 +1,13 @@
 import type { Arm, Arms } from "../arms";
-import { getBodyPoint, getPerspectiveScale, HELMET, transformBodyPoints } from "../body";
+import { getBodyPoint, getPerspectiveScale, HELMET } from "../body";
 import type { FlyerPose, Point } from "../types";
-import { getHeading, interpolatePoint, movePoint, normalizeDegrees, RADIANS_PER_DEGREE } from "../vectors";
-import { createCirclePath, createRoundedPath, formatPoint } from "./pathData";
+import { getDistance, interpolatePoint } from "../vectors";
+import { createCirclePath, createOutlinePath, createRoundedOutline, formatPoint, type PathNode } from "./pathData";
 
 type Outline = readonly (readonly [x: number, y: number])[];
 
-function toPoints(outline: Outline): Point[] {
-  return outline.map(([x, y]) => ({ x, y }));
+function toNodes(outline: Outline): PathNode[] {
+  return createRoundedOutline(outline.map(([x, y]) => ({ x, y })));
 }
 
 function mirrorOutline(outline: Outline): Outline {
@@ -21,18 +21,19 @@ const SUIT_HALF: Outline = [
   [18, 61], [8, 45], [1, 31],
 ];
 // prettier-ignore
-const BOOTIE: Outline = [[24, 76], [32, 76], [40, 73], [42, 84], [44, 99], [36, 103], [28, 90]];
+const BOOTIE: Outline = [[22, 76], [41, 72], [42, 84], [45, 103], [32, 100]];
 // prettier-ignore
-const RIG_HALF: Outline = [[6, -31], [12, -37], [16, -33], [15, -20], [17, -6], [17, 12], [16, 20], [8, 20]];
+const RIG_HALF: Outline = [[5, -31], [16, -38], [15, -20], [18, 8], [17, 21], [6, 20]];
 // prettier-ignore
 const VISOR_HALF: Outline = [[6, -67.5], [12, -62], [15, -55], [8, -60]];
 // prettier-ignore
-const LEG_STRAP: Outline = [[4, 34], [11, 26], [22, 21], [24, 26], [14, 30], [6, 39]];
+const LEG_STRAP: Outline = [[1, 39], [10, 26], [29, 21], [13, 31]];
 
-const SUIT = toPoints([...SUIT_HALF, ...mirrorOutline(SUIT_HALF)]);
-const LEG_GEAR = [BOOTIE, LEG_STRAP].flatMap((outline) => [toPoints(outline), toPoints(mirrorOutline(outline))]);
-const GEAR = [RIG_HALF, VISOR_HALF].map((half) => toPoints([...half, ...mirrorOutline(half)]));
+const SUIT = toNodes([...SUIT_HALF, ...mirrorOutline(SUIT_HALF)]);
+const LEG_GEAR = [BOOTIE, mirrorOutline(BOOTIE), LEG_STRAP, mirrorOutline(LEG_STRAP)].flatMap(toNodes);
+const GEAR = [RIG_HALF, VISOR_HALF].flatMap((half) => toNodes([...half, ...mirrorOutline(half)]));
 const GLOVE_RADIUS = 6;
+const SLEEVE_HALF_WIDTH = { shoulder: 8.5, elbow: 6.6, wrist: 4.6 };
 
 export const RIG_CENTER = { x: 0, y: -3 };
 
@@ -43,33 +44,36 @@ export interface FigurePaths {
   gear: string;
 }
 
+/** The unit vector perpendicular to the segment from `start` to `end`. */
+function getNormal(start: Point, end: Point): Point {
+  "worklet";
+  const length = getDistance(start, end);
+  return { x: (start.y - end.y) / length, y: (end.x - start.x) / length };
+}
+
 /** A tapered sleeve. The path stays open at the shoulder, so that no outline separates it from the suit. */
 function createSleevePath({ shoulder, elbow, hand }: Arm): string {
   "worklet";
-  const upperArmHeading = getHeading(shoulder, elbow);
-  const forearmHeading = getHeading(elbow, hand);
-  const halfBend = normalizeDegrees(forearmHeading - upperArmHeading) / 2;
-  const elbowWidth = 6.8 / Math.max(0.6, Math.cos(halfBend * RADIANS_PER_DEGREE));
-  const getEdge = (normal: number): string[] => {
-    const start = movePoint(shoulder, upperArmHeading + normal, 8.5);
-    const corner = movePoint(elbow, upperArmHeading + halfBend + normal, elbowWidth);
-    const end = movePoint(hand, forearmHeading + normal, 4.6);
-    const points = [start, interpolatePoint(corner, start, 0.25), corner, interpolatePoint(corner, end, 0.25), end];
-    return points.map((point) => formatPoint(point));
-  };
-  const out = getEdge(-90);
-  const back = getEdge(90);
-  return `M${out[0]}L${out[1]}Q${out[2]} ${out[3]}L${out[4]} ${back[4]} ${back[3]}Q${back[2]} ${back[1]}L${back[0]}`;
-}
-
-function createOutlinesPath(pose: FlyerPose, outlines: readonly Point[][]): string {
-  "worklet";
-  return outlines.map((outline) => createRoundedPath(transformBodyPoints(pose, outline))).join("");
+  const upperNormal = getNormal(shoulder, elbow);
+  const lowerNormal = getNormal(elbow, hand);
+  const miterScale = 1 / Math.max(0.7, 1 + upperNormal.x * lowerNormal.x + upperNormal.y * lowerNormal.y);
+  const miter = { x: (upperNormal.x + lowerNormal.x) * miterScale, y: (upperNormal.y + lowerNormal.y) * miterScale };
+  const offset = (point: Point, normal: Point, width: number): string =>
+    formatPoint({ x: point.x + normal.x * width, y: point.y + normal.y * width });
+  const aboveElbow = interpolatePoint(elbow, shoulder, 0.3);
+  const belowElbow = interpolatePoint(elbow, hand, 0.3);
+  const { shoulder: top, elbow: middle, wrist } = SLEEVE_HALF_WIDTH;
+  return (
+    `M${offset(shoulder, upperNormal, top)}L${offset(aboveElbow, upperNormal, middle)}` +
+    `Q${offset(elbow, miter, middle)} ${offset(belowElbow, lowerNormal, middle)}L${offset(hand, lowerNormal, wrist)} ` +
+    `${offset(hand, lowerNormal, -wrist)} ${offset(belowElbow, lowerNormal, -middle)}` +
+    `Q${offset(elbow, miter, -middle)} ${offset(aboveElbow, upperNormal, -middle)}L${offset(shoulder, upperNormal, -top)}`
+  );
 }
 
 export function createSuitPath(pose: FlyerPose): string {
   "worklet";
-  return createRoundedPath(transformBodyPoints(pose, SUIT));
+  return createOutlinePath(pose, SUIT);
 }
 
 /** A belly flyer from above, as one path per paint. */
@@ -80,8 +84,8 @@ export function createFigurePaths(pose: FlyerPose, arms: Arms): FigurePaths {
   const gloves = createCirclePath(arms.left.hand, GLOVE_RADIUS) + createCirclePath(arms.right.hand, GLOVE_RADIUS);
   return {
     suit: createSuitPath(pose),
-    legGear: createOutlinesPath(pose, LEG_GEAR),
+    legGear: createOutlinePath(pose, LEG_GEAR),
     armsAndHelmet: createSleevePath(arms.left) + createSleevePath(arms.right) + helmet,
-    gear: createOutlinesPath(pose, GEAR) + gloves,
+    gear: createOutlinePath(pose, GEAR) + gloves,
   };
 }

@@ -1,7 +1,7 @@
 import { getGripHands, solveArms } from "../arms";
 import { getBodyPoint, HELMET } from "../body";
 import { getElement } from "../getElement";
-import { SLOTS } from "../slots";
+import { SLOTS, type Slot } from "../slots";
 import type { Discipline, FlyerPose, Frame } from "../types";
 import { createFigurePaths, createSuitPath, RIG_CENTER } from "./createFigurePaths";
 import { createLettersPath } from "./createLettersPath";
@@ -30,13 +30,11 @@ export function createLayerPaths(frame: Frame, discipline: Discipline, layers: r
   "worklet";
   const arms = solveArms(frame);
   const flyerPaths = frame.poses.map((pose, flyer): Record<LayerPart, string> => {
-    const { letters } = getElement<{ letters: string }>(SLOTS[discipline], flyer);
-    return {
-      ...createFigurePaths(pose, getElement(arms, flyer)),
-      letters: createLettersPath(letters, getBodyPoint(pose, RIG_CENTER, "right")),
-      shadow: isRaised(pose) ? createShadowPath(pose) : "",
-      markers: "",
-    };
+    const slot = getElement<Slot>(SLOTS[discipline], flyer);
+    const { suit, legGear, armsAndHelmet, gear } = createFigurePaths(pose, getElement(arms, flyer));
+    const letters = createLettersPath(slot.letters, getBodyPoint(pose, RIG_CENTER, "right"));
+    const shadow = isRaised(pose) ? createShadowPath(pose) : "";
+    return { shadow, suit, legGear, armsAndHelmet, gear, letters, markers: "" };
   });
   for (const grip of frame.grips) {
     if (grip.closure < MARKER_CLOSURE) continue;
@@ -44,10 +42,12 @@ export function createLayerPaths(frame: Frame, discipline: Discipline, layers: r
     for (const { slot } of getGripHands(grip)) getElement(flyerPaths, slot).markers += marker;
   }
 
-  return layers.map((layer) =>
-    layer.flyers
-      .filter((flyer) => isRaised(getElement(frame.poses, flyer)) === layer.isRaised)
-      .map((flyer) => getElement(flyerPaths, flyer)[layer.part])
-      .join(""),
-  );
+  const raisedFlags = frame.poses.map((pose) => isRaised(pose));
+  return layers.map((layer) => {
+    let path = "";
+    for (const flyer of layer.flyers) {
+      if (raisedFlags[flyer] === layer.isRaised) path += getElement(flyerPaths, flyer)[layer.part];
+    }
+    return path;
+  });
 }

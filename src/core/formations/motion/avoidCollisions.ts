@@ -49,11 +49,20 @@ function createPushWeights(progresses: readonly number[]): number[][] {
   );
 }
 
-function applyPush(subgroup: Subgroup, push: Point, weights: readonly number[], sign: number): void {
-  weights.forEach((weight, index) => {
-    subgroup.x[index] = getElement(subgroup.x, index) + sign * weight * push.x;
-    subgroup.y[index] = getElement(subgroup.y, index) + sign * weight * push.y;
+/** Moves `subgroup` by `pushes`, which has one entry per sample. */
+function applyPushes(subgroup: Subgroup, pushes: readonly Point[], pushWeights: readonly number[][]): void {
+  pushes.forEach((push, sampleIndex) => {
+    if (push.x === 0 && push.y === 0) return;
+    getElement(pushWeights, sampleIndex).forEach((weight, index) => {
+      subgroup.x[index] = (subgroup.x[index] ?? 0) + weight * push.x;
+      subgroup.y[index] = (subgroup.y[index] ?? 0) + weight * push.y;
+    });
   });
+}
+
+function addPush(total: Point, push: Point, sign: number): void {
+  total.x += sign * push.x;
+  total.y += sign * push.y;
 }
 
 /** Bends the subgroups' paths apart until flyers on the same level clear each other, or the iterations run out. */
@@ -66,6 +75,7 @@ export function avoidCollisions(motion: Motion, { sampleCount, maxIterationCount
   for (let iteration = 0, isClear = false; !isClear && iteration < maxIterationCount; iteration++) {
     isClear = true;
     const centers = progresses.map((progress) => subgroups.map((subgroup) => getCenterAt(subgroup, progress)));
+    const pushes = subgroups.map(() => progresses.map(() => ({ x: 0, y: 0 })));
     for (const encounter of encounters) {
       const { first, second, sampleIndex } = encounter;
       const sampleCenters = getElement(centers, sampleIndex);
@@ -73,9 +83,10 @@ export function avoidCollisions(motion: Motion, { sampleCount, maxIterationCount
       const push = getPush(encounter, subtractPoints(firstCenter, getElement(sampleCenters, second.subgroupIndex)));
       if (!push) continue;
       isClear = false;
-      applyPush(getElement(subgroups, first.subgroupIndex), push, getElement(pushWeights, sampleIndex), 1);
-      applyPush(getElement(subgroups, second.subgroupIndex), push, getElement(pushWeights, sampleIndex), -1);
+      addPush(getElement(getElement(pushes, first.subgroupIndex), sampleIndex), push, 1);
+      addPush(getElement(getElement(pushes, second.subgroupIndex), sampleIndex), push, -1);
     }
+    subgroups.forEach((subgroup, index) => applyPushes(subgroup, getElement(pushes, index), pushWeights));
   }
   return { ...motion, subgroups };
 }
