@@ -1,0 +1,62 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { createTestPhone } from "../../../testing/createTestPhone";
+import { renderScreen } from "../../../testing/renderScreen";
+import { AccountScreen } from "./AccountScreen";
+
+async function openAccount() {
+  const phone = createTestPhone();
+  const scope = await phone.launchSignedIn();
+  await renderScreen(<AccountScreen />, scope);
+  return { phone, getSessionStatus: () => scope.sessionManager.store.getState().status };
+}
+
+/** Presses the last match, which is the dialog's when one is open. */
+async function pressControl(role: "button" | "radio", name: string) {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+test("shows the signed-in address", async () => {
+  await openAccount();
+
+  expect(screen.getByText("user-1@example.com")).toBeOnTheScreen();
+});
+
+test("the chosen theme lasts through a restart", async () => {
+  const { phone } = await openAccount();
+
+  await pressControl("radio", "Dark");
+
+  expect(await (await phone.launch()).themeStore.load()).toBe("dark");
+});
+
+test("a theme that cannot be saved is reported and not applied", async () => {
+  const { phone } = await openAccount();
+  phone.storage.capacityBytes = 0;
+
+  await pressControl("radio", "Dark");
+
+  expect(screen.getByText(/Couldn't save to this phone/)).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "System" })).toBeChecked();
+});
+
+test("signs out only after confirmation", async () => {
+  const { getSessionStatus } = await openAccount();
+  await pressControl("button", "Sign out");
+  expect(getSessionStatus()).toBe("signed_in");
+
+  await pressControl("button", "Sign out");
+
+  expect(getSessionStatus()).toBe("signed_out");
+});
+
+test("a failed sign-out is shown in the dialog", async () => {
+  const { phone, getSessionStatus } = await openAccount();
+  jest.spyOn(phone.adapters.tokenStore, "deleteSession").mockRejectedValue(new Error("Keychain is unavailable"));
+
+  await pressControl("button", "Sign out");
+  await pressControl("button", "Sign out");
+
+  expect(screen.getByText(/Couldn't sign you out/)).toBeOnTheScreen();
+  expect(getSessionStatus()).toBe("signed_in");
+});

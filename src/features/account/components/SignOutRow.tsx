@@ -1,0 +1,34 @@
+import LogOut from "lucide-react-native/icons/log-out";
+import { useState, type ReactElement } from "react";
+import { Dialog } from "../../../components/Dialog";
+import { ListRow } from "../../../components/ListRow";
+import { Notice } from "../../../components/Notice";
+import { useServices } from "../../../composition/ServicesContext";
+
+export function SignOutRow(): ReactElement {
+  const { sessionManager } = useServices();
+  const [status, setStatus] = useState<"closed" | "confirming" | "pending" | "failed">("closed");
+
+  function signOut(): void {
+    setStatus("pending");
+    sessionManager.signOut().catch(() => setStatus("failed"));
+  }
+
+  return (
+    <>
+      <ListRow icon={LogOut} title="Sign out" trailing={null} onPress={() => setStatus("confirming")} />
+      <Dialog
+        isOpen={status !== "closed"}
+        title="Sign out?"
+        message="Your downloads, draws and results stay on this phone. You'll need a connection to sign back in."
+        confirmLabel="Sign out"
+        isDestructive
+        isConfirming={status === "pending"}
+        onConfirm={signOut}
+        onClose={() => setStatus("closed")}
+      >
+        {status === "failed" && <Notice tone="danger" message="Couldn't sign you out. Please try again." />}
+      </Dialog>
+    </>
+  );
+}
