@@ -24,34 +24,41 @@ interface Dependencies {
   reportReachability: (isReachable: boolean) => void;
 }
 
+function createResponseError({ status, headers }: Response, body: unknown): ApiError {
+  const { code = "internal_error", message = "" } = body as Partial<Schemas["ErrorResponse"]>;
+  return new ApiError(code, message, { status, retryAfterSec: Number(headers.get("Retry-After")) || undefined });
+}
+
 export function createRequestSender({ apiUrl, fetch, reportReachability }: Dependencies): SendRequest {
-  async function fetchResponse(request: ApiRequest): Promise<{ response: Response; text: string }> {
+  /** Resolves with the API's answer, and rejects when there is none. */
+  async function fetchAnswer(request: ApiRequest): Promise<string | ApiError> {
     const { path, timeoutMs = RESPONSE_TIMEOUT_MS, ...options } = request;
     const controller = new AbortController();
     let timeout = setTimeout(() => controller.abort(), timeoutMs);
     try {
       const response = await fetch(apiUrl + path, { ...options, signal: controller.signal });
       clearTimeout(timeout);
-      timeout = setTimeout(() => controller.abort(), BODY_TIMEOUT_MS);
-      if (response.status !== 204 && !response.headers.get("Content-Type")?.startsWith("application/json")) {
+      if (response.status === 204) return "";
+      if (!response.headers.get("Content-Type")?.startsWith("application/json")) {
         throw new Error(`Response with status ${response.status} is not JSON`);
       }
-      return { response, text: await response.text() };
-    } catch (cause) {
-      reportReachability(false);
-      throw new ApiError("unreachable", `${request.method} request received no answer from the API`, { cause });
+      timeout = setTimeout(() => controller.abort(), BODY_TIMEOUT_MS);
+      const text = await response.text();
+      // On Android, `text()` resolves with the part received before a dropped connection; only parsing detects that.
+      const body: unknown = JSON.parse(text);
+      return response.ok ? text : createResponseError(response, body);
     } finally {
       clearTimeout(timeout);
     }
   }
 
   return async (request) => {
-    const { response, text } = await fetchResponse(request);
+    const answer = await fetchAnswer(request).catch((cause: unknown) => {
+      reportReachability(false);
+      throw new ApiError("unreachable", `${request.method} request received no answer from the API`, { cause });
+    });
     reportReachability(true);
-    if (response.ok) return text;
-
-    const { code = "internal_error", message = "" } = JSON.parse(text) as Partial<Schemas["ErrorResponse"]>;
-    const retryAfterSec = Number(response.headers.get("Retry-After")) || undefined;
-    throw new ApiError(code, message, { status: response.status, retryAfterSec });
+    if (answer instanceof ApiError) throw answer;
+    return answer;
   };
 }

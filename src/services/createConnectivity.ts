@@ -44,7 +44,8 @@ export function createConnectivity({ networkMonitor, subscribeToForeground, prob
 
   // A success does not notify the listeners: one failing and one working route would refetch each other without end.
   function reportReachability(isReachable: boolean): void {
-    store.setState({ isOffline: !isReachable });
+    const isOffline = !isReachable;
+    if (store.getState().isOffline !== isOffline) store.setState({ isOffline });
     if (!isReachable) scheduleProbe();
   }
 

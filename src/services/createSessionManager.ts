@@ -3,7 +3,9 @@ import { ApiError, hasErrorCode } from "../api/ApiError";
 import { getResponseData, type ApiClient } from "../api/createApiClient";
 import type { Session, User } from "../api/types";
 import type { TokenStore } from "../ports/TokenStore";
+import { createSerialQueue } from "./createSerialQueue";
 import type { DeviceStorage } from "./storage/createDeviceStorage";
+import { StorageError } from "./storage/StorageError";
 
 export type SessionState =
   | { status: "restoring" | "unreadable" | "signed_out"; session?: undefined }
@@ -29,7 +31,9 @@ interface Dependencies {
 
 export function createSessionManager({ publicApi, tokenStore, deviceStorage }: Dependencies): SessionManager {
   const store = createStore<SessionState>(() => ({ status: "restoring" }));
-  let pendingRefresh: Promise<void> | undefined;
+  // Changes run one at a time, so that a refresh cannot write back a session that sign-out is deleting.
+  const enqueue = createSerialQueue();
+  const pendingRefreshByToken = new Map<string, Promise<void>>();
 
   async function restore(): Promise<void> {
     try {
@@ -47,7 +51,9 @@ export function createSessionManager({ publicApi, tokenStore, deviceStorage }: D
 
   // The new tokens are used only once stored: using one invalidates its predecessor, which the next launch would read.
   async function saveSession(session: Session): Promise<void> {
-    await tokenStore.writeSession(session);
+    await tokenStore.writeSession(session).catch((cause: unknown) => {
+      throw new StorageError("write", "session", cause);
+    });
     store.setState({ status: "signed_in", session }, true);
   }
 
@@ -58,29 +64,49 @@ export function createSessionManager({ publicApi, tokenStore, deviceStorage }: D
     if (refreshToken) publicApi.POST("/auth/sign-out", { body: { refreshToken } }).catch(() => undefined);
   }
 
-  async function rotateTokens(): Promise<void> {
-    const refreshToken = store.getState().session?.refreshToken;
-    if (!refreshToken) throw new ApiError("unauthorized", "There is no session to refresh");
+  async function discardRefusedSession(): Promise<void> {
+    // A token that stays in the keychain is harmless: the server refuses it again after the next launch.
+    await tokenStore.deleteSession().catch(() => undefined);
+    store.setState({ status: "signed_out" }, true);
+  }
+
+  /** Runs `change` in its turn, unless the session that holds `refreshToken` has ended by then. */
+  function changeSession(refreshToken: string, change: (session: Session) => Promise<void>): Promise<void> {
+    return enqueue(async () => {
+      const { session } = store.getState();
+      if (session?.refreshToken === refreshToken) await change(session);
+    });
+  }
+
+  async function rotateTokens(refreshToken: string): Promise<void> {
     try {
       const tokens = await getResponseData(publicApi.POST("/auth/refresh", { body: { refreshToken } }));
-      const { session } = store.getState();
-      if (session?.refreshToken === refreshToken) await saveSession({ ...session, ...tokens });
+      await changeSession(refreshToken, (session) => saveSession({ ...session, ...tokens }));
     } catch (error) {
-      const isCurrentSession = store.getState().session?.refreshToken === refreshToken;
-      if (isCurrentSession && hasErrorCode(error, "invalid_refresh_token")) await signOut();
+      if (hasErrorCode(error, "invalid_refresh_token")) await changeSession(refreshToken, discardRefusedSession);
       throw error;
+    } finally {
+      pendingRefreshByToken.delete(refreshToken);
     }
+  }
+
+  async function refresh(): Promise<void> {
+    const refreshToken = store.getState().session?.refreshToken;
+    if (!refreshToken) throw new ApiError("unauthorized", "There is no session to refresh");
+    if (!pendingRefreshByToken.has(refreshToken)) pendingRefreshByToken.set(refreshToken, rotateTokens(refreshToken));
+    await pendingRefreshByToken.get(refreshToken);
   }
 
   return {
     store,
-    restore,
-    signIn: saveSession,
-    signOut,
-    updateUser: async (user) => {
-      const { session } = store.getState();
-      if (session?.user.id === user.id) await saveSession({ ...session, user });
-    },
-    refresh: () => (pendingRefresh ??= rotateTokens().finally(() => (pendingRefresh = undefined))),
+    restore: () => enqueue(restore),
+    signIn: (session) => enqueue(() => saveSession(session)),
+    signOut: () => enqueue(signOut),
+    updateUser: (user) =>
+      enqueue(async () => {
+        const { session } = store.getState();
+        if (session?.user.id === user.id) await saveSession({ ...session, user });
+      }),
+    refresh,
   };
 }

@@ -9,6 +9,15 @@ interface Dependencies {
   getCurrentTime: () => Date;
 }
 
+/** A token that cannot be decoded counts as expired, so that a refresh replaces it. */
+function getExpiryTimeMs(accessToken: string): number {
+  try {
+    return (decodeJwt(accessToken).exp ?? 0) * 1000;
+  } catch {
+    return 0;
+  }
+}
+
 /** Sends requests as `userId` and as nobody else. On a 401 it refreshes once, and signs out on a second. */
 export function createUserRequestSender(
   { sendPublicRequest, sessionManager, getCurrentTime }: Dependencies,
@@ -25,8 +34,7 @@ export function createUserRequestSender(
   }
 
   return async (request) => {
-    const expiresAtMs = (decodeJwt(getAccessToken()).exp ?? 0) * 1000;
-    if (expiresAtMs <= getCurrentTime().getTime()) await sessionManager.refresh();
+    if (getExpiryTimeMs(getAccessToken()) <= getCurrentTime().getTime()) await sessionManager.refresh();
 
     const firstToken = getAccessToken();
     try {

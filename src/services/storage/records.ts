@@ -3,6 +3,9 @@ import { StorageError } from "./StorageError";
 
 /** Raise this, and migrate older records in `readRecord`, when a stored shape changes after a release. */
 const FORMAT_VERSION = 1;
+/** Android writes a larger value but cannot read it back, which would lose the record that it replaced. */
+const MAX_RECORD_BYTES = 2_000_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
 const CACHE_KEY_PATTERN = /^user\/[^/]+\/cache\//;
 
 export async function removeMatchingRecords(
@@ -26,20 +29,34 @@ export async function readRecord<Value>(storage: KeyValueStorage, key: string): 
   }
 }
 
-export async function writeRecord(storage: KeyValueStorage, key: string, value: unknown): Promise<void> {
+function serializeRecord(key: string, value: unknown): string {
+  const text = JSON.stringify({ version: FORMAT_VERSION, value });
+  const isPossiblyTooLarge = text.length * MAX_BYTES_PER_CODE_UNIT > MAX_RECORD_BYTES;
+  if (isPossiblyTooLarge && new TextEncoder().encode(text).length > MAX_RECORD_BYTES) {
+    throw new StorageError("write", key, new RangeError(`A record must be at most ${MAX_RECORD_BYTES} bytes`));
+  }
+  return text;
+}
+
+async function writeText(storage: KeyValueStorage, key: string, text: string): Promise<void> {
   try {
-    await storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }));
+    await storage.setItem(key, text);
   } catch (cause) {
     throw new StorageError("write", key, cause);
   }
 }
 
+export async function writeRecord(storage: KeyValueStorage, key: string, value: unknown): Promise<void> {
+  await writeText(storage, key, serializeRecord(key, value));
+}
+
 /** Writes a record that cannot be fetched again. When storage is full, every cache on the phone gives way to it. */
 export async function writeRecordEvictingCache(storage: KeyValueStorage, key: string, value: unknown): Promise<void> {
+  const text = serializeRecord(key, value);
   try {
-    await writeRecord(storage, key, value);
+    await writeText(storage, key, text);
   } catch {
     await removeMatchingRecords(storage, (storedKey) => CACHE_KEY_PATTERN.test(storedKey)).catch(() => undefined);
-    await writeRecord(storage, key, value);
+    await writeText(storage, key, text);
   }
 }
