@@ -147,7 +147,9 @@ describe("sign-out", () => {
     await sessionManager.signOut();
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(phone.api.requests).toMatchObject([{ path: "/auth/sign-out", body: { refreshToken: session.refreshToken } }]);
+    expect(phone.api.requests).toMatchObject([
+      { path: "/auth/sign-out", body: { refreshToken: session.refreshToken } },
+    ]);
   });
 
   test("works offline", async () => {

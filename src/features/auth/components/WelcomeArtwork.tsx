@@ -37,7 +37,13 @@ export function WelcomeArtwork(): ReactElement {
         <Svg width={size} height={size} viewBox="-100 -100 200 200" style={{ position: "absolute" }}>
           <Circle r={84} fill={colors["accent-soft"]} />
           <Path d={WORKING_TICKS_PATH} stroke={colors.accent} strokeWidth={1.8} strokeLinecap="round" />
-          <Path d={REMAINING_TICKS_PATH} stroke={colors.control} strokeWidth={1.2} strokeLinecap="round" opacity={0.6} />
+          <Path
+            d={REMAINING_TICKS_PATH}
+            stroke={colors.control}
+            strokeWidth={1.2}
+            strokeLinecap="round"
+            opacity={0.6}
+          />
         </Svg>
         <WelcomeFormation size={Math.round(size * PLATE_RATIO)} />
       </View>

@@ -3,7 +3,14 @@ import { BackHandler, Platform } from "react-native";
 import type { Session } from "../../../api/types";
 import { createDeferred } from "../../../testing/createDeferred";
 import { createTestSession } from "../../../testing/createTestPhone";
-import { advanceTimers, enterText, openCodeStep, openEmailStep, pressButton, submitEmail } from "../testing/welcomeSteps";
+import {
+  advanceTimers,
+  enterText,
+  openCodeStep,
+  openEmailStep,
+  pressButton,
+  submitEmail,
+} from "../testing/welcomeSteps";
 
 afterEach(() => jest.restoreAllMocks());
 
