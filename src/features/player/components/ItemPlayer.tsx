@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from "react";
+import type { ContentItem } from "../../../api/types";
+import { getItemSubtitle } from "../../library/core/itemLabels";
+import { useItemSource } from "../hooks/useItemSource";
+import { usePlayback } from "../hooks/usePlayback";
+import { usePlaybackSource } from "../hooks/usePlaybackSource";
+import { useSavePosition } from "../hooks/useSavePosition";
+import { ItemFailureBoundary } from "./ItemFailureBoundary";
+import { PlayerActions } from "./PlayerActions";
+import { PlayerLayout } from "./PlayerLayout";
+import { VideoSurface } from "./VideoSurface";
+
+interface ItemPlayerProps {
+  item: ContentItem;
+  startSec: number | undefined;
+  shouldAutoplay: boolean;
+}
+
+export function ItemPlayer({ item, startSec, shouldAutoplay }: ItemPlayerProps): ReactElement {
+  const playback = usePlayback({ frameRate: item.frameRate, frameCount: item.frameCount, startSec, shouldAutoplay });
+  const retry = usePlaybackSource(playback, useItemSource(item));
+  useSavePosition(playback, item.id);
+  const [isMirrored, setIsMirrored] = useState(false);
+
+  return (
+    <ItemFailureBoundary playback={playback} item={item} onRetry={retry}>
+      <PlayerLayout
+        playback={playback}
+        title={item.title}
+        subtitle={getItemSubtitle(item)}
+        actions={<PlayerActions isMirrored={isMirrored} onToggleMirror={() => setIsMirrored(!isMirrored)} />}
+      >
+        <VideoSurface playback={playback} isMirrored={isMirrored} />
+      </PlayerLayout>
+    </ItemFailureBoundary>
+  );
+}
