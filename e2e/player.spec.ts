@@ -35,9 +35,11 @@ for (const { name, frameRate, startIndex } of [
   { name: "29.97", frameRate: "30000/1001", startIndex: 30 },
   { name: "60", frameRate: "60", startIndex: 61 },
 ]) {
-  test(`30 steps forward and 30 back each show the expected frame at ${name} fps`, async (
-    { page, signIn, importNumberedClip },
-  ) => {
+  test(`30 steps forward and 30 back each show the expected frame at ${name} fps`, async ({
+    page,
+    signIn,
+    importNumberedClip,
+  }) => {
     await signIn({ path: `/player/${await importNumberedClip(frameRate)}?startSec=1.017` });
     await expectDisplayedFrame(page, startIndex);
 
@@ -83,7 +85,9 @@ test("a loop repeats between its marks at the chosen speed", async ({ page, sign
 
   const seekTargetsSec = await page.locator("video").evaluate(async (video: HTMLVideoElement) => {
     const waitForSeek = () =>
-      new Promise<number>((resolve) => video.addEventListener("seeking", () => resolve(video.currentTime), { once: true }));
+      new Promise<number>((resolve) =>
+        video.addEventListener("seeking", () => resolve(video.currentTime), { once: true }),
+      );
     return [await waitForSeek(), await waitForSeek(), await waitForSeek()];
   });
 
@@ -102,9 +106,12 @@ test("rotating keeps the paused frame", async ({ page, signIn }) => {
   expect(await getVideoState(page)).toEqual(before);
 });
 
-test("a step after the URL has expired continues in place on a new URL", async (
-  { page, api, signIn, importNumberedClip },
-) => {
+test("a step after the URL has expired continues in place on a new URL", async ({
+  page,
+  api,
+  signIn,
+  importNumberedClip,
+}) => {
   await signIn({ path: `/player/${await importNumberedClip()}?startSec=2` });
   await expectDisplayedFrame(page, 60);
   const expiredUrl = (await getVideoState(page)).url;

@@ -39,21 +39,24 @@ describe("frame stepping", () => {
   test.each([
     { frameRate: 30000 / 1001, pausedIndex: 30 },
     { frameRate: 60, pausedIndex: 61 },
-  ])("after a pause at 1.017 s, each of 30 steps forward and back is exact at $frameRate fps", async (
-    { frameRate, pausedIndex },
-  ) => {
-    await renderPlayer(createPlayerPhone({ items: [createTestVideo({ frameRate })], file: { frameRate } }));
-    await advanceTime(1017 - Math.round(getFakePlayer().currentTime * 1000));
-    await pressControl("Pause");
+  ])(
+    "after a pause at 1.017 s, each of 30 steps forward and back is exact at $frameRate fps",
+    async ({ frameRate, pausedIndex }) => {
+      await renderPlayer(createPlayerPhone({ items: [createTestVideo({ frameRate })], file: { frameRate } }));
+      await advanceTime(1017 - Math.round(getFakePlayer().currentTime * 1000));
+      await pressControl("Pause");
 
-    const displayedIndexes = [getFakePlayer().displayedFrameIndex];
-    for (let stepIndex = 0; stepIndex < 60; stepIndex++) {
-      await pressControl(stepIndex < 30 ? "Next frame" : "Previous frame");
-      displayedIndexes.push(getFakePlayer().displayedFrameIndex);
-    }
+      const displayedIndexes = [getFakePlayer().displayedFrameIndex];
+      for (let stepIndex = 0; stepIndex < 60; stepIndex++) {
+        await pressControl(stepIndex < 30 ? "Next frame" : "Previous frame");
+        displayedIndexes.push(getFakePlayer().displayedFrameIndex);
+      }
 
-    expect(displayedIndexes).toEqual(Array.from({ length: 61 }, (_, index) => pausedIndex + 30 - Math.abs(30 - index)));
-  });
+      expect(displayedIndexes).toEqual(
+        Array.from({ length: 61 }, (_, index) => pausedIndex + 30 - Math.abs(30 - index)),
+      );
+    },
+  );
 
   test("is disabled while playing", async () => {
     await renderPlayer();

@@ -78,7 +78,9 @@ export function PlayerError({ title, error, onRetry }: PlayerErrorProps): ReactE
       headerTitle={title}
       icon={TriangleAlert}
       title="Couldn't play this video"
-      message={error instanceof ApiError ? getErrorMessage(error) : "It stopped loading. Check your signal and try again."}
+      message={
+        error instanceof ApiError ? getErrorMessage(error) : "It stopped loading. Check your signal and try again."
+      }
       action={action}
     />
   );

@@ -4,7 +4,16 @@ import { clampFrameIndex, getFrameCount, getFrameIndex, getSeekTargetSec, getVal
 const PARAMETERS = { seed: 20270301, numRuns: 2000 };
 
 /** Rates as exact fractions, so that the expected frame is computed in integers. */
-const rates = fc.constantFrom([24000, 1001], [24, 1], [25, 1], [30000, 1001], [30, 1], [60000, 1001], [60, 1], [240, 1]);
+const rates = fc.constantFrom(
+  [24000, 1001],
+  [24, 1],
+  [25, 1],
+  [30000, 1001],
+  [30, 1],
+  [60000, 1001],
+  [60, 1],
+  [240, 1],
+);
 const frameIndexes = fc.nat(100_000);
 
 test("a decoder that shows the containing frame shows the requested one", () => {

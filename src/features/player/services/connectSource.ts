@@ -27,7 +27,10 @@ function isWaitingForData({ status, isBuffering }: PlaybackState): boolean {
  * Loads the source into `playback`, and resolves it again, keeping the position, when it expires, stalls or fails.
  * Returns the function that disconnects it, after which nothing reaches the native player.
  */
-export function connectSource({ player, store }: Playback, { resolveSource, getCurrentTime }: Dependencies): () => void {
+export function connectSource(
+  { player, store }: Playback,
+  { resolveSource, getCurrentTime }: Dependencies,
+): () => void {
   let currentLoadNumber = 0;
   let expiresAtMs = Infinity;
   let lastRecoveryMs = -Infinity;

@@ -1,7 +1,12 @@
 import type { VideoPlayer } from "expo-video";
 import { clampFrameIndex, getFrameIndex } from "../core/frames";
 import { getLoopRestartIndex, getNextLoop } from "../core/loop";
-import { createPlaybackStore, type PlaybackOptions, type PlaybackState, type PlaybackStore } from "./createPlaybackStore";
+import {
+  createPlaybackStore,
+  type PlaybackOptions,
+  type PlaybackState,
+  type PlaybackStore,
+} from "./createPlaybackStore";
 import { applyPosition, applyTransport } from "./nativePlayer";
 
 /** One video's state and commands. Its identity never changes; read the state with `useStore(playback.store, selector)`. */
