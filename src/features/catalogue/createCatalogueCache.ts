@@ -1,16 +1,16 @@
 import type { UserStorage } from "../../services/storage/createUserStorage";
 import { hasSameRecords, joinCatalogue, PART_NAMES, splitCatalogue, type PartRecords } from "./core/catalogueParts";
-import type { Catalogue } from "./core/mergeCatalogue";
+import type { Catalogue, SyncedCatalogue } from "./core/mergeCatalogue";
 
 interface StoredPart {
   /** The cursor of the sync that wrote this part. */
-  cursor: string | undefined;
+  cursor: string;
   records: PartRecords;
 }
 
 /** Written after the parts. It vouches for them only while each one has the cursor listed here. */
 interface Manifest {
-  cursor: string | undefined;
+  cursor: string;
   partCursors: (string | undefined)[];
 }
 
@@ -18,7 +18,7 @@ export interface CatalogueCache {
   /** Returns whatever is readable, with no cursor if any part is missing, unreadable or from an interrupted write. */
   read: () => Promise<Catalogue>;
   /** Writes the parts that differ from the stored ones. Calls must not overlap. */
-  write: (catalogue: Catalogue) => Promise<void>;
+  write: (catalogue: SyncedCatalogue) => Promise<void>;
 }
 
 export function createCatalogueCache(storage: Pick<UserStorage, "readCache" | "writeCache">): CatalogueCache {

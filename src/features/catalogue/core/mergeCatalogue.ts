@@ -9,6 +9,8 @@ export interface Catalogue {
   cursor: string | undefined;
 }
 
+export type SyncedCatalogue = Catalogue & { cursor: string };
+
 export type CatalogueChanges = Schemas["CatalogueResponse"];
 
 export const EMPTY_CATALOGUE: Catalogue = { items: [], formations: [], classes: [], cursor: undefined };
@@ -22,7 +24,7 @@ function mergeItems(items: ContentItem[], changes: CatalogueChanges): ContentIte
 }
 
 /** Applies a `/catalogue` response. Unchanged arrays and items keep their identity, which spares renders and writes. */
-export function mergeCatalogue(catalogue: Catalogue, changes: CatalogueChanges): Catalogue {
+export function mergeCatalogue(catalogue: Catalogue, changes: CatalogueChanges): SyncedCatalogue {
   const { formations, classes } = changes.isComplete || changes.formations.length > 0 ? changes : catalogue;
   const items = changes.isComplete ? changes.items : mergeItems(catalogue.items, changes);
   return { items, formations, classes, cursor: changes.cursor };
