@@ -110,13 +110,18 @@ function centerPoses(poses: readonly Pose[], scale: number): Pose[] {
   return poses.map(({ x, y, heading }) => ({ x: (x - center.x) * scale, y: (y - center.y) * scale, heading }));
 }
 
-/** Moves the rough poses of `shape` until its grips close and no bodies touch. The result is centred on the origin. */
-export function relaxShape(shape: Shape): Shape {
+/** The rough poses of `shape`, centred and scaled to centimetres. */
+export function scaleRoughPoses(shape: Shape): Pose[] {
   const totalSpacing = shape.grips.reduce(
     (sum, grip) => sum + getDistance(getElement(shape.poses, grip.slot), getElement(shape.poses, grip.targetSlot)),
     0,
   );
-  const roughPoses = centerPoses(shape.poses, (TYPICAL_GRIP_SPACING * shape.grips.length) / totalSpacing);
+  return centerPoses(shape.poses, (TYPICAL_GRIP_SPACING * shape.grips.length) / totalSpacing);
+}
+
+/** Moves the rough poses of `shape` until its grips close and no bodies touch. The result is centred on the origin. */
+export function relaxShape(shape: Shape): Shape {
+  const roughPoses = scaleRoughPoses(shape);
   const poses = roughPoses.map((pose) => ({ ...pose }));
 
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
