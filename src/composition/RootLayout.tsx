@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { EmptyState } from "../components/EmptyState";
 import { ToastProvider } from "../components/Toast";
+import { useNativeColorScheme } from "../features/account/hooks/useNativeColorScheme";
 import { COLORS_BY_SCHEME } from "../theme/colors";
 import { FONT_ASSETS } from "../theme/fonts";
 import { ThemeScope } from "../theme/ThemeScope";
@@ -18,6 +19,7 @@ export function RootLayout(): ReactElement | null {
   const sessionStatus = useStore(sessionManager.store, (state) => state.status);
   const theme = useStore(themeStore);
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  useNativeColorScheme(theme.value);
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   const isReady = (areFontsLoaded || fontError !== null) && sessionStatus !== "restoring" && theme.status !== "loading";
