@@ -120,6 +120,15 @@ test("both steps fit above the keyboard of a 320x568 phone", async ({ page }) =>
   await expect(page.getByRole("button", { name: /^Resend/ })).toBeInViewport({ ratio: 1 });
 });
 
+test("the chosen theme lasts through a restart", async ({ page, signIn }) => {
+  await signIn({ path: "/account" });
+  await page.getByRole("radio", { name: "Dark" }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole("heading", { name: "Account" })).toHaveCSS("color", "rgb(255, 255, 255)");
+});
+
 test("signing out revokes the refresh token and lasts through a restart", async ({ page, api, signIn }) => {
   await signIn({ path: "/account" });
   const revocation = page.waitForResponse("**/auth/sign-out");

@@ -1,6 +1,12 @@
 import * as Sentry from "@sentry/react-native";
 import { createCrashReporter } from "./createCrashReporter";
 
+// Importing the SDK starts an interval, which would keep Jest from exiting if it were real.
+jest.mock("@sentry/react-native", () => {
+  jest.useFakeTimers();
+  return jest.requireActual("@sentry/react-native");
+});
+
 const DSN = "http://public@127.0.0.1/1";
 
 // The real SDK runs; only its `fetch` is replaced, so nothing leaves the process.

@@ -38,7 +38,7 @@ export function PitchStep({ onSignIn }: { onSignIn: () => void }): ReactElement 
             {"Know the dive before\nthe door opens"}
           </Text>
           <Text color="secondary" className="text-center">
-            {"4-way and 8-way training that works at the dropzone, even with no signal."}
+            4-way and 8-way training that works at the dropzone, even with no signal.
           </Text>
         </View>
         {!isCompact && (

@@ -7,5 +7,5 @@ test.each([
   [3600, "60 min"],
   [3601, "2 h"],
 ])("formats %i seconds as %s", (delaySec, expected) => {
-  expect(formatDelay(delaySec)).toBe(expected);
+  expect(formatDelay(delaySec)).toBe(expected.replace(" ", "\u00a0"));
 });
