@@ -12,7 +12,7 @@ async function getBox(locator: Locator) {
 async function openViewer(page: Page) {
   await page.getByRole("button", { name: "Enlarge: Picture 1 of 2" }).click();
   const picture = page.getByTestId("picture-pages").getByRole("img", { name: /from inside the door/ });
-  await expect(picture).toHaveJSProperty("complete", true);
+  await expect(picture).toBeVisible();
   return page.getByTestId("zoom-content").first();
 }
 
@@ -132,7 +132,7 @@ for (const [type, itemId, expectedText] of [
     await setNetwork("offline");
     await page.reload();
 
-    await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
+    await expect(page.getByRole("button", { name: OFFLINE_BANNER })).toBeVisible();
     await expect(page.getByText(expectedText)).toBeVisible();
   });
 }

@@ -9,7 +9,7 @@ const ILLUSTRATED_ARTICLE = `![Each flyer holds the leg of the flyer ahead.](for
 
 ### A block has three pictures
 
-![Both pieces turn 360°.](formation:4way/6)
+![Both pieces turn 360°.](formation:4way/21)
 
 - A list item with _emphasis_ that is long enough to wrap on a small phone
   - A nested item, with <b>raw HTML</b>
@@ -56,6 +56,8 @@ test("illustrated article", async ({ page, signIn }) => {
   await captureScreen(page, "item-article-figures");
   await scrollToText(page, "A block has three pictures");
   await captureScreen(page, "item-article-block");
+  await page.getByRole("button", { name: "Enlarge: diagram of 21, Inter" }).click();
+  await captureScreen(page, "item-diagram-viewer");
 });
 
 test("pictures", async ({ page, signIn, setNetwork }) => {
@@ -63,6 +65,7 @@ test("pictures", async ({ page, signIn, setNetwork }) => {
   await expect(page.getByRole("img", { name: "Picture 1 of 2" })).toBeVisible();
   await captureScreen(page, "item-pictures");
   await page.getByRole("button", { name: "Enlarge: Picture 2 of 2" }).click();
+  await expect(page.getByRole("img", { name: /from outside the door/ })).toBeVisible();
   await captureScreen(page, "item-picture-viewer");
   await setNetwork("offline");
   await page.reload();

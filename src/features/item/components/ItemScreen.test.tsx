@@ -84,7 +84,7 @@ test("offers Retry for an unknown item while offline", async () => {
 
   await openItem(phone);
 
-  expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Retry")).toBeOnTheScreen();
 });
 
 test("shows a skeleton while an unlocked item's body is syncing", async () => {
@@ -101,7 +101,7 @@ test("loads a missing body on Retry", async () => {
   const phone = await createSyncedPhone([PAID_ITEM], ACTIVE_ENTITLEMENT);
   phone.api.setHandler("GET /catalogue", () => Promise.reject(new Error("fetch failed")));
   await openItem(phone);
-  const retryButton = await screen.findByRole("button", { name: "Retry" });
+  const retryButton = await screen.findByLabelText("Retry");
   serveCatalogue(phone.api, { items: [{ ...PAID_ITEM, body: BODY }], cursor: "2" });
 
   fireEvent.press(retryButton);

@@ -33,6 +33,7 @@ export function PictureViewer({ pages, initialIndex, onClose }: PictureViewerPro
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<ViewerPage>>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
+  const [pageHeight, setPageHeight] = useState(0);
   const [isZoomed, setIsZoomed] = useState(false);
   const [zoomResetCount, setZoomResetCount] = useState(0);
 
@@ -78,14 +79,15 @@ export function PictureViewer({ pages, initialIndex, onClose }: PictureViewerPro
             showsHorizontalScrollIndicator={false}
             scrollEnabled={!isZoomed}
             data={pages}
-            extraData={zoomResetCount}
+            extraData={[zoomResetCount, pageHeight]}
+            onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}
             initialScrollIndex={initialIndex}
             initialNumToRender={1}
             windowSize={3}
             getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
             onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
             renderItem={({ item: page }) => (
-              <View style={{ width, flexGrow: 1 }}>
+              <View style={{ width, height: pageHeight }}>
                 <ZoomableView key={zoomResetCount} contentAspectRatio={page.aspectRatio} onZoomChange={setIsZoomed}>
                   {page.content}
                 </ZoomableView>

@@ -70,7 +70,7 @@ test("says so when a formation is not in the catalogue", async () => {
 
 test("loads a picture by its media key", async () => {
   const phone = await renderArticle("![The door](media:door.jpg)");
-  await screen.findByText("Retry");
+  await screen.findByText("Not saved on this phone yet");
   expect(phone.api.requests.map(({ path }) => path)).toContain("/media/door.jpg");
 });
 

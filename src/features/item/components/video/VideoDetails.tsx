@@ -17,13 +17,12 @@ export function VideoDetails({ item }: { item: ContentItem }): ReactElement {
   return (
     <View className="gap-4" onLayout={handleLayout}>
       <Touchable accessibilityLabel="Play" onPress={() => openPlayer(item.id)}>
-        <ItemThumbnail item={item} width={width} />
-        {/* In a corner, because the formation is in the centre of the poster. */}
-        <ThemeScope
-          scheme="dark"
-          className="absolute bottom-3 left-3 h-14 w-14 items-center justify-center rounded-full bg-background pl-0.5"
-        >
-          <Icon icon={Play} size={26} />
+        {/* Without a duration the thumbnail draws no badge over the poster; the heading shows it. */}
+        <ItemThumbnail item={{ ...item, durationSec: null }} width={width} />
+        <ThemeScope scheme="dark" className="absolute inset-0 items-center justify-center">
+          <View className="h-14 w-14 items-center justify-center rounded-full border-2 border-white bg-background pl-0.5">
+            <Icon icon={Play} size={24} />
+          </View>
         </ThemeScope>
       </Touchable>
       <ItemHeading item={item} />
