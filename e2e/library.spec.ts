@@ -17,19 +17,29 @@ function getSavedText(page: Page): Promise<string> {
   return page.evaluate(() => Object.values(localStorage).join());
 }
 
-test("Acceptance check 2: a free user who opens a locked block video gets the Paywall and no playback", async ({ page, signIn, api }) => {
+test("Acceptance check 2: a free user who opens a locked block video gets the Paywall and no playback", async ({
+  page,
+  signIn,
+  api,
+}) => {
   await signIn({ path: "/library" });
   await page.getByRole("tab", { name: "Blocks" }).click();
   await selectFilter(page, "type", "Video");
 
-  await page.getByRole("button", { name: /, Locked$/ }).first().click();
+  await page
+    .getByRole("button", { name: /, Locked$/ })
+    .first()
+    .click();
 
   await expect(page.getByRole("heading", { name: "Unlock the whole library" })).toBeVisible();
   await expect(page.locator("video")).toHaveCount(0);
   expect((await api.listRequests()).filter(({ path }) => path.startsWith("/media"))).toEqual([]);
 });
 
-test("Acceptance check 12: donut with the advanced filter lists only advanced matches, and clearing restores the list", async ({ page, signIn }) => {
+test("Acceptance check 12: donut with the advanced filter lists only advanced matches, and clearing restores the list", async ({
+  page,
+  signIn,
+}) => {
   // Tall enough to render every row.
   await page.setViewportSize({ width: 390, height: 12_000 });
   await signIn({ path: "/library" });
@@ -63,7 +73,11 @@ test("search works after a cold start offline", async ({ page, signIn, setNetwor
   await expect(getItemRows(page)).toHaveText([new RegExp(FREE_ARTICLE)]);
 });
 
-test("saved content shows before a request to a silent server times out, and stays after it", async ({ page, signIn, api }) => {
+test("saved content shows before a request to a silent server times out, and stays after it", async ({
+  page,
+  signIn,
+  api,
+}) => {
   await signIn({ path: "/library" });
   await waitForSavedCatalogue(page);
   await api.addFault({ pathPrefix: "/", kind: "hang" });

@@ -8,7 +8,10 @@ async function omitItems(page: Page, isOmitted: (item: Schemas["ContentItem"]) =
   await page.route("**/catalogue", async (route) => {
     const response = await route.fetch();
     const catalogue: Schemas["CatalogueResponse"] = await response.json();
-    await route.fulfill({ response, json: { ...catalogue, items: catalogue.items.filter((item) => !isOmitted(item)) } });
+    await route.fulfill({
+      response,
+      json: { ...catalogue, items: catalogue.items.filter((item) => !isOmitted(item)) },
+    });
   });
 }
 
@@ -20,10 +23,10 @@ test("browsing, searching and filtering", async ({ page, signIn }) => {
   await captureScreen(page, "library");
   await page.getByRole("button", { name: "Filter by formation" }).click();
   await captureScreen(page, "library-formation-sheet");
-  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Close", exact: true }).click();
   await page.getByRole("button", { name: "Filter by type" }).click();
   await captureScreen(page, "library-type-sheet");
-  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Close", exact: true }).click();
   await getSearchField(page).fill("donut");
   await captureScreen(page, "library-search");
   await selectFilter(page, "type", "Exit chart");
@@ -34,7 +37,10 @@ test("locked items", async ({ page, signIn }) => {
   await signIn({ path: "/library" });
   await page.getByRole("tab", { name: "Blocks" }).click();
   await captureScreen(page, "library-locked");
-  await page.getByRole("button", { name: /Animation.*Locked$/ }).first().click();
+  await page
+    .getByRole("button", { name: /Animation.*Locked$/ })
+    .first()
+    .click();
   await expect(page.getByText("Unlock the whole library")).toBeVisible();
   await captureScreen(page, "paywall");
 });
@@ -43,7 +49,7 @@ test("a section with nothing published", async ({ page, signIn }) => {
   await omitItems(page, ({ section }) => section === "exits");
   await signIn({ path: "/library" });
   await page.getByRole("tab", { name: "Exits" }).click();
-  await expect(page.getByText("No exits yet")).toBeVisible();
+  await expect(page.getByText("No 4-way exits")).toBeVisible();
   await captureScreen(page, "library-no-exits");
 });
 
@@ -76,8 +82,10 @@ test("saved content", async ({ page, signIn, api, setNetwork }) => {
   await page.goto("/library?query=slots");
   await expect(page.getByText("Couldn't check for new content.")).toBeVisible();
   await captureScreen(page, "library-sync-failed");
+  await api.clearFaults();
   await setNetwork("offline");
   await page.goto("/library");
   await page.getByRole("tab", { name: "Blocks" }).click();
+  await expect(page.getByText("Offline – showing saved content")).toBeVisible();
   await captureScreen(page, "library-offline");
 });

@@ -19,7 +19,7 @@ function CardSkeletons(): ReactElement {
       <View className="-mr-4 flex-row gap-3 overflow-hidden">
         {[0, 1, 2].map((index) => (
           <View key={index} className="gap-2">
-            <SkeletonBlock className="h-[96px] w-[160px]" />
+            <SkeletonBlock className="h-[90px] w-[160px]" />
             <SkeletonBlock className="h-4 w-32" />
             <SkeletonBlock className="h-3 w-20" />
           </View>

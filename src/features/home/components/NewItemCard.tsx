@@ -12,7 +12,6 @@ import { useOpenItem } from "../../library/hooks/useOpenItem";
 import { useCanAccessItem } from "../../subscription/hooks/useCanAccessItem";
 
 const CARD_WIDTH = 160;
-const THUMBNAIL_HEIGHT = 96;
 
 export function NewItemCard({ item }: { item: ContentItem }): ReactElement {
   const openItem = useOpenItem();
@@ -23,7 +22,7 @@ export function NewItemCard({ item }: { item: ContentItem }): ReactElement {
       onPress={() => openItem(item)}
       style={{ width: CARD_WIDTH }}
     >
-      <ItemThumbnail item={item} width={CARD_WIDTH} height={THUMBNAIL_HEIGHT} />
+      <ItemThumbnail item={item} width={CARD_WIDTH} />
       <Text variant="label" numberOfLines={2} className="mt-2">
         {item.title}
       </Text>

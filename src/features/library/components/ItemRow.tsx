@@ -28,7 +28,7 @@ export const ItemRow = memo(function ItemRow({ item, trailing }: ItemRowProps): 
         onPress={() => openItem(item)}
         className="flex-1 flex-row items-center gap-3 py-1.5"
       >
-        <ItemThumbnail item={item} width={isNarrowScreen ? 96 : 116} height={isNarrowScreen ? 62 : 72} />
+        <ItemThumbnail item={item} width={isNarrowScreen ? 104 : 124} />
         <View className="flex-1 gap-0.5">
           <Text variant="label" numberOfLines={2}>
             {item.title}

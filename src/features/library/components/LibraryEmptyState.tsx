@@ -52,8 +52,8 @@ export function LibraryEmptyState({
   const contentName = section ? CONTENT_NAME_BY_SECTION[section] : "content";
   return (
     <EmptyState
-      title={`No ${contentName} yet`}
-      message={`The coaches have not published any ${DISCIPLINE_LABELS[discipline]} ${contentName} yet.`}
+      title={`No ${DISCIPLINE_LABELS[discipline]} ${contentName}`}
+      message="The coaches have not published any yet."
       action={
         section
           ? { label: "Browse all sections", onPress: () => onChange({ section: null }) }

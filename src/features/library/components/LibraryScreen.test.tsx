@@ -102,7 +102,7 @@ test("clears an empty result and keeps the discipline", async () => {
 test("says that no exits are published", async () => {
   await renderLibrary();
   await pressControl("Exits");
-  expect(screen.getByText("The coaches have not published any 4-way exits yet.")).toBeOnTheScreen();
+  expect(screen.getByText("The coaches have not published any yet.")).toBeOnTheScreen();
 });
 
 test("opens the Paywall for a locked item", async () => {

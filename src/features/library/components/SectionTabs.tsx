@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { SECTION_LABELS, SECTIONS, type ItemSection } from "../core/itemLabels";
@@ -16,12 +16,13 @@ interface SectionTabsProps {
 
 export function SectionTabs({ value, onChange }: SectionTabsProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
   const isInSecondHalf = TABS.findIndex(({ section }) => section === value) >= TABS.length / 2;
   // On a narrow screen the tabs overflow, and this keeps the selected one in view.
   useEffect(() => {
     if (isInSecondHalf) scrollViewRef.current?.scrollToEnd();
     else scrollViewRef.current?.scrollTo({ x: 0 });
-  }, [isInSecondHalf]);
+  }, [isInSecondHalf, windowWidth]);
 
   return (
     <View role="tablist" aria-label="Sections" className="border-b border-border">

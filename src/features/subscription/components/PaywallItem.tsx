@@ -12,7 +12,7 @@ import { getItemSubtitle } from "../../library/core/itemLabels";
 export function PaywallItem({ item }: { item: ContentItem }): ReactElement {
   return (
     <Card className="flex-row items-center gap-3 p-3">
-      <ItemThumbnail item={item} width={108} height={72} />
+      <ItemThumbnail item={item} width={108} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1">
           <Icon icon={Lock} size={12} color="accent" />

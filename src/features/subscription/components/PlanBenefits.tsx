@@ -4,11 +4,7 @@ import { View } from "react-native";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 
-const BENEFITS = [
-  "Every block, random and training video",
-  "Downloads for days with no signal",
-  "New content as the coaches release it",
-];
+const BENEFITS = ["Every video, frame by frame", "Downloads for the dropzone", "New content as it is released"];
 
 export function PlanBenefits(): ReactElement {
   return (
