@@ -9,6 +9,17 @@ async function getBox(locator: Locator) {
   return box;
 }
 
+/** `getFingerXs` returns each finger's x coordinate at a progress from 0 to 1. */
+async function dragFingers(page: Page, getFingerXs: (progress: number) => number[]) {
+  const stepCount = 20;
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= stepCount; step += 1) {
+    const touchPoints = getFingerXs(step / stepCount).map((x, id) => ({ x, y: 400, id }));
+    await session.send("Input.dispatchTouchEvent", { type: step === 0 ? "touchStart" : "touchMove", touchPoints });
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
 async function openViewer(page: Page) {
   await page.getByRole("button", { name: "Enlarge: Picture 1 of 2" }).click();
   const picture = page.getByTestId("picture-pages").getByRole("img", { name: /from inside the door/ });
@@ -58,10 +69,7 @@ test("a double tap zooms a picture, and a drag stops at its edge", async ({ page
   await content.dblclick({ delay: 30 });
   await expect.poll(async () => (await getBox(content)).width).toBeCloseTo(390 * 2.5);
 
-  await page.mouse.move(10, 400);
-  await page.mouse.down();
-  await page.mouse.move(385, 400, { steps: 20 });
-  await page.mouse.up();
+  await dragFingers(page, (progress) => [10 + 375 * progress]);
 
   await expect.poll(async () => (await getBox(content)).x).toBeCloseTo(0);
 });
@@ -69,14 +77,8 @@ test("a double tap zooms a picture, and a drag stops at its edge", async ({ page
 test("a pinch zooms a picture", async ({ page, signIn }) => {
   await signIn({ path: "/item/4way-exit-mock-up" });
   const content = await openViewer(page);
-  const session = await page.context().newCDPSession(page);
-  const getTouchPoints = (offset: number) => [-offset, offset].map((dx, id) => ({ x: 195 + dx, y: 400, id }));
 
-  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: getTouchPoints(30) });
-  for (let offset = 40; offset <= 150; offset += 10) {
-    await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: getTouchPoints(offset) });
-  }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await dragFingers(page, (progress) => [165 - 120 * progress, 225 + 120 * progress]);
 
   await expect.poll(async () => (await getBox(content)).width).toBeGreaterThan(390 * 2);
 });
