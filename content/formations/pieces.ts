@@ -23,6 +23,15 @@ export function takeBothWrists<Slot extends string>(first: Slot, second: Slot): 
   return [`${first} left > ${second} right wrist`, `${first} right > ${second} left wrist`];
 }
 
+/** `left` and `right` face in behind `front`, hold each other's wrist, and each take the leg of `front` on their side. */
+export function takeTriangle<Slot extends string>(front: Slot, left: Slot, right: Slot): GripSource<Slot>[] {
+  return [
+    `${left} left > ${front} left leg`,
+    `${right} right > ${front} right leg`,
+    `${left} right > ${right} left wrist`,
+  ];
+}
+
 function listRingPairs<Slot extends string>(slots: readonly Slot[]): [Slot, Slot][] {
   return slots.map((slot, index) => [slot, getElement(slots, (index + 1) % slots.length)]);
 }

@@ -1,4 +1,4 @@
-import { takeBothWrists } from "../pieces";
+import { takeBothWrists, takeTriangle } from "../pieces";
 import type { FourWaySlot, RandomSource } from "../source";
 
 export const source: RandomSource<FourWaySlot> = {
@@ -6,6 +6,6 @@ export const source: RandomSource<FourWaySlot> = {
     name: "Unipod",
     keys: ["IC"],
     poses: { P: [-1, -15, 215], OC: [-5, -4, 5], IC: [7, 6, 280], T: [-4, 14, 5] },
-    grips: [...takeBothWrists("P", "OC"), "IC right > OC right leg", "T left > OC left leg", "T right > IC left wrist"],
+    grips: [...takeBothWrists("P", "OC"), ...takeTriangle("OC", "T", "IC")],
   },
 };

@@ -1,0 +1,28 @@
+import { takeCompressed } from "../pieces";
+import type { BlockSource, FourWaySlot, GripSource } from "../source";
+
+const pieceGrips: GripSource<FourWaySlot>[] = [
+  "IC left > OC right leg",
+  "T left > OC left leg",
+  "T right > IC left leg",
+];
+
+export const source: BlockSource<FourWaySlot> = {
+  first: {
+    name: "Side Flake Opal",
+    keys: ["IC"],
+    poses: { P: [1, -10, 90], OC: [-9, 3, 265], IC: [2, -3, 270], T: [4, 8, 335] },
+    grips: [...pieceGrips, ...takeCompressed("P", "IC", "right")],
+  },
+  inter: [
+    { slots: ["P"], turn: 540 },
+    { slots: ["OC", "IC", "T"], turn: 180 },
+  ],
+  second: {
+    name: "Turf",
+    keys: ["P"],
+    poses: { P: [0, -8, 270], OC: [6, 0, 50], IC: [0, 8, 90], T: [-5, 0, 140] },
+    grips: [...pieceGrips, "P left > T left leg", "OC left > P left leg"],
+  },
+  nextSlots: { P: "OC", OC: "P" },
+};
