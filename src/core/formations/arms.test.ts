@@ -3,9 +3,11 @@ import { solveArm, solveArms } from "./arms";
 import { ARM_REACH, getBodyPoint, SHOULDER } from "./body";
 import { getShapeFrame } from "./motion/getMotionFrame";
 import { STAR_SHAPE } from "./testing/testFormations";
+import type { Grip } from "./types";
 import { getDistance, movePoint } from "./vectors";
 
 const POSE = { x: 0, y: 0, heading: 0 };
+const ARM_GRIP: Grip = { slot: 1, hand: "left", targetSlot: 0, side: "right", part: "arm" };
 
 test("a hand reaches any target within reach", () => {
   const degrees = fc.integer({ min: -360, max: 360 });
@@ -33,4 +35,17 @@ test("elbows bend outward", () => {
 test("both hands of a wrist grip meet", () => {
   const arms = solveArms(getShapeFrame(STAR_SHAPE));
   expect(getDistance(arms[1].left.hand, arms[0].right.hand)).toBeCloseTo(0);
+});
+
+test("an arm grip from the side is on the elbow", () => {
+  const arms = solveArms(getShapeFrame({ poses: [POSE, { x: 120, y: -80, heading: 270 }], grips: [ARM_GRIP] }));
+  expect(getDistance(arms[1].left.hand, arms[0].right.elbow)).toBeCloseTo(0);
+});
+
+test("an arm grip from the front is on the forearm, nearer to the hand than to the elbow", () => {
+  const arms = solveArms(getShapeFrame({ poses: [POSE, { x: 0, y: -130, heading: 180 }], grips: [ARM_GRIP] }));
+  const { elbow, hand } = arms[0].right;
+  const [elbowDistance, handDistance] = [elbow, hand].map((joint) => getDistance(arms[1].left.hand, joint));
+  expect(elbowDistance + handDistance).toBeCloseTo(getDistance(elbow, hand));
+  expect(handDistance).toBeLessThan(elbowDistance);
 });

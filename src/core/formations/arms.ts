@@ -13,10 +13,12 @@ import { getElement } from "./getElement";
 import type { FlyerPose, Frame, Grip, Point, Side } from "./types";
 import {
   clamp,
+  easeBetween,
   getDistance,
   getHeading,
   interpolatePoint,
   movePoint,
+  normalizeDegrees,
   RADIANS_PER_DEGREE,
   rotatePoint,
   subtractPoints,
@@ -34,6 +36,8 @@ export type Arms = Record<Side, Arm>;
 const FORESHORTENING_DISTANCE = 52;
 /** An arm grip follows an elbow that may itself be reaching for a grip; repeated passes converge. */
 const GRIP_PASS_COUNT = 3;
+/** An arm grip slides from the elbow down `fraction` of the forearm as the flyers' headings go from side-on to opposed. */
+const FOREARM_GRIP = { fraction: 0.55, startDegrees: 125, endDegrees: 160 };
 
 /** Two-bone inverse kinematics with the elbow outward. The hand stops short of a `target` that is out of reach. */
 export function solveArm(pose: FlyerPose, side: Side, target: Point): Arm {
@@ -78,11 +82,21 @@ function getNearestLegPoint(pose: FlyerPose, side: Side, point: Point): Point {
   return getBodyPoint(pose, { x: LEG_GRIPPER.x, y: clamp(bodyY, LEG_GRIPPER.kneeY, LEG_GRIPPER.ankleY) }, side);
 }
 
+function getArmGripPoint({ elbow, hand }: Arm, headingDifference: number): Point {
+  "worklet";
+  const { fraction, startDegrees, endDegrees } = FOREARM_GRIP;
+  const opposition = easeBetween(Math.abs(normalizeDegrees(headingDifference)), startDegrees, endDegrees);
+  return interpolatePoint(elbow, hand, fraction * opposition);
+}
+
 export function getGripPoint(grip: Grip, poses: readonly FlyerPose[], arms: readonly Arms[]): Point {
   "worklet";
   const target = getElement(poses, grip.targetSlot);
-  if (grip.part === "arm") return getElement(arms, grip.targetSlot)[grip.side].elbow;
-  const holderHand = getBodyPoint(getElement(poses, grip.slot), RESTING_HAND, grip.hand);
+  const holder = getElement(poses, grip.slot);
+  if (grip.part === "arm") {
+    return getArmGripPoint(getElement(arms, grip.targetSlot)[grip.side], holder.heading - target.heading);
+  }
+  const holderHand = getBodyPoint(holder, RESTING_HAND, grip.hand);
   if (grip.part === "leg") return getNearestLegPoint(target, grip.side, holderHand);
   return interpolatePoint(holderHand, getBodyPoint(target, RESTING_HAND, grip.side), 0.5);
 }
