@@ -1,0 +1,31 @@
+import type { Discipline, Formation } from "../../../api/types";
+
+export const DEFAULT_CLASS_ID = "open";
+export const MAX_DRAW_NAME_LENGTH = 60;
+
+export type PoolFormation = Pick<Formation, "code" | "kind" | "pointValue">;
+
+export interface DrawConstraints {
+  firstIsBlock: boolean;
+  includeBlock?: string;
+  /** Places `includeBlock` in every round instead of one. */
+  isIncludedInEveryRound?: boolean;
+  exclude: string[];
+}
+
+export const NO_CONSTRAINTS: DrawConstraints = { firstIsBlock: false, exclude: [] };
+
+export interface Draw {
+  id: string;
+  name: string;
+  discipline: Discipline;
+  classId: string;
+  /** The class's name when the draw was saved. */
+  className: string;
+  constraints: DrawConstraints;
+  /** The formation codes of each round. With `hasTieBreak`, the last round is the tie-break. */
+  rounds: string[][];
+  hasTieBreak: boolean;
+  /** An ISO 8601 instant. */
+  createdAt: string;
+}

@@ -1,0 +1,77 @@
+import type { PoolFormation } from "./Draw";
+import { classifyLines } from "./text/classifyLines";
+import { readHeading, readSharedHeading, type Heading } from "./text/heading";
+import { readLines, type Line } from "./text/readLines";
+import type { Token } from "./text/readTokens";
+import { suggestCodes } from "./text/suggestCodes";
+
+export const MAX_DRAW_TEXT_LENGTH = 10_000;
+const MAX_QUOTED_LENGTH = 24;
+
+export interface DrawTextError {
+  /** In the user's words. */
+  message: string;
+  roundIndex?: number;
+  token?: Token;
+  /** Replacements for `token`. */
+  suggestions: string[];
+}
+
+export interface ParsedDraw extends Heading {
+  /** The valid codes of each round. They are the whole draw only when `errors` is empty. */
+  rounds: string[][];
+  errors: DrawTextError[];
+  hasTieBreak: boolean;
+  /** The label and every token of each round, valid or not. */
+  roundLines: Line[];
+  /** Lines that are neither the title nor a round. */
+  skippedLines: string[];
+  /** The numbers that open the lines count 1, 2, 3, and were read as labels instead of blocks. */
+  hasBareNumberLabels: boolean;
+}
+
+export function quoteText(text: string): string {
+  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+}
+
+function createTokenError(token: Token, roundIndex: number, poolCodes: ReadonlySet<string>): DrawTextError {
+  const suggestions = suggestCodes(token.text, poolCodes);
+  const advice = suggestions.length > 0 ? `Did you mean ${suggestions.join(" or ")}?` : "Use A to Q and 1 to 22.";
+  return { message: `${quoteText(token.text)} is not a formation. ${advice}`, roundIndex, token, suggestions };
+}
+
+function listErrors(roundLines: Line[], poolCodes: ReadonlySet<string>): DrawTextError[] {
+  return roundLines.flatMap(({ label, tokens }, roundIndex) => {
+    if (tokens.length === 0) return [{ message: "This round has no formations yet.", roundIndex, suggestions: [] }];
+    if (label === "tieBreak" && roundIndex < roundLines.length - 1) {
+      return [{ message: "The tie-break must be the last round.", roundIndex, suggestions: [] }];
+    }
+    return tokens.filter(({ code }) => !code).map((token) => createTokenError(token, roundIndex, poolCodes));
+  });
+}
+
+/** Reads a typed or pasted draw, and never throws. docs/draws.md lists the formats. */
+export function parseDrawText(text: string, formationPool: readonly PoolFormation[]): ParsedDraw {
+  if (text.length > MAX_DRAW_TEXT_LENGTH) {
+    const message = "This text is over 10,000 characters. Paste only the draw.";
+    return { ...parseDrawText("", formationPool), errors: [{ message, suggestions: [] }] };
+  }
+
+  const poolCodes = new Set(formationPool.map(({ code }) => code));
+  const sharedHeading = readSharedHeading(text);
+  const lines = readLines(text, sharedHeading?.endOffset ?? 0, poolCodes);
+  const { headingLines, roundLines, commentLines, hasBareNumberLabels } = classifyLines(lines);
+  const { title, discipline, className } = sharedHeading ?? readHeading(headingLines.map((line) => line.text));
+
+  return {
+    rounds: roundLines.map(({ tokens }) => tokens.flatMap(({ code }) => code ?? [])),
+    errors: listErrors(roundLines, poolCodes),
+    title,
+    discipline,
+    className,
+    hasTieBreak: roundLines.at(-1)?.label === "tieBreak",
+    roundLines,
+    skippedLines: [...headingLines.slice(sharedHeading ? 0 : 1), ...commentLines].map((line) => line.text.trim()),
+    hasBareNumberLabels,
+  };
+}
