@@ -30,10 +30,10 @@ export const source: BlockSource<EightWaySlot> = {
     ],
   },
   inter: [
-    { slots: ["P", "OF"], turn: 180, isPrinted: false },
-    { slots: ["IF", "IC"], turn: -180, isPrinted: false },
-    { slots: ["OC", "OR"], turn: -180, isPrinted: false },
-    { slots: ["IR", "T"], turn: 180, isPrinted: false },
+    { slots: ["P", "OF"], turn: 180, isPrinted: false, waypoints: [{ at: 0.5, offset: [0, -50] }] },
+    { slots: ["IF", "IC"], turn: -180, isPrinted: false, waypoints: [{ at: 0.5, offset: [50, 0] }] },
+    { slots: ["OC", "OR"], turn: -180, isPrinted: false, waypoints: [{ at: 0.5, offset: [-50, 0] }] },
+    { slots: ["IR", "T"], turn: 180, isPrinted: false, waypoints: [{ at: 0.5, offset: [0, 50] }] },
   ],
   second: {
     name: "Stereo Bipoles",

@@ -31,10 +31,10 @@ export const source: BlockSource<EightWaySlot> = {
     ],
   },
   inter: [
-    { slots: ["P", "OF"], turn: 100, isPrinted: false },
-    { slots: ["IF", "IC"], turn: -25, isPrinted: false },
-    { slots: ["OC", "OR"], turn: -25, isPrinted: false },
-    { slots: ["IR", "T"], turn: 100, isPrinted: false },
+    { slots: ["P", "OF"], turn: 100, isPrinted: false, waypoints: [{ at: 0.5, offset: [-20, -40] }] },
+    { slots: ["IF", "IC"], turn: -25, isPrinted: false, waypoints: [{ at: 0.5, offset: [40, 0] }] },
+    { slots: ["OC", "OR"], turn: -25, isPrinted: false, waypoints: [{ at: 0.5, offset: [-40, 0] }] },
+    { slots: ["IR", "T"], turn: 100, isPrinted: false, waypoints: [{ at: 0.5, offset: [20, 40] }] },
   ],
   second: {
     name: "Monopods",
