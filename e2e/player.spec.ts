@@ -141,6 +141,8 @@ test("Retry plays after the video's connection was dropped", async ({ page, api,
   await expect(page.getByText("Couldn't play this video")).toBeVisible({ timeout: 60_000 });
 
   await api.clearFaults();
+  // URLs signed within one second are equal, and Chromium does not request a failed one again.
+  await api.setClockOffset(60_000);
   await pressButton(page, "Retry");
 
   await expect.poll(async () => (await getVideoState(page)).positionSec).toBeGreaterThan(0.2);

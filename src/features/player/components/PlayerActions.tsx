@@ -1,4 +1,4 @@
-import FlipHorizontal2 from "lucide-react-native/icons/flip-horizontal-2";
+import FlipVertical2 from "lucide-react-native/icons/flip-vertical-2";
 import Maximize from "lucide-react-native/icons/maximize";
 import Minimize from "lucide-react-native/icons/minimize";
 import type { ReactElement } from "react";
@@ -18,7 +18,7 @@ export function PlayerActions({ isMirrored, onToggleMirror }: PlayerActionsProps
   return (
     <>
       <IconButton
-        icon={FlipHorizontal2}
+        icon={FlipVertical2}
         role="switch"
         accessibilityLabel="Mirror"
         aria-checked={isMirrored}

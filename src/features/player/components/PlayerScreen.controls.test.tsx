@@ -148,6 +148,7 @@ describe("the scrub bar", () => {
   test("moves a twentieth of the video for a screen reader", async () => {
     await renderPausedAt(1);
     fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+    await advanceTime(0);
     expect(screen.getByRole("slider")).toHaveAccessibilityValue({ now: 39, text: "0:01.30 of 0:06.00" });
   });
 });

@@ -1,7 +1,7 @@
 import type { StatusChangeEventPayload } from "expo-video";
 import { clampFrameIndex, getFrameCount, getFrameIndex, getValidFrameRate } from "../core/frames";
 import type { Playback } from "./createPlayback";
-import { applyPosition, applyTransport } from "./nativePlayer";
+import { applyPosition, applyTransport, suspendPlayer } from "./nativePlayer";
 
 /** Native states shorter than this are ignored: Android buffers on every seek, and iOS stops briefly on a rate change. */
 const TRANSIENT_STATE_MS = 400;
@@ -35,6 +35,8 @@ export function trackStatus(playback: Playback): () => void {
     } else if (status === "readyToPlay" && playbackStatus === "loading") {
       readLength(player.duration, player.videoTrack?.frameRate);
       store.setState({ status: "ready" });
+      // Seeking a player that has started by itself can leave an earlier frame on screen.
+      suspendPlayer(player);
       applyPosition(player, store.getState());
       applyTransport(player, store.getState());
     }
