@@ -1,12 +1,7 @@
-import { takeCat } from "../pieces";
-import type { BlockSource, EightWaySlot, GripSource } from "../source";
+import { takeCat, takeTriangle } from "../pieces";
+import type { BlockSource, EightWaySlot } from "../source";
 
-const pieceGrips: GripSource<EightWaySlot>[] = [
-  ...takeCat("OR", "OC"),
-  ...takeCat("IF", "IC"),
-  "P right > OF left wrist",
-  "T right > IR left wrist",
-];
+const catGrips = [...takeCat("OR", "OC"), ...takeCat("IF", "IC")];
 
 export const source: BlockSource<EightWaySlot> = {
   first: {
@@ -23,7 +18,9 @@ export const source: BlockSource<EightWaySlot> = {
       T: [10, 9, 200],
     },
     grips: [
-      ...pieceGrips,
+      ...catGrips,
+      "P right > OF left wrist",
+      "T right > IR left wrist",
       "OC left > P right leg",
       "OC right > OF left leg",
       "IC left > T right leg",
@@ -49,12 +46,6 @@ export const source: BlockSource<EightWaySlot> = {
       IR: [3, 11, 255],
       T: [-1, 19, 350],
     },
-    grips: [
-      ...pieceGrips,
-      "P left > IF left leg",
-      "OF right > IF right leg",
-      "T left > OR left leg",
-      "IR right > OR right leg",
-    ],
+    grips: [...catGrips, ...takeTriangle("IF", "P", "OF"), ...takeTriangle("OR", "T", "IR")],
   },
 };

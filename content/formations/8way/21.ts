@@ -1,13 +1,7 @@
-import type { BlockSource, EightWaySlot, GripSource } from "../source";
+import { takeTriangle } from "../pieces";
+import type { BlockSource, EightWaySlot } from "../source";
 
-const pieceGrips: GripSource<EightWaySlot>[] = [
-  "P right > IC right leg",
-  "IF left > IC left leg",
-  "P left > IF right wrist",
-  "T right > OC right leg",
-  "OR left > OC left leg",
-  "T left > OR right wrist",
-];
+const pieceGrips = [...takeTriangle("IC", "IF", "P"), ...takeTriangle("OC", "OR", "T")];
 
 // Flown as the mirror image of the official diagram, so every turn is in the opposite direction to the printed one.
 export const source: BlockSource<EightWaySlot> = {
