@@ -2,11 +2,10 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import type { Discipline, Schemas } from "../../../../api/types";
 import { Notice } from "../../../../components/Notice";
-import { OptionSheet } from "../../../../components/OptionSheet";
 import { SectionHeader } from "../../../../components/SectionHeader";
-import { DISCIPLINE_LABELS } from "../../../../core/disciplines";
 import { getSlots } from "../../../../core/formations/slots";
-import { usePreferences } from "../../../../services/usePreferences";
+import { SlotSheet } from "../../../formations/components/SlotSheet";
+import { useDiagramOptions } from "../../../formations/hooks/useDiagramOptions";
 import { sortSlotPlans } from "../../core/sortSlotPlans";
 import { SlotTable } from "./SlotTable";
 import { StepStrip } from "./StepStrip";
@@ -18,10 +17,9 @@ interface ContinuityPlanProps {
 
 /** A plan is never mirrored: its text and uploaded pictures cannot be, and would contradict mirrored diagrams. */
 export function ContinuityPlan({ plan, discipline }: ContinuityPlanProps): ReactElement {
-  const [{ slotIndexByDiscipline, isMirrored }, savePreferences] = usePreferences();
+  const { highlightedSlot: userSlotIndex, isMirrored } = useDiagramOptions(discipline);
   const [isSlotSheetOpen, setIsSlotSheetOpen] = useState(false);
   const slots = getSlots(discipline);
-  const userSlotIndex = slotIndexByDiscipline[discipline];
 
   return (
     <View className="gap-3">
@@ -41,16 +39,7 @@ export function ContinuityPlan({ plan, discipline }: ContinuityPlanProps): React
         const isUserSlot = slotIndex === userSlotIndex;
         return slot && <SlotTable key={index} slot={slot} isUserSlot={isUserSlot} steps={plan.steps} rows={rows} />;
       })}
-      <OptionSheet<number | undefined>
-        isOpen={isSlotSheetOpen}
-        title={`My ${DISCIPLINE_LABELS[discipline]} slot`}
-        options={[...slots.map(({ name }, value) => ({ label: name, value })), { label: "No slot", value: undefined }]}
-        value={userSlotIndex}
-        onChange={(slotIndex) =>
-          savePreferences({ slotIndexByDiscipline: { ...slotIndexByDiscipline, [discipline]: slotIndex } })
-        }
-        onClose={() => setIsSlotSheetOpen(false)}
-      />
+      <SlotSheet discipline={discipline} isOpen={isSlotSheetOpen} onClose={() => setIsSlotSheetOpen(false)} />
     </View>
   );
 }
