@@ -9,6 +9,7 @@ import {
   serveCatalogue,
   serveEntitlement,
 } from "../../../testing/serveCatalogue";
+import { createEntitlementStore } from "../createEntitlementStore";
 import { PaywallScreen } from "./PaywallScreen";
 
 const VIDEO = createTestVideo({ id: "blocks/6.mov", title: "6 · Stardian", free: false });
@@ -34,4 +35,17 @@ test("shows both plans even for an unknown item", async () => {
 test("gives way to the item once it is unlocked", async () => {
   await renderPaywall(VIDEO.id, ACTIVE_ENTITLEMENT);
   expect(router.replace).toHaveBeenCalledWith("/item/blocks%2F6.mov");
+});
+
+test("stays open when the saved entitlement is active and the server's is not", async () => {
+  const phone = createTestPhone();
+  serveCatalogue(phone.api, { items: [VIDEO] });
+  serveEntitlement(phone.api, ACTIVE_ENTITLEMENT);
+  const scope = await phone.launchSignedIn();
+  await scope.getService(createEntitlementStore).refresh();
+  serveEntitlement(phone.api, FREE_ENTITLEMENT);
+
+  await renderScreen(<PaywallScreen itemId={VIDEO.id} />, scope);
+
+  expect(router.replace).not.toHaveBeenCalled();
 });

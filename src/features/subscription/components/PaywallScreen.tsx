@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Card } from "../../../components/Card";
 import { Notice } from "../../../components/Notice";
@@ -16,10 +16,11 @@ export function PaywallScreen({ itemId }: { itemId?: string }): ReactElement {
   const { item } = useCatalogueItem(itemId);
   const { hasAccess, refresh } = useEntitlement();
   const canAccessItem = useCanAccessItem();
-  const unlockedItemId = item && canAccessItem(item) ? item.id : undefined;
+  const [isChecked, setIsChecked] = useState(false);
+  const unlockedItemId = isChecked && item && canAccessItem(item) ? item.id : undefined;
 
-  // A plan may have been granted since the last check.
-  useEffect(() => void refresh(), [refresh]);
+  // The saved answer can be wrong either way: a plan may have been granted since, or a 403 may have led here.
+  useEffect(() => void refresh().then(() => setIsChecked(true)), [refresh]);
   useEffect(() => {
     if (unlockedItemId !== undefined) router.replace(`/item/${encodeURIComponent(unlockedItemId)}`);
   }, [unlockedItemId]);
@@ -44,7 +45,7 @@ export function PaywallScreen({ itemId }: { itemId?: string }): ReactElement {
           </Card>
         ))}
       </View>
-      {hasAccess ? (
+      {isChecked && hasAccess ? (
         <Notice tone="accent" message="Your subscription is active, and everything is unlocked." />
       ) : (
         <Notice message="Buying in the app is unavailable. The coaches can add a plan to your account." />
