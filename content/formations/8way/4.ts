@@ -29,6 +29,7 @@ export const source: BlockSource<EightWaySlot> = {
     { slots: ["OC", "OR"], turn: 75, isPrinted: false },
     { slots: ["IR", "T"], turn: 75, isPrinted: false },
   ],
+  // The out-facers are 15° off radial, so that each one's free foot clears the partner's helmet in the inter.
   second: {
     name: "In-Out",
     keys: ["IC", "OC"],
