@@ -4,11 +4,15 @@ import { createPhoneAdapters } from "../src/composition/createPhoneAdapters";
 import { createServices } from "../src/composition/createServices";
 import { registerApp } from "../src/composition/registerApp";
 import { createBrowserStandIns } from "./browser/createBrowserStandIns";
+import { ignoreMediaPlayRejections } from "./browser/ignoreMediaPlayRejections";
 import { getDevApiUrl } from "./getDevApiUrl";
+
+const isBrowser = Platform.OS === "web";
+if (isBrowser) ignoreMediaPlayRejections();
 
 const adapters = {
   ...createPhoneAdapters(getDevApiUrl()),
-  ...(Platform.OS === "web" ? createBrowserStandIns() : {}),
+  ...(isBrowser ? createBrowserStandIns() : {}),
 };
 
 registerApp(createServices(adapters));

@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { Page } from "@playwright/test";
-import { ignoreMediaPlayRejections } from "../../dev/browser/ignoreMediaPlayRejections";
 import { test as baseTest, expect } from "../support/fixtures";
 import { createNumberedClip } from "./createNumberedClip";
 
@@ -15,11 +14,6 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  page: async ({ page }, provide) => {
-    await page.addInitScript(ignoreMediaPlayRejections);
-    await provide(page);
-  },
-
   importNumberedClip: async ({ api }, provide, testInfo) => {
     const itemIds: string[] = [];
     await provide(async (frameRate = "30") => {

@@ -1,8 +1,14 @@
+import { createCatalogueStore } from "../features/catalogue/createCatalogueStore";
+import { createEntitlementStore } from "../features/subscription/createEntitlementStore";
 import { createPreferencesStore } from "../services/createPreferencesStore";
 import type { UserScope, UserServiceFactory } from "./createUserScope";
 
 /** The services that work in the background, whichever screen is open. */
-const BACKGROUND_SERVICES: UserServiceFactory<unknown>[] = [createPreferencesStore];
+const BACKGROUND_SERVICES: UserServiceFactory<unknown>[] = [
+  createPreferencesStore,
+  createCatalogueStore,
+  createEntitlementStore,
+];
 
 export function startUserServices(scope: UserScope): void {
   BACKGROUND_SERVICES.forEach((createService) => scope.getService(createService));
