@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { DISCIPLINES } from "../../src/core/disciplines";
 import { createTimeline } from "../../src/core/formations/motion/createTimeline";
 import { getTimelineFrame } from "../../src/core/formations/motion/getTimelineFrame";
+import type { Block } from "../../src/core/formations/types";
 import { getDistance, normalizeDegrees } from "../../src/core/formations/vectors";
 import { buildDivePool } from "./buildDivePool";
 import { listFormationKeys, loadEntry } from "./loadPool";
@@ -9,8 +10,23 @@ import { findViolations } from "./review/findViolations";
 
 const divePool = buildDivePool();
 
+function listFourWayBlockCodes(predicate: (block: Block) => boolean): string[] {
+  return divePool.formations
+    .filter(({ discipline, geometry: { block } }) => discipline === "4way" && block && predicate(block))
+    .map(({ code }) => code);
+}
+
 test.each(listFormationKeys())("%s breaks no rule of the model", (key) => {
   expect(findViolations(loadEntry(key))).toEqual([]);
+});
+
+test("4-way blocks 6, 11, 13, 18, 21 and 22 have a vertical technique", () => {
+  expect(listFourWayBlockCodes((block) => block.vertical !== undefined)).toEqual(["6", "11", "13", "18", "21", "22"]);
+});
+
+test("4-way blocks 3, 5, 10, 12, 16 and 17 switch slots", () => {
+  const codes = listFourWayBlockCodes((block) => block.nextSlots.some((nextSlot, slot) => nextSlot !== slot));
+  expect(codes).toEqual(["3", "5", "10", "12", "16", "17"]);
 });
 
 test("the published pool is under 300 KB", () => {

@@ -15,8 +15,8 @@ export const source: BlockSource<FourWaySlot> = {
     { slots: ["IC", "T"], turn: -360 },
   ],
   vertical: [
-    { slots: ["P", "OC"], turn: -360, isOver: true },
-    { slots: ["IC", "T"], turn: -360 },
+    { slots: ["P", "OC"], turn: -360, isOver: true, waypoints: [{ at: 0.5, offset: [0, 40] }] },
+    { slots: ["IC", "T"], turn: -360, waypoints: [{ at: 0.5, offset: [0, -40] }] },
   ],
   second: mixedAccordions,
 };

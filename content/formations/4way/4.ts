@@ -4,7 +4,7 @@ import type { BlockSource, FourWaySlot, ShapeSource } from "../source";
 const monopod: ShapeSource<FourWaySlot> = {
   name: "Monopod",
   keys: ["OC"],
-  poses: { P: [-2, -19, 30], OC: [-5, -4, 0], IC: [7, 6, 280], T: [-4, 14, 5] },
+  poses: { P: [-2, -19, 30], OC: [-5, -4, 0], IC: [3, 11, 315], T: [-11, 13, 20] },
   grips: [...takeCat("OC", "P"), ...takeTriangle("OC", "T", "IC")],
 };
 

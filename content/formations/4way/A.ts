@@ -5,7 +5,7 @@ export const source: RandomSource<FourWaySlot> = {
   first: {
     name: "Unipod",
     keys: ["IC"],
-    poses: { P: [-1, -15, 215], OC: [-5, -4, 5], IC: [7, 6, 280], T: [-4, 14, 5] },
+    poses: { P: [-4, -16, 200], OC: [-5, -4, 355], IC: [4, 11, 315], T: [-11, 13, 25] },
     grips: [...takeBothWrists("P", "OC"), ...takeTriangle("OC", "T", "IC")],
   },
 };

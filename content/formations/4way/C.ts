@@ -5,7 +5,7 @@ export const source: RandomSource<FourWaySlot> = {
   first: {
     name: "Murphy Flake",
     keys: ["IC"],
-    poses: { P: [-2, -14, 345], OC: [-10, 2, 50], IC: [6, 3, 335], T: [9, 18, 5] },
+    poses: { P: [-1, -14, 355], OC: [-8, 3, 35], IC: [7, 3, 325], T: [13, 17, 355] },
     grips: [...takeTriangle("P", "OC", "IC"), ...takeCat("T", "IC")],
   },
 };
