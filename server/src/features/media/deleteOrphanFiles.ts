@@ -3,6 +3,8 @@ import { readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
 import { millisecondsInDay } from "date-fns/constants";
 import type { ServerContext } from "../../composition/ServerContext";
+import { getPhotoDirectory } from "../questions/photoFiles";
+import { findPhotoOwnerId } from "../questions/questionQueries";
 import { getMediaDirectory, isMediaKey } from "./mediaFiles";
 import { isMediaKeyInUse } from "./queries";
 import { getTemporaryRoot } from "./temporaryDirectories";
@@ -24,12 +26,17 @@ async function deleteOldEntries(
   }
 }
 
-/** Deletes what a killed import left behind: its temporary directory, and media files that no item uses. */
+/** Deletes what a killed process left behind: temporary directories, and files that no item or question uses. */
 export async function deleteOrphanFiles(context: ServerContext): Promise<void> {
   await deleteOldEntries(context, getTemporaryRoot(context), () => true);
   await deleteOldEntries(
     context,
     getMediaDirectory(context),
     (name) => isMediaKey(name) && !isMediaKeyInUse(context, name),
+  );
+  await deleteOldEntries(
+    context,
+    getPhotoDirectory(context),
+    (name) => isMediaKey(name) && !findPhotoOwnerId(context, name),
   );
 }

@@ -1,6 +1,8 @@
 import type { ServerContext } from "../../composition/ServerContext";
 import { ApplicationError } from "../../errors";
 import { getEntitlement } from "../entitlement/getEntitlement";
+import { PHOTO_DIRECTORY_NAME } from "../questions/photoFiles";
+import { findPhotoOwnerId } from "../questions/questionQueries";
 import { MEDIA_DIRECTORY_NAME } from "./mediaFiles";
 import { listPublishedMediaUses } from "./queries";
 import type { SignedUrl } from "./schemas";
@@ -10,6 +12,10 @@ export function getMediaUrl(
   context: ServerContext,
   { userId, mediaKey, origin }: { userId: string; mediaKey: string; origin: string },
 ): SignedUrl {
+  if (findPhotoOwnerId(context, mediaKey) === userId) {
+    return createSignedUrl(context, { origin, directoryName: PHOTO_DIRECTORY_NAME, fileName: mediaKey });
+  }
+
   const uses = listPublishedMediaUses(context, mediaKey);
   if (uses.length === 0) throw new ApplicationError("not_found", `No published item uses media key "${mediaKey}"`);
 

@@ -23,18 +23,22 @@ export function getMediaDirectory({ dataDirectory }: ServerContext): string {
   return join(dataDirectory, MEDIA_DIRECTORY_NAME);
 }
 
-export function getMediaPath(context: ServerContext, mediaKey: string): string {
+function assertMediaKey(mediaKey: string): void {
   if (!isMediaKey(mediaKey)) throw new Error(`mediaKey must match ${MEDIA_KEY_PATTERN}; received "${mediaKey}"`);
+}
+
+export function getMediaPath(context: ServerContext, mediaKey: string): string {
+  assertMediaKey(mediaKey);
   return join(getMediaDirectory(context), mediaKey);
 }
 
-async function flushToDisk(path: string): Promise<void> {
+export async function flushToDisk(path: string): Promise<void> {
   const handle = await open(path, "r");
   await handle.sync().finally(() => handle.close());
 }
 
 /**
- * Moves a finished file from a temporary directory into the media directory under a new random key. The file is on
+ * Moves a finished file from a temporary directory into `outputDirectory` under a new random key. The file is on
  * disk when this returns, so an item saved afterwards cannot outlive its bytes in a power loss.
  * `extension` may have a leading dot.
  */
@@ -42,13 +46,15 @@ export async function storeMediaFile(
   context: ServerContext,
   temporaryPath: string,
   extension: string,
+  outputDirectory: string = getMediaDirectory(context),
 ): Promise<StoredMediaFile> {
   const mediaKey = `${randomBytes(16).toString("hex")}.${extension.replace(/^\./, "").toLowerCase()}`;
-  const mediaPath = getMediaPath(context, mediaKey);
-  await mkdir(getMediaDirectory(context), { recursive: true });
+  assertMediaKey(mediaKey);
+  const mediaPath = join(outputDirectory, mediaKey);
+  await mkdir(outputDirectory, { recursive: true });
   await flushToDisk(temporaryPath);
   await rename(temporaryPath, mediaPath);
-  await flushToDisk(getMediaDirectory(context));
+  await flushToDisk(outputDirectory);
   return { mediaKey, sizeBytes: (await stat(mediaPath)).size };
 }
 

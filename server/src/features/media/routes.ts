@@ -8,7 +8,7 @@ export const mediaRoutes: Route[] = [
   defineUserRoute({
     method: "get",
     path: "/media/{key}",
-    summary: "Returns a signed URL for a video rendition or a picture.",
+    summary: "Returns a signed URL for a video rendition, a picture, or the photo of one of the user's questions.",
     params: z.object({ key: z.string().max(200) }),
     response: signedUrlSchema,
     errorCodes: ["subscription_required", "not_found"],
