@@ -29,3 +29,10 @@ export interface Draw {
   /** An ISO 8601 instant. */
   createdAt: string;
 }
+
+export type NewDraw = Omit<Draw, "id" | "createdAt">;
+
+/** Puts a name on one line, within the length limit. */
+export function normalizeDrawName(text: string): string {
+  return [...text.replace(/\s+/g, " ").trim()].slice(0, MAX_DRAW_NAME_LENGTH).join("").trim();
+}

@@ -16,10 +16,9 @@ function isProse({ label, tokens }: Line, minWordCount: number): boolean {
 }
 
 function countsFromOne(lines: Line[]): boolean {
-  const scheduledLines = lines.filter(({ label }) => label !== "tieBreak");
   const isNumbered = ({ label, tokens }: Line, index: number): boolean =>
-    label === undefined && tokens.length > 1 && tokens[0]?.text === String(index + 1);
-  return scheduledLines.length > 1 && scheduledLines.every(isNumbered);
+    label !== undefined || (tokens.length > 1 && tokens[0]?.text === String(index + 1));
+  return lines.filter(({ label }) => label === undefined).length > 1 && lines.every(isNumbered);
 }
 
 function findFirstRoundIndex(lines: Line[]): number {

@@ -1,0 +1,1 @@
+export { DrawHistoryScreen as default } from "../../../src/features/draw/components/history/DrawHistoryScreen";

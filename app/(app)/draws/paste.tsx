@@ -1,0 +1,1 @@
+export { PostedDrawScreen as default } from "../../../src/features/draw/components/posted/PostedDrawScreen";
