@@ -16,7 +16,6 @@ export function useUpdateDraws(onError?: (message: string) => void): DrawsUpdate
   const store = useUserService(createDrawHistoryStore);
   const { mutate, isPending, error } = useMutation({
     mutationFn: store.update,
-    networkMode: "always",
     onError: (failure) => onError?.(getErrorMessage(failure)),
   });
   return {

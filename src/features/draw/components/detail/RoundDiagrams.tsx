@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+import type { Discipline, Formation } from "../../../../api/types";
+import { Badge } from "../../../../components/Badge";
+import { listFormationPanels } from "../../../../components/formations/listFormationPanels";
+import { Text } from "../../../../components/Text";
+import { Touchable } from "../../../../components/Touchable";
+import { useDiagramOptions } from "../../../formations/hooks/useDiagramOptions";
+import { packDiagramRows } from "../../core/packDiagramRows";
+import { useCardContentWidth } from "../../hooks/useCardContentWidth";
+import { FormationPlate } from "../FormationPlate";
+
+const GAP = 8;
+const BLOCK_PANEL_COUNT = 3;
+const MIN_PANEL_WIDTH: Record<Discipline, number> = { "4way": 78, "8way": 104 };
+const MAX_PANEL_HEIGHT = 160;
+
+interface RoundDiagramsProps {
+  discipline: Discipline;
+  codes: string[];
+  formationPool: Formation[];
+}
+
+function isSlotSwitching(formation: Formation | undefined): boolean {
+  return formation?.geometry.block?.nextSlots.some((nextSlot, slot) => nextSlot !== slot) ?? false;
+}
+
+/** The formations in reading order. A block keeps its three panels together, and every row fills the card's width. */
+export const RoundDiagrams = memo(function RoundDiagrams({ discipline, codes, formationPool }: RoundDiagramsProps): ReactElement {
+  const options = useDiagramOptions(discipline);
+  const rowWidth = useCardContentWidth();
+  const maxPanelCount = Math.max(BLOCK_PANEL_COUNT, Math.floor(rowWidth / MIN_PANEL_WIDTH[discipline]));
+  const height = Math.min(MAX_PANEL_HEIGHT, Math.round((1.12 * rowWidth) / maxPanelCount));
+  const tiles = codes.map((code) => {
+    const formation = formationPool.find((candidate) => candidate.code === code);
+    const panels = formation ? listFormationPanels(formation).map(({ panel }) => panel) : (["first"] as const);
+    return { code, formation, panels, panelCount: panels.length };
+  });
+
+  return (
+    <View className="gap-2.5">
+      {packDiagramRows(tiles, maxPanelCount).map((row, rowIndex) => {
+        const panelWidth = (rowWidth - GAP * (row.length - 1)) / row.flatMap(({ panels }) => panels).length;
+        return (
+          <View key={rowIndex} className="flex-row" style={{ gap: GAP }}>
+            {row.map(({ code, formation, panels }, index) => (
+              <Touchable
+                key={index}
+                accessibilityLabel={[code, formation?.name, isSlotSwitching(formation) && "slot switch"].filter(Boolean).join(", ")}
+                onPress={() => router.push(`/formation/${discipline}/${code}`)}
+                className="gap-1"
+                style={{ width: panelWidth * panels.length }}
+              >
+                <FormationPlate {...{ code, formation, panels, height, options }} width={panelWidth * panels.length} />
+                <View className="flex-row items-start gap-2 px-0.5">
+                  <Text variant="caption" color="secondary" numberOfLines={2} className="flex-1">
+                    <Text variant="label">{code}</Text> {formation?.name}
+                  </Text>
+                  {isSlotSwitching(formation) && <Badge label="Slot switch" tone="warning" />}
+                </View>
+              </Touchable>
+            ))}
+          </View>
+        );
+      })}
+    </View>
+  );
+});
