@@ -27,8 +27,20 @@ export function ClassRow({ pool, classId, onChange }: ClassRowProps): ReactEleme
   }));
   return (
     <>
-      <ListRow title="Class" subtitle={describeClass(selectedClass)} value={selectedClass.name} onPress={() => setIsOpen(true)} />
-      <OptionSheet title="Class" options={options} value={selectedClass.id} onChange={onChange} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <ListRow
+        title="Class"
+        subtitle={describeClass(selectedClass)}
+        value={selectedClass.name}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        title="Class"
+        options={options}
+        value={selectedClass.id}
+        onChange={onChange}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -16,6 +16,7 @@ export function CurrentDrawCard(): ReactElement {
       </Skeleton>
     );
   }
-  if (status === "error") return <Notice tone="danger" message={getErrorMessage(error)} action={{ label: "Retry", onPress: reload }} />;
+  if (status === "error")
+    return <Notice tone="danger" message={getErrorMessage(error)} action={{ label: "Retry", onPress: reload }} />;
   return currentRound ? <CurrentRoundCard round={currentRound} /> : <NoDrawCard />;
 }

@@ -40,7 +40,11 @@ export function DrawMenu({ draw, isCurrent }: DrawMenuProps): ReactElement {
 
   const actions: SheetAction[] = [
     { title: "Share as text", icon: MessageSquareText, onPress: shareText },
-    { title: "Study as flash cards", icon: Layers, onPress: () => router.push(createDrawHref("/flash-cards/deck", draw)) },
+    {
+      title: "Study as flash cards",
+      icon: Layers,
+      onPress: () => router.push(createDrawHref("/flash-cards/deck", draw)),
+    },
     ...(isCurrent ? [] : [{ title: "Show on Home", icon: House, onPress: showOnHome }]),
     { title: "Rename", icon: Pencil, onPress: () => setOverlay("rename") },
     { title: "Delete", icon: Trash, isDestructive: true, onPress: () => setOverlay("delete") },

@@ -8,8 +8,21 @@ import { Button } from "../../../components/Button";
 export function NewDrawButtons(): ReactElement {
   return (
     <View className="flex-row gap-2">
-      <Button label="Paste" accessibilityLabel="Paste a draw" icon={ClipboardPaste} className="flex-1" onPress={() => router.push("/draws/paste")} />
-      <Button label="Generate" accessibilityLabel="Generate a draw" icon={Dices} variant="secondary" className="flex-1" onPress={() => router.push("/draws/new")} />
+      <Button
+        label="Paste"
+        accessibilityLabel="Paste a draw"
+        icon={ClipboardPaste}
+        className="flex-1"
+        onPress={() => router.push("/draws/paste")}
+      />
+      <Button
+        label="Generate"
+        accessibilityLabel="Generate a draw"
+        icon={Dices}
+        variant="secondary"
+        className="flex-1"
+        onPress={() => router.push("/draws/new")}
+      />
     </View>
   );
 }

@@ -10,12 +10,20 @@ export function RenameDrawDialog({ draw, onClose }: { draw: Draw; onClose: () =>
   const { updateDraws, isSaving, errorMessage } = useUpdateDraws();
   const form = useForm({
     defaultValues: { name: draw.name },
-    onSubmit: ({ value }) => updateDraws((history) => renameDraw(history, draw.id, normalizeDrawName(value.name)), onClose),
+    onSubmit: ({ value }) =>
+      updateDraws((history) => renameDraw(history, draw.id, normalizeDrawName(value.name)), onClose),
   });
   const submitName = (): void => void form.handleSubmit();
 
   return (
-    <Dialog isOpen title="Rename draw" confirmLabel="Save" isConfirming={isSaving} onConfirm={submitName} onClose={onClose}>
+    <Dialog
+      isOpen
+      title="Rename draw"
+      confirmLabel="Save"
+      isConfirming={isSaving}
+      onConfirm={submitName}
+      onClose={onClose}
+    >
       <form.Field name="name" validators={{ onSubmit: ({ value }) => (value.trim() ? undefined : "Enter a name.") }}>
         {(field) => (
           <TextField

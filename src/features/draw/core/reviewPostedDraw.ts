@@ -45,7 +45,8 @@ function listNotes({ hasBareNumberLabels, skippedLines }: ParsedDraw): string[] 
   const remainingCount = skippedLines.length - MAX_QUOTED_LINE_COUNT;
   return [
     hasBareNumberLabels && "The numbers that start the lines were read as round numbers, not as blocks.",
-    skippedLines.length > 0 && `Not read as a round: ${quotedLines}${remainingCount > 0 ? ` and ${remainingCount} more` : ""}`,
+    skippedLines.length > 0 &&
+      `Not read as a round: ${quotedLines}${remainingCount > 0 ? ` and ${remainingCount} more` : ""}`,
   ].filter((note) => note !== false);
 }
 
@@ -58,7 +59,11 @@ function listLineWarnings({ label, tokens }: Line, roundIndex: number): RoundWar
 }
 
 /** Builds the preview of a parsed text. Without `selectedClass`, the class is inferred. */
-export function reviewPostedDraw(parsed: ParsedDraw, pool: DrawPool, selectedClass?: CompetitionClass): PostedDrawReview {
+export function reviewPostedDraw(
+  parsed: ParsedDraw,
+  pool: DrawPool,
+  selectedClass?: CompetitionClass,
+): PostedDrawReview {
   const { rounds, hasTieBreak } = parsed;
   const textError = findTextError(parsed);
   const competitionClass = selectedClass ?? (textError ? pool.defaultClass : inferClass(parsed, pool));

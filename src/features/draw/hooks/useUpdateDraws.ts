@@ -6,7 +6,10 @@ import { createDrawHistoryStore } from "../createDrawHistoryStore";
 
 export interface DrawsUpdate {
   /** `onSaved` runs once storage holds the change, unless the component has unmounted. */
-  updateDraws: (getNextHistory: (history: DrawHistory) => DrawHistory, onSaved?: (history: DrawHistory) => void) => void;
+  updateDraws: (
+    getNextHistory: (history: DrawHistory) => DrawHistory,
+    onSaved?: (history: DrawHistory) => void,
+  ) => void;
   isSaving: boolean;
   /** The latest failure, in the user's words. */
   errorMessage: string | undefined;

@@ -28,12 +28,21 @@ export function DrawDetails({ draw, isCurrent }: { draw: Draw; isCurrent: boolea
             data={rounds}
             keyExtractor={({ roundIndex }) => String(roundIndex)}
             renderItem={({ item }) => (
-              <RoundCard round={item} formationPool={pool.formations} onOpenMenu={() => setMenu({ roundIndex: item.roundIndex, isOpen: true })} />
+              <RoundCard
+                round={item}
+                formationPool={pool.formations}
+                onOpenMenu={() => setMenu({ roundIndex: item.roundIndex, isOpen: true })}
+              />
             )}
             ListHeaderComponent={<DrawSummary draw={draw} />}
             contentContainerStyle={{ padding: 16, paddingBottom: 4 }}
           />
-          <RoundMenu round={{ draw, roundIndex: menu.roundIndex }} pool={pool} isOpen={menu.isOpen} onClose={() => setMenu({ ...menu, isOpen: false })} />
+          <RoundMenu
+            round={{ draw, roundIndex: menu.roundIndex }}
+            pool={pool}
+            isOpen={menu.isOpen}
+            onClose={() => setMenu({ ...menu, isOpen: false })}
+          />
         </>
       ) : (
         <PoolUnavailable />

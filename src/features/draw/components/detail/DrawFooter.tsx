@@ -9,7 +9,13 @@ import { createDrawHref } from "../../drawRoutes";
 export function DrawFooter({ draw }: { draw: Draw }): ReactElement {
   return (
     <View className="flex-row gap-2">
-      <Button label="Get videos" icon={Film} variant="secondary" className="grow" onPress={() => router.push(createDrawHref("/videos", draw))} />
+      <Button
+        label="Get videos"
+        icon={Film}
+        variant="secondary"
+        className="grow"
+        onPress={() => router.push(createDrawHref("/videos", draw))}
+      />
     </View>
   );
 }

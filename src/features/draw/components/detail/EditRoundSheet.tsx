@@ -38,7 +38,12 @@ export function EditRoundSheet({ round, pool, onClose }: RoundOverlayProps): Rea
           <Text variant="caption" color={warning ? "warning" : "secondary"} numberOfLines={1} adjustsFontSizeToFit>
             {warning?.message ?? `A legal ${competitionClass.name} round.`}
           </Text>
-          <Button label="Save round" isDisabled={codes.length === 0} isLoading={isSaving} onPress={() => updateDraws((history) => replaceRound(history, round, codes), onClose)} />
+          <Button
+            label="Save round"
+            isDisabled={codes.length === 0}
+            isLoading={isSaving}
+            onPress={() => updateDraws((history) => replaceRound(history, round, codes), onClose)}
+          />
         </>
       }
     />

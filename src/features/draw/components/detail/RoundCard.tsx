@@ -37,9 +37,24 @@ export function RoundCard({ round, formationPool, onOpenMenu }: RoundCardProps):
               {formatCount(sumPoints(findFormations(codes, formationPool)), "point")} · {codes.join("-")}
             </Text>
           </View>
-          <IconButton icon={Play} variant="active" accessibilityLabel={`Rehearse ${label}`} onPress={() => openRound("/rehearse", round)} />
-          <IconButton icon={Timer} color="secondary" accessibilityLabel={`Time ${label}`} onPress={() => openRound("/timer", round)} />
-          <IconButton icon={Ellipsis} color="secondary" accessibilityLabel={`Options for ${label}`} onPress={onOpenMenu} />
+          <IconButton
+            icon={Play}
+            variant="active"
+            accessibilityLabel={`Rehearse ${label}`}
+            onPress={() => openRound("/rehearse", round)}
+          />
+          <IconButton
+            icon={Timer}
+            color="secondary"
+            accessibilityLabel={`Time ${label}`}
+            onPress={() => openRound("/timer", round)}
+          />
+          <IconButton
+            icon={Ellipsis}
+            color="secondary"
+            accessibilityLabel={`Options for ${label}`}
+            onPress={onOpenMenu}
+          />
         </View>
         <RoundDiagrams discipline={draw.discipline} codes={codes} formationPool={formationPool} />
       </Card>

@@ -3,7 +3,6 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import type { Discipline, Formation } from "../../../../api/types";
 import { Badge } from "../../../../components/Badge";
-import { listFormationPanels } from "../../../../components/formations/listFormationPanels";
 import { Text } from "../../../../components/Text";
 import { Touchable } from "../../../../components/Touchable";
 import { useDiagramOptions } from "../../../formations/hooks/useDiagramOptions";
@@ -27,32 +26,45 @@ function isSlotSwitching(formation: Formation | undefined): boolean {
 }
 
 /** The formations in reading order. A block keeps its three panels together, and every row fills the card's width. */
-export const RoundDiagrams = memo(function RoundDiagrams({ discipline, codes, formationPool }: RoundDiagramsProps): ReactElement {
+export const RoundDiagrams = memo(function RoundDiagrams({
+  discipline,
+  codes,
+  formationPool,
+}: RoundDiagramsProps): ReactElement {
   const options = useDiagramOptions(discipline);
   const rowWidth = useCardContentWidth();
   const maxPanelCount = Math.max(BLOCK_PANEL_COUNT, Math.floor(rowWidth / MIN_PANEL_WIDTH[discipline]));
   const height = Math.min(MAX_PANEL_HEIGHT, Math.round((1.12 * rowWidth) / maxPanelCount));
   const tiles = codes.map((code) => {
     const formation = formationPool.find((candidate) => candidate.code === code);
-    const panels = formation ? listFormationPanels(formation).map(({ panel }) => panel) : (["first"] as const);
-    return { code, formation, panels, panelCount: panels.length };
+    return { code, formation, panelCount: formation?.kind === "block" ? BLOCK_PANEL_COUNT : 1 };
   });
 
   return (
     <View className="gap-2.5">
       {packDiagramRows(tiles, maxPanelCount).map((row, rowIndex) => {
-        const panelWidth = (rowWidth - GAP * (row.length - 1)) / row.flatMap(({ panels }) => panels).length;
+        const rowPanelCount = row.reduce((total, { panelCount }) => total + panelCount, 0);
+        const panelWidth = (rowWidth - GAP * (row.length - 1)) / rowPanelCount;
         return (
           <View key={rowIndex} className="flex-row" style={{ gap: GAP }}>
-            {row.map(({ code, formation, panels }, index) => (
+            {row.map(({ code, formation, panelCount }, index) => (
               <Touchable
                 key={index}
-                accessibilityLabel={[code, formation?.name, isSlotSwitching(formation) && "slot switch"].filter(Boolean).join(", ")}
+                accessibilityLabel={[code, formation?.name, isSlotSwitching(formation) && "slot switch"]
+                  .filter(Boolean)
+                  .join(", ")}
                 onPress={() => router.push(`/formation/${discipline}/${code}`)}
                 className="gap-1"
-                style={{ width: panelWidth * panels.length }}
+                style={{ width: panelWidth * panelCount }}
               >
-                <FormationPlate {...{ code, formation, panels, height, options }} width={panelWidth * panels.length} />
+                <FormationPlate
+                  hasAllPanels
+                  code={code}
+                  formation={formation}
+                  height={height}
+                  options={options}
+                  width={panelWidth * panelCount}
+                />
                 <View className="flex-row items-start gap-2 px-0.5">
                   <Text variant="caption" color="secondary" numberOfLines={2} className="flex-1">
                     <Text variant="label">{code}</Text> {formation?.name}

@@ -29,7 +29,12 @@ export function RoundMenu({ round, pool, isOpen, onClose }: RoundMenuProps): Rea
 
   return (
     <>
-      <ActionSheet title={getRoundLabel(round.draw, round.roundIndex)} actions={actions} isOpen={isOpen} onClose={onClose} />
+      <ActionSheet
+        title={getRoundLabel(round.draw, round.roundIndex)}
+        actions={actions}
+        isOpen={isOpen}
+        onClose={onClose}
+      />
       {overlay === "edit" && <EditRoundSheet round={round} pool={pool} onClose={closeOverlay} />}
       {overlay === "redraw" && <RedrawRoundDialog round={round} pool={pool} onClose={closeOverlay} />}
     </>

@@ -14,8 +14,16 @@ interface ConstraintRowsProps {
 export function ConstraintRows({ classCodes, value, onChange }: ConstraintRowsProps): ReactElement {
   return (
     <RowGroup>
-      <SwitchRow title="First point must be a block" value={value.firstIsBlock} onChange={(firstIsBlock) => onChange({ ...value, firstIsBlock })} />
-      <IncludeBlockRow classCodes={classCodes} value={value.includeBlock} onChange={(includeBlock) => onChange({ ...value, includeBlock })} />
+      <SwitchRow
+        title="First point must be a block"
+        value={value.firstIsBlock}
+        onChange={(firstIsBlock) => onChange({ ...value, firstIsBlock })}
+      />
+      <IncludeBlockRow
+        classCodes={classCodes}
+        value={value.includeBlock}
+        onChange={(includeBlock) => onChange({ ...value, includeBlock })}
+      />
       {value.includeBlock !== undefined && (
         <SwitchRow
           title={`Block ${value.includeBlock} in every round`}
@@ -23,7 +31,11 @@ export function ConstraintRows({ classCodes, value, onChange }: ConstraintRowsPr
           onChange={(isIncludedInEveryRound) => onChange({ ...value, isIncludedInEveryRound })}
         />
       )}
-      <ExcludeRow classCodes={classCodes} value={value.exclude} onChange={(exclude) => onChange({ ...value, exclude })} />
+      <ExcludeRow
+        classCodes={classCodes}
+        value={value.exclude}
+        onChange={(exclude) => onChange({ ...value, exclude })}
+      />
     </RowGroup>
   );
 }

@@ -48,7 +48,11 @@ export function ExcludeRow({ classCodes, value, onChange }: ExcludeRowProps): Re
             <Chip key={label} label={label} isSelected={areExcluded(codes)} onPress={() => toggleCodes(codes)} />
           ))}
         </View>
-        <CodeKeypad enabledCodes={classCodes} selectedCodes={excludedClassCodes} onPressCode={(code) => toggleCodes([code])} />
+        <CodeKeypad
+          enabledCodes={classCodes}
+          selectedCodes={excludedClassCodes}
+          onPressCode={(code) => toggleCodes([code])}
+        />
       </Sheet>
     </>
   );

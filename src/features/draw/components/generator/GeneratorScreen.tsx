@@ -43,7 +43,13 @@ export function GeneratorScreen(): ReactElement {
   const footer = pool && (
     <>
       {conflict !== undefined && <Notice tone="warning" message={conflict} />}
-      <Button label="Generate" icon={Dices} isDisabled={conflict !== undefined} isLoading={isSaving} onPress={() => void form.handleSubmit()} />
+      <Button
+        label="Generate"
+        icon={Dices}
+        isDisabled={conflict !== undefined}
+        isLoading={isSaving}
+        onPress={() => void form.handleSubmit()}
+      />
     </>
   );
 
@@ -60,13 +66,19 @@ export function GeneratorScreen(): ReactElement {
               {(field) => <RoundCountRow value={field.state.value} onChange={field.handleChange} />}
             </form.Field>
             <form.Field name="hasTieBreak">
-              {(field) => <SwitchRow title="Add a tie-break round" value={field.state.value} onChange={field.handleChange} />}
+              {(field) => (
+                <SwitchRow title="Add a tie-break round" value={field.state.value} onChange={field.handleChange} />
+              )}
             </form.Field>
           </RowGroup>
           <SectionHeader title="Constraints" />
           <form.Field name="constraints">
             {(field) => (
-              <ConstraintRows classCodes={getClass(pool, classId).formationCodes} value={field.state.value} onChange={field.handleChange} />
+              <ConstraintRows
+                classCodes={getClass(pool, classId).formationCodes}
+                value={field.state.value}
+                onChange={field.handleChange}
+              />
             )}
           </form.Field>
         </>

@@ -18,14 +18,23 @@ export function IncludeBlockRow({ classCodes, value, onChange }: IncludeBlockRow
   };
   return (
     <>
-      <ListRow title="Include a block" value={value === undefined ? "None" : `Block ${value}`} onPress={() => setIsOpen(true)} />
+      <ListRow
+        title="Include a block"
+        value={value === undefined ? "None" : `Block ${value}`}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet
         title="Include a block"
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         footer={<Button label="No particular block" variant="secondary" onPress={() => selectBlock(undefined)} />}
       >
-        <CodeKeypad hasRandoms={false} enabledCodes={classCodes} selectedCodes={value === undefined ? [] : [value]} onPressCode={selectBlock} />
+        <CodeKeypad
+          hasRandoms={false}
+          enabledCodes={classCodes}
+          selectedCodes={value === undefined ? [] : [value]}
+          onPressCode={selectBlock}
+        />
       </Sheet>
     </>
   );

@@ -13,11 +13,23 @@ export function RoundCountRow({ value, onChange }: { value: number; onChange: (v
       title="Rounds"
       trailing={
         <View className="-my-1 flex-row items-center">
-          <IconButton icon={Minus} variant="filled" accessibilityLabel="Fewer rounds" disabled={value <= 1} onPress={() => onChange(value - 1)} />
+          <IconButton
+            icon={Minus}
+            variant="filled"
+            accessibilityLabel="Fewer rounds"
+            disabled={value <= 1}
+            onPress={() => onChange(value - 1)}
+          />
           <Text variant="heading" isTabular aria-live="polite" className="min-w-12 text-center">
             {value}
           </Text>
-          <IconButton icon={Plus} variant="filled" accessibilityLabel="More rounds" disabled={value >= MAX_ROUND_COUNT} onPress={() => onChange(value + 1)} />
+          <IconButton
+            icon={Plus}
+            variant="filled"
+            accessibilityLabel="More rounds"
+            disabled={value >= MAX_ROUND_COUNT}
+            onPress={() => onChange(value + 1)}
+          />
         </View>
       }
     />

@@ -16,7 +16,10 @@ export function DrawHistoryScreen(): ReactElement {
     <Screen title="Draws" isScrollable={draws.length === 0} footer={isReady && <NewDrawButtons />}>
       {!isReady && <DrawsUnavailable />}
       {isReady && draws.length === 0 && (
-        <EmptyState title="No saved draws" message="Paste the draw that your meet posted, or generate one to practise." />
+        <EmptyState
+          title="No saved draws"
+          message="Paste the draw that your meet posted, or generate one to practise."
+        />
       )}
       {draws.length > 0 && (
         <FlashList

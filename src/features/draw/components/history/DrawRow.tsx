@@ -28,7 +28,13 @@ export function DrawRow({ draw, isCurrent }: { draw: Draw; isCurrent: boolean })
           onPress={() => router.push(`/draws/${draw.id}`)}
           className="flex-1 flex-row items-center gap-3 py-3 pl-3"
         >
-          <FormationPlate code={firstCode} formation={formation} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} options={{}} />
+          <FormationPlate
+            code={firstCode}
+            formation={formation}
+            width={THUMBNAIL_SIZE}
+            height={THUMBNAIL_SIZE}
+            options={{}}
+          />
           <View className="flex-1 gap-0.5">
             <Text variant="label" numberOfLines={2}>
               {draw.name}

@@ -21,7 +21,11 @@ export function CurrentRoundCard({ round }: { round: DrawRound }): ReactElement 
   return (
     <Card className="gap-2 p-3">
       <View className="flex-row items-center gap-2">
-        <Touchable accessibilityLabel={`Open ${draw.name}`} onPress={() => router.push(`/draws/${draw.id}`)} className="min-h-11 flex-1 justify-center pl-0.5">
+        <Touchable
+          accessibilityLabel={`Open ${draw.name}`}
+          onPress={() => router.push(`/draws/${draw.id}`)}
+          className="min-h-11 flex-1 justify-center pl-0.5"
+        >
           <Text variant="overline" color="secondary" numberOfLines={1}>
             Current draw
           </Text>
@@ -29,13 +33,24 @@ export function CurrentRoundCard({ round }: { round: DrawRound }): ReactElement 
             {draw.name}
           </Text>
         </Touchable>
-        <IconButton icon={ClipboardPaste} variant="filled" accessibilityLabel="Paste a draw" onPress={() => router.push("/draws/paste")} />
+        <IconButton
+          icon={ClipboardPaste}
+          variant="filled"
+          accessibilityLabel="Paste a draw"
+          onPress={() => router.push("/draws/paste")}
+        />
       </View>
       <RoundStepper round={round} caption={`${DISCIPLINE_LABELS[draw.discipline]} ${draw.className}`} />
       <RoundStrip discipline={draw.discipline} codes={draw.rounds[roundIndex] ?? []} />
       <View className="flex-row gap-2">
         <Button label="Rehearse" icon={Play} className="flex-1" onPress={() => openRound("/rehearse", round)} />
-        <Button label="Time it" icon={Timer} variant="secondary" className="flex-1" onPress={() => openRound("/timer", round)} />
+        <Button
+          label="Time it"
+          icon={Timer}
+          variant="secondary"
+          className="flex-1"
+          onPress={() => openRound("/timer", round)}
+        />
       </View>
     </Card>
   );

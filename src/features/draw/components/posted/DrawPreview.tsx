@@ -22,7 +22,9 @@ export function DrawPreview({ review: { draw, rounds, notes }, onReplaceToken }:
           {draw.name}
         </Text>
         <Text variant="caption" color={errorCount > 0 ? "danger" : "secondary"} aria-live="polite">
-          {errorCount > 0 ? `Fix ${formatCount(errorCount, "problem")} to save` : `${draw.className} · ${formatRoundCount(draw)}`}
+          {errorCount > 0
+            ? `Fix ${formatCount(errorCount, "problem")} to save`
+            : `${draw.className} · ${formatRoundCount(draw)}`}
         </Text>
       </View>
       {notes.map((note) => (

@@ -45,14 +45,28 @@ export function DrawTextInput({ text, error, roundCount, formationPool, onChange
   return (
     <>
       <View className="flex-row gap-2">
-        <Button label="Paste from clipboard" icon={ClipboardPaste} variant={text === "" ? "primary" : "secondary"} className="flex-1" onPress={() => void pasteClipboard()} />
-        <IconButton icon={Keyboard} variant="filled" size={48} accessibilityLabel="Enter rounds with the keypad" onPress={() => setIsKeypadOpen(true)} />
+        <Button
+          label="Paste from clipboard"
+          icon={ClipboardPaste}
+          variant={text === "" ? "primary" : "secondary"}
+          className="flex-1"
+          onPress={() => void pasteClipboard()}
+        />
+        <IconButton
+          icon={Keyboard}
+          variant="filled"
+          size={48}
+          accessibilityLabel="Enter rounds with the keypad"
+          onPress={() => setIsKeypadOpen(true)}
+        />
       </View>
       <TextField
         label="Draw"
         value={text}
         error={error}
-        hint={text === "" ? "One round per line. A line above them names the draw, and TB: marks the tie-break." : undefined}
+        hint={
+          text === "" ? "One round per line. A line above them names the draw, and TB: marks the tie-break." : undefined
+        }
         placeholder={"Spring league\nR1: A-13-K-5\nR2: 21-B-7"}
         onChangeText={onChange}
         multiline
@@ -69,7 +83,13 @@ export function DrawTextInput({ text, error, roundCount, formationPool, onChange
         onClose={closeKeypad}
         footer={
           <View className="flex-row gap-2">
-            <Button label="Next round" variant="secondary" className="flex-1" isDisabled={keypadCodes.length === 0} onPress={addKeypadRound} />
+            <Button
+              label="Next round"
+              variant="secondary"
+              className="flex-1"
+              isDisabled={keypadCodes.length === 0}
+              onPress={addKeypadRound}
+            />
             <Button label="Done" className="flex-1" onPress={closeKeypad} />
           </View>
         }

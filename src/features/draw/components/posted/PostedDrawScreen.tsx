@@ -44,16 +44,39 @@ export function PostedDrawScreen(): ReactElement {
   return (
     <Screen
       title={TITLE}
-      actions={<Button label="Save" variant="plain" className="-mr-3" isDisabled={!review.canSave} onPress={() => saveAndOpen(review.draw, "draw")} />}
+      actions={
+        <Button
+          label="Save"
+          variant="plain"
+          className="-mr-3"
+          isDisabled={!review.canSave}
+          onPress={() => saveAndOpen(review.draw, "draw")}
+        />
+      }
       footer={
-        <Button label="Save and rehearse round 1" icon={Play} isDisabled={!review.canSave} isLoading={isSaving} onPress={() => saveAndOpen(review.draw, "rehearse")} />
+        <Button
+          label="Save and rehearse round 1"
+          icon={Play}
+          isDisabled={!review.canSave}
+          isLoading={isSaving}
+          onPress={() => saveAndOpen(review.draw, "rehearse")}
+        />
       }
     >
       {disciplineToggle}
-      <DrawTextInput text={text} error={review.textError} roundCount={review.draw.rounds.length} formationPool={pool.formations} onChange={setText} />
+      <DrawTextInput
+        text={text}
+        error={review.textError}
+        roundCount={review.draw.rounds.length}
+        formationPool={pool.formations}
+        onChange={setText}
+      />
       {review.rounds.length > 0 && (
         <>
-          <DrawPreview review={review} onReplaceToken={(token, replacement) => setText(replaceToken(text, token, replacement))} />
+          <DrawPreview
+            review={review}
+            onReplaceToken={(token, replacement) => setText(replaceToken(text, token, replacement))}
+          />
           <Card>
             <ClassRow pool={pool} classId={review.draw.classId} onChange={selectClass} />
           </Card>

@@ -35,14 +35,25 @@ function ErrorAdvice({ error, onReplaceToken }: { error: DrawTextError; onReplac
       <View className="flex-row flex-wrap gap-x-2">
         {token &&
           suggestions.map((suggestion) => (
-            <Chip key={suggestion} label={`Use ${suggestion}`} accessibilityLabel={`Replace ${token.text} with ${suggestion}`} onPress={() => onReplaceToken(token, suggestion)} />
+            <Chip
+              key={suggestion}
+              label={`Use ${suggestion}`}
+              accessibilityLabel={`Replace ${token.text} with ${suggestion}`}
+              onPress={() => onReplaceToken(token, suggestion)}
+            />
           ))}
       </View>
     </View>
   );
 }
 
-export function PreviewRound({ round, onReplaceToken }: { round: ReviewedRound; onReplaceToken: ReplaceToken }): ReactElement {
+export function PreviewRound({
+  round,
+  onReplaceToken,
+}: {
+  round: ReviewedRound;
+  onReplaceToken: ReplaceToken;
+}): ReactElement {
   return (
     <View className="gap-1.5 px-4 py-2.5">
       <View className="flex-row items-center gap-2">
