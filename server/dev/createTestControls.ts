@@ -8,6 +8,7 @@ import { planGrantSchema } from "../src/features/entitlement/schemas";
 import { createErrorHandler } from "../src/http/createErrorHandler";
 import { parseInput } from "../src/http/parseInput";
 import type { Email } from "../src/ports/SendEmail";
+import { createCoachControls } from "./createCoachControls";
 import { createContentControls } from "./createContentControls";
 import { createFaultInjector, faultSchema } from "./createFaultInjector";
 
@@ -30,7 +31,7 @@ export function createTestControls({ context, sentEmails, setClockOffset }: Test
   const faultInjector = createFaultInjector();
   let requests: { method: string; path: string }[] = [];
 
-  const controls = Router().use(json(), createContentControls(context));
+  const controls = Router().use(json(), createContentControls(context), createCoachControls(context));
   controls.post("/faults", (request, response) => {
     faultInjector.addFault(parseInput(faultSchema, request.body, "body"));
     response.sendStatus(204);

@@ -9,6 +9,9 @@ import { SAMPLE_ARTICLES } from "./sampleArticles";
 import { SAMPLE_STILLS, SAMPLE_VIDEOS } from "./sampleClips";
 import { SAMPLE_CONTINUITY_PLANS } from "./sampleContinuityPlans";
 import { SAMPLE_EXITS } from "./sampleExits";
+import { seedEvents } from "./seedEvents";
+import { seedNews } from "./seedNews";
+import { seedThreads } from "./seedThreads";
 
 const ATHLETE_EMAIL = "athlete@example.com";
 const SUBSCRIBER_EMAIL = "subscriber@example.com";
@@ -30,6 +33,9 @@ function seedUsers(context: ServerContext): void {
 /** Adds the test logins and each sample item that is missing. An existing item keeps its edits. */
 export async function seedSampleData(context: ServerContext): Promise<void> {
   seedUsers(context);
+  seedNews(context);
+  seedEvents(context);
+  seedThreads(context, findOrCreateUser(context, SUBSCRIBER_EMAIL).id);
   for (const [index, { createContent, ...description }] of SAMPLE_ITEMS.entries()) {
     if (findItemRecord(context, description.id)) continue;
     await saveItem(context, {
