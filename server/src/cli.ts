@@ -3,6 +3,7 @@ import { createServerContext } from "./composition/createServerContext";
 import { parseConfiguration } from "./composition/parseConfiguration";
 import { runEntryPoint } from "./composition/processLifecycle";
 import type { ServerContext } from "./composition/ServerContext";
+import { runCreateBackupCommand } from "./features/backup/createBackupCommand";
 import { runGrantPlanCommand } from "./features/entitlement/grantPlanCommand";
 import { runImportContentCommand } from "./features/import/importContentCommand";
 
@@ -26,6 +27,12 @@ const COMMANDS: Command[] = [
     parameters: "<email> <plan> <days>",
     summary: "Gives a user the four_way or eight_way plan without a purchase.",
     run: runGrantPlanCommand,
+  },
+  {
+    name: "create-backup",
+    parameters: "<directory>",
+    summary: "Copies the database and the files that it refers to into a new or empty directory.",
+    run: runCreateBackupCommand,
   },
 ];
 

@@ -1,0 +1,18 @@
+import { resolve } from "node:path";
+import type { ServerContext } from "../../composition/ServerContext";
+import { createBackup } from "./createBackup";
+
+/** `create-backup <directory>`. Returns the exit code, which is 1 if the data directory lacks a referenced file. */
+export async function runCreateBackupCommand(context: ServerContext, args: string[]): Promise<number> {
+  const [directory] = args;
+  if (!directory || args.length > 1) {
+    console.error("Usage: create-backup <directory>");
+    return 1;
+  }
+
+  const outputDirectory = resolve(directory);
+  const { fileCount, missingPaths } = await createBackup(context, outputDirectory);
+  console.log(`Backed up the database and ${fileCount} ${fileCount === 1 ? "file" : "files"} to ${outputDirectory}`);
+  for (const path of missingPaths) console.error(`${path} is missing from DATA_DIRECTORY, so the backup lacks it too`);
+  return missingPaths.length > 0 ? 1 : 0;
+}
