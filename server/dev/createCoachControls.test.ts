@@ -39,7 +39,11 @@ it("answers and closes a question", async () => {
 
 it.each([
   ["/dev/news", listAllNews, { title: "Camp", body: "Places are open." }],
-  ["/dev/events", listEvents, { title: "Camp", startDate: "2027-03-01", endDate: "2027-03-02", locationText: "Tunnel" }],
+  [
+    "/dev/events",
+    listEvents,
+    { title: "Camp", startDate: "2027-03-01", endDate: "2027-03-02", locationText: "Tunnel" },
+  ],
 ])("clears and adds through %s", async (path, listRecords, input) => {
   const { url, context } = await startSeededServer();
   await request(url).delete(path).expect(204);

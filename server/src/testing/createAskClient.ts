@@ -28,7 +28,10 @@ export async function createAskClient({ app, signIn }: TestServer, email?: strin
     get: (path) => request(app).get(path).set(headers),
     postQuestion: (fields, photo) => {
       const defaults = { id: randomUUID(), subject: "Block 21", body: "Why do our pieces drift apart?" };
-      const form = request(app).post("/questions").set(headers).field({ ...defaults, ...fields });
+      const form = request(app)
+        .post("/questions")
+        .set(headers)
+        .field({ ...defaults, ...fields });
       return photo ? form.attach("photo", photo, "photo.jpg") : form;
     },
     createQuestion: async (fields, photo) => (await client.postQuestion(fields, photo).expect(200)).body,
