@@ -1,0 +1,22 @@
+import type { ContentItem } from "../../../api/types";
+import { canAccessItem } from "../../../core/entitlement/canAccessItem";
+import type { Download } from "./Download";
+import { listMissingVideos } from "./downloadList";
+
+export interface BatchPlan {
+  /** The videos that Download all would queue. */
+  videos: ContentItem[];
+  /** The missing videos that need a subscription. */
+  lockedVideos: ContentItem[];
+  /** The videos that are saved or queued already. */
+  existingCount: number;
+}
+
+export function planBatch(items: readonly ContentItem[], downloads: readonly Download[], hasAccess: boolean): BatchPlan {
+  const missingVideos = listMissingVideos(items, downloads);
+  return {
+    videos: missingVideos.filter((video) => canAccessItem(video, hasAccess)),
+    lockedVideos: missingVideos.filter((video) => !canAccessItem(video, hasAccess)),
+    existingCount: listMissingVideos(items, []).length - missingVideos.length,
+  };
+}
