@@ -4,7 +4,13 @@ import type { UserScope } from "../../composition/createUserScope";
 import { createPreferencesStore } from "../../services/createPreferencesStore";
 import { createCatalogueStore } from "../catalogue/createCatalogueStore";
 import type { Download } from "./core/Download";
-import { addDownloads, applyDownloadEvents, calculateShortfallBytes, findSavedDownload, sumBytes } from "./core/downloadList";
+import {
+  addDownloads,
+  applyDownloadEvents,
+  calculateShortfallBytes,
+  findSavedDownload,
+  sumBytes,
+} from "./core/downloadList";
 import { NotEnoughStorageError } from "./core/NotEnoughStorageError";
 import { createDownloadIndex, type DownloadIndex } from "./services/createDownloadIndex";
 import { deleteFiles, getDownloadPath, hasCompleteFile, listDownloadFileNames } from "./services/downloadFiles";
@@ -69,7 +75,9 @@ export function createDownloadQueue(scope: UserScope): DownloadQueue {
     retry: (retried) => {
       const paths = collectPaths(retried);
       return extendQueue((downloads) =>
-        applyDownloadEvents(downloads, ({ localPath }) => (paths.has(localPath) ? { type: "retryRequested" } : undefined)),
+        applyDownloadEvents(downloads, ({ localPath }) =>
+          paths.has(localPath) ? { type: "retryRequested" } : undefined,
+        ),
       );
     },
     remove: async (removed) => {
@@ -81,7 +89,8 @@ export function createDownloadQueue(scope: UserScope): DownloadQueue {
     findLocalUri: async (itemId) => {
       const download = findSavedDownload(await index.load(), itemId);
       if (!download) return undefined;
-      if (await hasCompleteFile(scope, download)) return scope.fileStore.getUri(getDownloadPath(scope.userId, download.localPath));
+      if (await hasCompleteFile(scope, download))
+        return scope.fileStore.getUri(getDownloadPath(scope.userId, download.localPath));
       applyInBackground(({ localPath }) => (localPath === download.localPath ? { type: "fileMissing" } : undefined));
       return undefined;
     },

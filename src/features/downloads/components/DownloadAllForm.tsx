@@ -47,7 +47,10 @@ export function DownloadAllForm({ items, onClose }: DownloadAllFormProps): React
     return (
       <>
         <Text color="secondary">{isLocked ? lockedMessage : "These videos are all in your Downloads."}</Text>
-        <Button label={isLocked ? "See plans" : "Open Downloads"} onPress={() => openScreen(isLocked ? "/paywall" : "/downloads")} />
+        <Button
+          label={isLocked ? "See plans" : "Open Downloads"}
+          onPress={() => openScreen(isLocked ? "/paywall" : "/downloads")}
+        />
       </>
     );
   }
@@ -72,10 +75,23 @@ export function DownloadAllForm({ items, onClose }: DownloadAllFormProps): React
           savePreferences({ downloadQuality: value });
         }}
       />
-      {lockedVideos.length > 0 && <Notice message={lockedMessage} action={{ label: "See plans", onPress: () => openScreen("/paywall") }} />}
+      {lockedVideos.length > 0 && (
+        <Notice message={lockedMessage} action={{ label: "See plans", onPress: () => openScreen("/paywall") }} />
+      )}
       {waitReason && <Notice message={WAIT_MESSAGES[waitReason]} />}
-      {error && <Notice tone="danger" message={getDownloadErrorMessage(error)} action={{ label: "Manage", onPress: () => openScreen("/downloads") }} />}
-      <Button label={`Download ${formatCount(videos.length, "video")}`} icon={DownloadIcon} isLoading={isPending} onPress={() => mutate(videos)} />
+      {error && (
+        <Notice
+          tone="danger"
+          message={getDownloadErrorMessage(error)}
+          action={{ label: "Manage", onPress: () => openScreen("/downloads") }}
+        />
+      )}
+      <Button
+        label={`Download ${formatCount(videos.length, "video")}`}
+        icon={DownloadIcon}
+        isLoading={isPending}
+        onPress={() => mutate(videos)}
+      />
     </>
   );
 }

@@ -14,9 +14,19 @@ export function DownloadSettingsRows(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <ListRow icon={MonitorPlay} title="Download quality" value={QUALITY_LABELS[downloadQuality]} onPress={() => setIsSheetOpen(true)} />
+      <ListRow
+        icon={MonitorPlay}
+        title="Download quality"
+        value={QUALITY_LABELS[downloadQuality]}
+        onPress={() => setIsSheetOpen(true)}
+      />
       <View className="border-t border-border">
-        <SwitchRow icon={Wifi} title="Download on Wi-Fi only" value={isWifiOnly} onChange={(value) => savePreferences({ isWifiOnly: value })} />
+        <SwitchRow
+          icon={Wifi}
+          title="Download on Wi-Fi only"
+          value={isWifiOnly}
+          onChange={(value) => savePreferences({ isWifiOnly: value })}
+        />
       </View>
       <OptionSheet
         isOpen={isSheetOpen}

@@ -38,7 +38,9 @@ export function applyDownloadEvents(
   if (updated.every((download, index) => download === downloads[index])) return downloads;
 
   // A new version replaces the old one only once it is saved.
-  const lastSavedByItemId = new Map(updated.filter(({ state }) => state === "done").map((saved) => [saved.itemId, saved]));
+  const lastSavedByItemId = new Map(
+    updated.filter(({ state }) => state === "done").map((saved) => [saved.itemId, saved]),
+  );
   return updated.filter((download) => download.state !== "done" || lastSavedByItemId.get(download.itemId) === download);
 }
 
@@ -47,7 +49,8 @@ export function listMissingVideos(items: readonly ContentItem[], downloads: read
   const videosById = new Map(items.filter(({ renditions }) => renditions.length > 0).map((item) => [item.id, item]));
   for (const download of downloads) {
     const item = videosById.get(download.itemId);
-    const isCovered = download.state === "queued" || (download.state === "done" && item && hasSameMedia(download, item));
+    const isCovered =
+      download.state === "queued" || (download.state === "done" && item && hasSameMedia(download, item));
     if (isCovered) videosById.delete(download.itemId);
   }
   return [...videosById.values()];
@@ -63,21 +66,19 @@ export function addDownloads(
   items: readonly ContentItem[],
   { quality, createUuid }: { quality: DownloadQuality; createUuid: () => string },
 ): Download[] {
-  const added = listMissingVideos(items, downloads).map(
-    (item): Download => ({
-      itemId: item.id,
-      // iOS plays a local file only if it has a real extension.
-      localPath: `${createUuid()}.mp4`,
-      quality,
-      bytes: getVideoBytes(item, quality),
-      state: "queued",
-      failure: null,
-      failedAttemptCount: 0,
-      downloadedAt: null,
-      publication: "current",
-      video: createVideoSnapshot(item),
-    }),
-  );
+  const added = listMissingVideos(items, downloads).map((item): Download => ({
+    itemId: item.id,
+    // iOS plays a local file only if it has a real extension.
+    localPath: `${createUuid()}.mp4`,
+    quality,
+    bytes: getVideoBytes(item, quality),
+    state: "queued",
+    failure: null,
+    failedAttemptCount: 0,
+    downloadedAt: null,
+    publication: "current",
+    video: createVideoSnapshot(item),
+  }));
   if (added.length === 0) return downloads;
   const addedIds = new Set(added.map(({ itemId }) => itemId));
   return [...downloads.filter(({ itemId, state }) => state === "done" || !addedIds.has(itemId)), ...added];

@@ -12,7 +12,11 @@ export interface BatchPlan {
   existingCount: number;
 }
 
-export function planBatch(items: readonly ContentItem[], downloads: readonly Download[], hasAccess: boolean): BatchPlan {
+export function planBatch(
+  items: readonly ContentItem[],
+  downloads: readonly Download[],
+  hasAccess: boolean,
+): BatchPlan {
   const missingVideos = listMissingVideos(items, downloads);
   return {
     videos: missingVideos.filter((video) => canAccessItem(video, hasAccess)),

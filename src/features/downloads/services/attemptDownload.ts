@@ -18,7 +18,9 @@ async function saveFiles(scope: UserScope, download: Download, options: Download
   if (posterKey !== null) {
     const poster = { url: getPosterUrl(scope.apiUrl, posterKey), fileName: getPosterFileName(download) };
     // The video is worth having without its poster.
-    await transferFile(scope, { ...poster, signal: options.signal, onProgress: () => undefined }).catch(() => undefined);
+    await transferFile(scope, { ...poster, signal: options.signal, onProgress: () => undefined }).catch(
+      () => undefined,
+    );
   }
   await transferFile(scope, { ...options, url, fileName: download.localPath, expectedBytes: download.bytes });
 }

@@ -14,11 +14,15 @@ import {
 export async function reconcileDownloads(context: FileContext, index: DownloadIndex): Promise<void> {
   const incompletePaths = new Set<string>();
   for (const download of await index.load()) {
-    if (download.state === "done" && !(await hasCompleteFile(context, download))) incompletePaths.add(download.localPath);
+    if (download.state === "done" && !(await hasCompleteFile(context, download)))
+      incompletePaths.add(download.localPath);
   }
   await index.applyEvents(({ localPath }) => (incompletePaths.has(localPath) ? { type: "fileMissing" } : undefined));
 
   const fileNames = await context.fileStore.listFileNames(getDownloadDirectory(context.userId));
   const usedNames = new Set(listDownloadFileNames((await index.load()).filter(({ state }) => state !== "failed")));
-  await deleteFiles(context, fileNames.filter((fileName) => !usedNames.has(fileName)));
+  await deleteFiles(
+    context,
+    fileNames.filter((fileName) => !usedNames.has(fileName)),
+  );
 }

@@ -46,7 +46,8 @@ export function startDownloadWorker(scope: UserScope, index: DownloadIndex): Sto
     try {
       const onProgress = (writtenBytes: number): void => store.setState({ writtenBytes });
       const event = await attemptDownload(scope, download, { signal: controller.signal, onProgress });
-      if (!scope.signal.aborted) await index.applyEvents((record) => (isSameTransfer(record, download) ? event : undefined));
+      if (!scope.signal.aborted)
+        await index.applyEvents((record) => (isSameTransfer(record, download) ? event : undefined));
       if (findRecord(download)?.state !== "done") await deleteFiles(scope, listDownloadFileNames([download]));
     } finally {
       activeTransfer = undefined;
@@ -57,7 +58,8 @@ export function startDownloadWorker(scope: UserScope, index: DownloadIndex): Sto
 
   const drainQueue = createCoalescedTask(async () => {
     if (scope.signal.aborted) return;
-    if (!isReconciled) await reconcileDownloads(scope, index);
+    await index.load();
+    if (!isReconciled) await reconcileDownloads(scope, index).catch(scope.crashReporter.reportError);
     isReconciled = true;
     // Unreadable preferences stop the queue, because Wi-Fi only may be on.
     await preferencesStore.load();
@@ -81,7 +83,9 @@ export function startDownloadWorker(scope: UserScope, index: DownloadIndex): Sto
   scope.onDispose(() => activeTransfer?.controller.abort());
   scope.onDispose(index.store.subscribe(({ status }) => status === "ready" && handleChange()));
   scope.onDispose(preferencesStore.subscribe(({ status }) => status === "ready" && handleChange()));
-  scope.onDispose(entitlementStore.subscribe((state, previous) => state.hasAccess !== previous.hasAccess && handleChange()));
+  scope.onDispose(
+    entitlementStore.subscribe((state, previous) => state.hasAccess !== previous.hasAccess && handleChange()),
+  );
   scope.onDispose(scope.connectivity.store.subscribe(handleChange));
   scope.onDispose(scope.connectivity.subscribeToReconnect(handleChange));
   handleChange();
