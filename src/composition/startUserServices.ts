@@ -1,4 +1,5 @@
 import { createCatalogueStore } from "../features/catalogue/createCatalogueStore";
+import { createDownloadQueue } from "../features/downloads/createDownloadQueue";
 import { createEntitlementStore } from "../features/subscription/createEntitlementStore";
 import { createPreferencesStore } from "../services/createPreferencesStore";
 import type { UserScope, UserServiceFactory } from "./createUserScope";
@@ -8,6 +9,7 @@ const BACKGROUND_SERVICES: UserServiceFactory<unknown>[] = [
   createPreferencesStore,
   createCatalogueStore,
   createEntitlementStore,
+  createDownloadQueue,
 ];
 
 export function startUserServices(scope: UserScope): void {
