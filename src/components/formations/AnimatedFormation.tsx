@@ -15,6 +15,7 @@ interface AnimatedFormationProps extends DiagramSize {
   bounds: Bounds;
   highlightedSlot?: number | null;
   accessibilityLabel?: string;
+  borderRadius?: number;
   /** SVG elements in path units, drawn under the flyers. */
   children?: ReactNode;
 }

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
+import type { Formation } from "../../../api/types";
 import { BlockPanels } from "../../../components/formations/BlockPanels";
 import { listFormationPanels } from "../../../components/formations/listFormationPanels";
 import type { DiagramOptions } from "../../../core/formations/drawing/drawFormation";
-import type { FormationModel } from "../../../core/formations/types";
 import { FullScreenDiagram } from "../../item/components/FullScreenDiagram";
 import { useContentWidth } from "../../item/hooks/useContentWidth";
 import { PictureViewer } from "../../media/components/PictureViewer";
 
 interface EnlargeablePanelsProps extends Omit<DiagramOptions, "panel" | "progress"> {
-  formation: FormationModel;
+  formation: Formation;
   height?: number;
-  captions: "name" | "code";
+  captions: "name" | "code" | "none";
 }
 
 /** A formation's panels across the available width. Each one opens full screen. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { ContentItem } from "../../../../api/types";
-import { FormationDiagram } from "../../../../components/formations/FormationDiagram";
 import { ListRow } from "../../../../components/ListRow";
 import { RowGroup } from "../../../../components/RowGroup";
 import { SectionHeader } from "../../../../components/SectionHeader";
 import { useFormations } from "../../../catalogue/hooks/useFormations";
+import { FormationRow } from "../../../formations/components/FormationRow";
 
 /** Lists the video's formations in the order in which they are flown. */
 export function VideoFormations({ item }: { item: ContentItem }): ReactElement | null {
@@ -18,14 +18,7 @@ export function VideoFormations({ item }: { item: ContentItem }): ReactElement |
         {item.formationCodes.map((code, index) => {
           const formation = formations.find((candidate) => candidate.code === code);
           if (!formation) return <ListRow key={index} title={code} />;
-          return (
-            <ListRow
-              key={index}
-              title={`${code} · ${formation.name}`}
-              subtitle={formation.kind === "block" ? "Block" : "Random"}
-              leading={<FormationDiagram formation={formation} size={56} />}
-            />
-          );
+          return <FormationRow key={index} formation={formation} isMirrored={false} />;
         })}
       </RowGroup>
     </View>

@@ -1,0 +1,79 @@
+import { Stack } from "expo-router";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import type { ReactElement } from "react";
+import type { Formation } from "../../../api/types";
+import { Button } from "../../../components/Button";
+import { EmptyState } from "../../../components/EmptyState";
+import { goBack } from "../../../components/goBack";
+import { IconButton } from "../../../components/IconButton";
+import { ProgressBar } from "../../../components/ProgressBar";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { useUserScope } from "../../../composition/UserScopeContext";
+import type { Deck } from "../core/decks";
+import { formatDueDay, summarizeDeck } from "../core/summarizeDeck";
+import { useFlashCards } from "../hooks/useFlashCards";
+import { useStudySession } from "../hooks/useStudySession";
+import { SessionSummary } from "./SessionSummary";
+import { StudyCard } from "./StudyCard";
+
+export function StudyScreen({ deck, cards }: { deck: Deck; cards: Formation[] }): ReactElement {
+  const { getCurrentTime } = useUserScope();
+  const { progressByCard, front } = useFlashCards();
+  const { dueCards, daysUntilDue } = summarizeDeck(cards, progressByCard, getCurrentTime());
+  const study = useStudySession(deck.codes ? cards : dueCards);
+  const { queue, cardCount } = study.session;
+  const [card] = queue;
+  const undoButton = study.gradeCount > 0 && (
+    <IconButton icon={Undo2} accessibilityLabel="Undo last answer" className="-mr-2" onPress={study.undoGrade} />
+  );
+
+  if (cardCount === 0) {
+    return (
+      <Screen title={deck.title}>
+        <EmptyState
+          title="All caught up"
+          message={`You know every card here. The next review is ${formatDueDay(daysUntilDue)}.`}
+          action={{ label: "Study anyway", onPress: () => study.restartSession(cards) }}
+        />
+      </Screen>
+    );
+  }
+
+  if (!card) {
+    return (
+      <Screen title={deck.title} actions={undoButton} footer={<Button label="Done" onPress={goBack} />}>
+        <SessionSummary
+          session={study.session}
+          cards={cards}
+          daysUntilDue={daysUntilDue}
+          onRestart={study.restartSession}
+        />
+      </Screen>
+    );
+  }
+
+  const knownCount = cardCount - queue.length;
+  const position = (
+    <Text variant="caption" color="secondary" isTabular maxFontSizeMultiplier={1.3}>
+      {`${knownCount + 1} of ${cardCount}`}
+    </Text>
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      title={deck.title}
+      actions={
+        <>
+          {position}
+          {undoButton}
+        </>
+      }
+    >
+      {/* On iOS a swipe to the right anywhere on the screen would otherwise go back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <ProgressBar accessibilityLabel="Deck progress" progress={knownCount / cardCount} className="mx-4 mt-3 h-1" />
+      <StudyCard formation={card} front={front} gradeCount={study.gradeCount} onGrade={study.gradeCurrentCard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import type { Formation } from "../../../api/types";
+
+export type Grade = "again" | "known";
+
+export interface CardProgress {
+  known: boolean;
+  lastSeen: string;
+  /** Consecutive `known` grades. */
+  streak: number;
+}
+
+/** Keyed by `getCardKey`. A card that has never been graded has no entry. */
+export type ProgressByCard = Record<string, CardProgress | undefined>;
+
+export type CardIdentity = Pick<Formation, "discipline" | "code">;
+
+const MAX_INTERVAL_DAYS = 365;
+
+/** Both disciplines use the same codes for different formations. */
+export function getCardKey({ discipline, code }: CardIdentity): string {
+  return `${discipline}/${code}`;
+}
+
+export function gradeCard(progress: CardProgress | undefined, grade: Grade, now: Date): CardProgress {
+  const known = grade === "known";
+  return { known, lastSeen: now.toISOString(), streak: known ? (progress?.streak ?? 0) + 1 : 0 };
+}
+
+/** Calendar days until the card is due, or 0 if it is due. A streak retires it for 1, 3, 7, 15, ... days. */
+export function getDaysUntilDue(progress: CardProgress | undefined, now: Date): number {
+  if (!progress?.known) return 0;
+  const intervalDays = Math.min(2 ** progress.streak - 1, MAX_INTERVAL_DAYS);
+  // A clock that has been set back must not lengthen the interval.
+  const elapsedDays = Math.max(0, differenceInCalendarDays(now, progress.lastSeen));
+  return Math.max(0, intervalDays - elapsedDays);
+}
+
+export function removeCards(progressByCard: ProgressByCard, cards: readonly CardIdentity[]): ProgressByCard {
+  const removedKeys = new Set(cards.map(getCardKey));
+  return Object.fromEntries(Object.entries(progressByCard).filter(([key]) => !removedKeys.has(key)));
+}
