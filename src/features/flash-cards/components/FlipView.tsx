@@ -16,7 +16,10 @@ interface FaceProps {
 function Face({ rotation, facingRotation, isActive, children }: FaceProps): ReactElement {
   const style = useAnimatedStyle(() => {
     const degrees = rotation.get() - facingRotation;
-    return { opacity: Math.abs(degrees) < 90 ? 1 : 0, transform: [{ perspective: 1200 }, { rotateY: `${degrees}deg` }] };
+    return {
+      opacity: Math.abs(degrees) < 90 ? 1 : 0,
+      transform: [{ perspective: 1200 }, { rotateY: `${degrees}deg` }],
+    };
   });
   return (
     <Animated.View

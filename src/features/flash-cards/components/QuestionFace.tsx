@@ -11,7 +11,13 @@ import type { CardFaceProps } from "./AnswerFace";
 const RESERVED_HEIGHT = 104;
 const RESERVED_WIDTH = 34;
 
-export function QuestionFace({ formation, slot, width, height, front }: CardFaceProps & { front: CardFront }): ReactElement {
+export function QuestionFace({
+  formation,
+  slot,
+  width,
+  height,
+  front,
+}: CardFaceProps & { front: CardFront }): ReactElement {
   const panels = listFormationPanels(formation);
   return (
     <View className="flex-1 items-center p-4">

@@ -48,11 +48,21 @@ export function StudyCard({ formation, front, gradeCount, onGrade }: StudyCardPr
         onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
       >
         <SwipeView key={gradeCount} onTap={flipCard} onSwipe={onGrade}>
-          <FlipView isFlipped={isFlipped} front={<QuestionFace {...face} front={front} />} back={<AnswerFace {...face} />} />
+          <FlipView
+            isFlipped={isFlipped}
+            front={<QuestionFace {...face} front={front} />}
+            back={<AnswerFace {...face} />}
+          />
         </SwipeView>
       </View>
       <View className="flex-row items-center gap-2">
-        <Button variant="secondary" icon={RotateCcw} label="Again" className="flex-1" onPress={() => onGrade("again")} />
+        <Button
+          variant="secondary"
+          icon={RotateCcw}
+          label="Again"
+          className="flex-1"
+          onPress={() => onGrade("again")}
+        />
         <IconButton
           variant="filled"
           size={48}

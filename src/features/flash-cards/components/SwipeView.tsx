@@ -23,7 +23,9 @@ const EXIT_DURATION_MS = 160;
 /** Names the grade that releasing the card would give, and fades in as the card is dragged. */
 function GradeHint({ grade, offsetX }: { grade: Grade; offsetX: SharedValue<number> }): ReactElement {
   const isKnown = grade === "known";
-  const style = useAnimatedStyle(() => ({ opacity: clamp(((isKnown ? 1 : -1) * offsetX.get()) / SWIPE_DISTANCE, 0, 1) }));
+  const style = useAnimatedStyle(() => ({
+    opacity: clamp(((isKnown ? 1 : -1) * offsetX.get()) / SWIPE_DISTANCE, 0, 1),
+  }));
   return (
     <Animated.View
       aria-hidden

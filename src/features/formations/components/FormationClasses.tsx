@@ -6,7 +6,9 @@ import { SectionHeader } from "../../../components/SectionHeader";
 import { useClasses } from "../hooks/useClasses";
 
 export function FormationClasses({ formation }: { formation: Formation }): ReactElement | null {
-  const classes = useClasses(formation.discipline).filter(({ formationCodes }) => formationCodes.includes(formation.code));
+  const classes = useClasses(formation.discipline).filter(({ formationCodes }) =>
+    formationCodes.includes(formation.code),
+  );
   if (classes.length === 0) return null;
   return (
     <View className="mt-2 gap-3">

@@ -38,7 +38,8 @@ export function FormationScreen({ discipline, code }: { discipline: Discipline; 
       </Screen>
     );
   }
-  if (!formation) return <NotFoundScreen message={`That code is not in the ${DISCIPLINE_LABELS[discipline]} dive pool.`} />;
+  if (!formation)
+    return <NotFoundScreen message={`That code is not in the ${DISCIPLINE_LABELS[discipline]} dive pool.`} />;
 
   const showNeighbor = (offset: number): void =>
     router.setParams({ code: formations.at((index + offset) % formations.length)?.code });

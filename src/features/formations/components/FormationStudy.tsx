@@ -36,12 +36,25 @@ export function FormationStudy({ formation }: { formation: Formation }): ReactEl
         <EnlargeablePanels {...diagram} height={height} captions="none" />
       )}
       {block?.vertical && (
-        <SegmentedControl accessibilityLabel="Technique" options={TECHNIQUE_OPTIONS} value={technique} onChange={setTechnique} />
+        <SegmentedControl
+          accessibilityLabel="Technique"
+          options={TECHNIQUE_OPTIONS}
+          value={technique}
+          onChange={setTechnique}
+        />
       )}
       {block && <EnlargeablePanels {...diagram} captions="name" />}
-      <SlotSection discipline={formation.discipline} slot={slot} onChange={(value) => setSelection({ userSlot, slot: value })}>
+      <SlotSection
+        discipline={formation.discipline}
+        slot={slot}
+        onChange={(value) => setSelection({ userSlot, slot: value })}
+      >
         {slot !== undefined && (
-          <SlotGuide formation={isMirrored ? mirrorFormation(formation) : formation} slot={slot} technique={technique} />
+          <SlotGuide
+            formation={isMirrored ? mirrorFormation(formation) : formation}
+            slot={slot}
+            technique={technique}
+          />
         )}
       </SlotSection>
     </>

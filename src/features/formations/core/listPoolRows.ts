@@ -21,5 +21,8 @@ export function listPoolRows(formations: readonly Formation[]): PoolRow[] {
     return { type: "randoms", key: `randoms/${index}`, formations: randoms.slice(start, start + RANDOM_COLUMN_COUNT) };
   });
   const blockRows = blocks.map((formation): PoolRow => ({ type: "block", key: formation.code, formation }));
-  return [...prependHeading("Randoms", randoms.length, randomRows), ...prependHeading("Blocks", blocks.length, blockRows)];
+  return [
+    ...prependHeading("Randoms", randoms.length, randomRows),
+    ...prependHeading("Blocks", blocks.length, blockRows),
+  ];
 }

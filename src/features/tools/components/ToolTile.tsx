@@ -21,7 +21,12 @@ export function ToolTile({ title, subtitle, href, children: renderArtwork }: Too
   const { width } = useWindowDimensions();
   const size = Math.min(Math.round(width * ARTWORK_WIDTH_RATIO), MAX_ARTWORK_SIZE);
   return (
-    <TouchableCard accessibilityLabel={title} accessibilityHint={subtitle} onPress={() => router.push(href)} className="flex-1">
+    <TouchableCard
+      accessibilityLabel={title}
+      accessibilityHint={subtitle}
+      onPress={() => router.push(href)}
+      className="flex-1"
+    >
       <View aria-hidden>
         <ThemeScope scheme="light" className="items-center bg-plate py-2">
           {renderArtwork(size)}

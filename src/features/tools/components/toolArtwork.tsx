@@ -35,7 +35,13 @@ export function TimerArtwork({ discipline, size }: ArtworkProps): ReactElement {
       <Svg width={size} height={size} viewBox="0 0 100 100" style={{ position: "absolute", top: 0 }}>
         <Rect x={42} y={0} width={16} height={6} rx={3} fill={colors.primary} />
         <Circle {...dial} stroke={colors.border} />
-        <Circle {...dial} stroke={colors.accent} strokeLinecap="round" strokeDasharray="185 270" transform="rotate(-90 50 54)" />
+        <Circle
+          {...dial}
+          stroke={colors.accent}
+          strokeLinecap="round"
+          strokeDasharray="185 270"
+          transform="rotate(-90 50 54)"
+        />
       </Svg>
     </View>
   );
@@ -46,7 +52,10 @@ export function CardsArtwork({ discipline, size }: ArtworkProps): ReactElement {
   const cardSize = { width: size * 0.66, height: size * 0.86 };
   return (
     <View className="justify-center" style={{ width: size * 1.14, height: size }}>
-      <View className="absolute left-0 rounded-control bg-accent px-2.5 py-1" style={{ ...cardSize, transform: [{ rotate: "-9deg" }] }}>
+      <View
+        className="absolute left-0 rounded-control bg-accent px-2.5 py-1"
+        style={{ ...cardSize, transform: [{ rotate: "-9deg" }] }}
+      >
         <Text variant="display" color="on-accent" style={{ fontSize: size * 0.32, lineHeight: size * 0.4 }}>
           J
         </Text>
