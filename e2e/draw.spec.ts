@@ -1,0 +1,83 @@
+import { readFile } from "node:fs/promises";
+import type { Page } from "@playwright/test";
+import { excludeAllBlocks, pressButton, savePostedDraw } from "./draw/drawSteps";
+import { expect, test } from "./support/fixtures";
+
+const POSTED_DRAW = "Spring league\nRd 1: A-21-H-J\nRd 2: 7 B 9";
+
+test.use({ permissions: ["clipboard-read", "clipboard-write"] });
+
+/** The browser's stand-in for the share sheet saves what was shared as a download. */
+async function pressAndReadShared(page: Page, buttonName: string) {
+  const downloadEvent = page.waitForEvent("download");
+  await pressButton(page, buttonName);
+  const download = await downloadEvent;
+  return { fileName: download.suggestedFilename(), text: await readFile(await download.path(), "utf8") };
+}
+
+const isBlock = (code: string) => /^\d/.test(code);
+
+test("Acceptance check 8: with firstIsBlock every round begins with a block and totals at least 5 points", async ({ page, signIn }) => {
+  await signIn({ path: "/draws/new" });
+  await page.getByRole("switch", { name: "First point must be a block" }).click();
+  await pressButton(page, "Generate");
+  await pressButton(page, "Options for Practice draw");
+  const { text } = await pressAndReadShared(page, "Share as text");
+
+  const rounds = [...text.matchAll(/^R\d+: (.+)$/gm)].map(([, codes = ""]) => codes.split("-"));
+  expect(rounds).toHaveLength(10);
+  for (const codes of rounds) {
+    expect(codes[0]).toMatch(/^\d+$/);
+    expect(codes.length + codes.filter(isBlock).length).toBeGreaterThanOrEqual(5);
+  }
+  await expect(page.getByRole("group", { name: "Round 1", exact: true })).toContainText(`points · ${rounds[0]?.join("-")}`);
+});
+
+test("Acceptance check 9: excluding all blocks with firstIsBlock disables Generate and shows the reason", async ({ page, signIn }) => {
+  await signIn({ path: "/draws/new" });
+  await page.getByRole("switch", { name: "First point must be a block" }).click();
+  await excludeAllBlocks(page);
+
+  await expect(page.getByRole("button", { name: "Generate", exact: true })).toBeDisabled();
+  await expect(page.getByText("The first point must be a block, but every block is excluded.")).toBeVisible();
+});
+
+test("three taps lead from a copied message to rehearsing round 1", async ({ page, signIn }) => {
+  await signIn();
+  await page.evaluate((text) => navigator.clipboard.writeText(text), POSTED_DRAW);
+
+  await pressButton(page, "Paste a draw");
+  await pressButton(page, "Paste from clipboard");
+  await pressButton(page, "Save and rehearse round 1");
+
+  await expect(page).toHaveURL(/\/rehearse\?.*codes=A-21-H-J/);
+  await pressButton(page, "Back");
+  await expect(page.getByRole("heading", { name: "Spring league", exact: true })).toBeVisible();
+});
+
+test("a draw is renamed, and deleting it returns to the empty history", async ({ page, signIn }) => {
+  await signIn({ path: "/draws" });
+  await pressButton(page, "Paste a draw");
+  await savePostedDraw(page, POSTED_DRAW);
+
+  await pressButton(page, "Options for Spring league");
+  await pressButton(page, "Rename");
+  await page.getByRole("textbox", { name: "Name" }).fill("Nationals");
+  await pressButton(page, "Save");
+  await pressButton(page, "Options for Nationals");
+  await pressButton(page, "Delete");
+  await pressButton(page, "Delete draw");
+
+  await expect(page.getByText("No saved draws")).toBeVisible();
+});
+
+test("a saved draw opens with its diagrams after a cold start offline", async ({ page, signIn, setNetwork }) => {
+  await signIn({ path: "/draws/paste" });
+  await savePostedDraw(page, POSTED_DRAW);
+
+  await setNetwork("offline");
+  await page.reload();
+
+  await expect(page.getByText("Offline – showing saved content")).toBeVisible();
+  await expect(page.getByRole("img", { name: "Diagram of block 21, inter" })).toBeVisible();
+});
