@@ -17,7 +17,10 @@ async function pressAndReadShared(page: Page, buttonName: string) {
 
 const isBlock = (code: string) => /^\d/.test(code);
 
-test("Acceptance check 8: with firstIsBlock every round begins with a block and totals at least 5 points", async ({ page, signIn }) => {
+test("Acceptance check 8: with firstIsBlock every round begins with a block and totals at least 5 points", async ({
+  page,
+  signIn,
+}) => {
   await signIn({ path: "/draws/new" });
   await page.getByRole("switch", { name: "First point must be a block" }).click();
   await pressButton(page, "Generate");
@@ -30,10 +33,15 @@ test("Acceptance check 8: with firstIsBlock every round begins with a block and 
     expect(codes[0]).toMatch(/^\d+$/);
     expect(codes.length + codes.filter(isBlock).length).toBeGreaterThanOrEqual(5);
   }
-  await expect(page.getByRole("group", { name: "Round 1", exact: true })).toContainText(`points · ${rounds[0]?.join("-")}`);
+  await expect(page.getByRole("group", { name: "Round 1", exact: true })).toContainText(
+    `points · ${rounds[0]?.join("-")}`,
+  );
 });
 
-test("Acceptance check 9: excluding all blocks with firstIsBlock disables Generate and shows the reason", async ({ page, signIn }) => {
+test("Acceptance check 9: excluding all blocks with firstIsBlock disables Generate and shows the reason", async ({
+  page,
+  signIn,
+}) => {
   await signIn({ path: "/draws/new" });
   await page.getByRole("switch", { name: "First point must be a block" }).click();
   await excludeAllBlocks(page);

@@ -16,7 +16,10 @@ test("remembers the round through a restart", async () => {
   await renderDrawScreen(<CurrentDrawCard />, [], phone);
   await pressButton("Time it");
 
-  expect(router.push).toHaveBeenCalledWith({ pathname: "/timer", params: expect.objectContaining({ codes: "21-B-3" }) });
+  expect(router.push).toHaveBeenCalledWith({
+    pathname: "/timer",
+    params: expect.objectContaining({ codes: "21-B-3" }),
+  });
 });
 
 test("Retry shows the draws after a failed read", async () => {

@@ -26,7 +26,11 @@ function createInputArbitrary(formationPool: PoolFormation[], minPoints: number,
 }
 
 const classInput = fc.constantFrom(...COMPETITION_CLASSES).chain(({ formationCodes, minPoints }) =>
-  createInputArbitrary(FULL_POOL.filter(({ code }) => formationCodes.includes(code)), minPoints, BLOCK_CODES),
+  createInputArbitrary(
+    FULL_POOL.filter(({ code }) => formationCodes.includes(code)),
+    minPoints,
+    BLOCK_CODES,
+  ),
 );
 const smallPoolInput = fc
   .tuple(fc.subarray(FULL_POOL.filter(({ code }) => /^[ABC123]$/.test(code))), fc.integer({ min: 1, max: 5 }))
@@ -46,7 +50,9 @@ describe("over every class and combination of constraints", () => {
   });
 
   test("the tie-break is extra to the requested rounds", () => {
-    assertForEveryDraw((rounds, { roundCount, hasTieBreak }) => expect(rounds).toHaveLength(roundCount + Number(hasTieBreak)));
+    assertForEveryDraw((rounds, { roundCount, hasTieBreak }) =>
+      expect(rounds).toHaveLength(roundCount + Number(hasTieBreak)),
+    );
   });
 
   test("the included block is in a scheduled round", () => {
@@ -58,7 +64,9 @@ describe("over every class and combination of constraints", () => {
   test("no code repeats until the pool is empty, other than opening blocks and a block in every round", () => {
     assertForEveryDraw((rounds, { formationPool, constraints }) => {
       const codes = rounds.flat();
-      const unusedCodes = formationPool.map(({ code }) => code).filter((code) => ![...codes, ...constraints.exclude].includes(code));
+      const unusedCodes = formationPool
+        .map(({ code }) => code)
+        .filter((code) => ![...codes, ...constraints.exclude].includes(code));
       const mayRepeat = (code: string) =>
         unusedCodes.length === 0 ||
         (code === constraints.includeBlock && constraints.isIncludedInEveryRound) ||
@@ -68,19 +76,26 @@ describe("over every class and combination of constraints", () => {
   });
 
   test("a random source that always returns 0 still ends with legal rounds", () => {
-    const property = fc.property(possibleInput, (input) => generateDraw(input, () => 0).every((codes) => isLegalRound(codes, input)));
+    const property = fc.property(possibleInput, (input) =>
+      generateDraw(input, () => 0).every((codes) => isLegalRound(codes, input)),
+    );
     fc.assert(property, PARAMETERS);
   });
 
   test("a redrawn round is legal", () => {
     assertForEveryDraw((rounds, input) => {
-      expect(isLegalRound(redrawRound({ ...input, rounds, roundIndex: 0 }, createSeededRandomInt(1)), input)).toBe(true);
+      expect(isLegalRound(redrawRound({ ...input, rounds, roundIndex: 0 }, createSeededRandomInt(1)), input)).toBe(
+        true,
+      );
     });
   });
 });
 
 test("a conflict is reported exactly when brute force finds no legal draw", () => {
-  const property = fc.property(smallPoolInput, (input) => (findConstraintConflict(input) === undefined) === hasLegalDraw(input));
+  const property = fc.property(
+    smallPoolInput,
+    (input) => (findConstraintConflict(input) === undefined) === hasLegalDraw(input),
+  );
   fc.assert(property, PARAMETERS);
 });
 
@@ -101,7 +116,9 @@ test("the included block reaches every round and every position", () => {
   const getRandomInt = createSeededRandomInt(1);
   const input = { ...OPEN_DRAW, roundCount: 3, constraints: { ...NO_CONSTRAINTS, includeBlock: "13" } };
   const positions = Array.from({ length: 2000 }, () =>
-    generateDraw(input, getRandomInt).map((codes) => codes.indexOf("13")).join(),
+    generateDraw(input, getRandomInt)
+      .map((codes) => codes.indexOf("13"))
+      .join(),
   );
   expect(new Set(positions).size).toBe(3 * 4);
 });

@@ -7,31 +7,72 @@ import { parseDrawText } from "./parseDrawText";
 
 const parseText = (text: string) => parseDrawText(text, FULL_POOL);
 
-test.each(["A-13-K-5", "a – 13 / k > 5", "a,13, k 5", "A13K5", "a13k5", "A\t13\tK\t5\r\n", '"A","13","K","5"', "A.13.K.5", "Ａ １３ K 5"])(
-  "reads %j as one round",
-  (text) => expect(parseText(text)).toMatchObject({ rounds: [["A", "13", "K", "5"]], errors: [] }),
+test.each([
+  "A-13-K-5",
+  "a – 13 / k > 5",
+  "a,13, k 5",
+  "A13K5",
+  "a13k5",
+  "A\t13\tK\t5\r\n",
+  '"A","13","K","5"',
+  "A.13.K.5",
+  "Ａ １３ K 5",
+])("reads %j as one round", (text) =>
+  expect(parseText(text)).toMatchObject({ rounds: [["A", "13", "K", "5"]], errors: [] }),
 );
 
-test.each(["Rd 1: 21 B 7", "R1 21 B 7", "Round 1 - 21 B 7", "1) 21 B 7", "1. 21 B 7", "*R1:* 21 B 7", "#1 21 B 7", "1️⃣ 21 B 7", "Round 1:\n21 B 7"])(
-  "leaves the label out of %j",
-  (text) => expect(parseText(text)).toMatchObject({ rounds: [["21", "B", "7"]], errors: [] }),
+test.each([
+  "Rd 1: 21 B 7",
+  "R1 21 B 7",
+  "Round 1 - 21 B 7",
+  "1) 21 B 7",
+  "1. 21 B 7",
+  "*R1:* 21 B 7",
+  "#1 21 B 7",
+  "1️⃣ 21 B 7",
+  "Round 1:\n21 B 7",
+])("leaves the label out of %j", (text) =>
+  expect(parseText(text)).toMatchObject({ rounds: [["21", "B", "7"]], errors: [] }),
 );
 
 test.each(["1 21 B 7", "1.21.B.7"])("reads the first number of %j as a block", (text) => {
   expect(parseText(text)).toMatchObject({ rounds: [["1", "21", "B", "7"]], hasBareNumberLabels: false });
 });
 
-test("reads leading numbers as labels when the lines count 1, 2, 3", () => {
-  expect(parseText("1 A 4\n2 B 5\n3 C 6")).toMatchObject({ rounds: [["A", "4"], ["B", "5"], ["C", "6"]], hasBareNumberLabels: true });
-});
+test.each(["1 A 4\n2 B 5\n3 C 6", "１ A ４\n２ B ５\n３ C ６"])(
+  "reads the counting numbers of %j as labels",
+  (text) => {
+    expect(parseText(text)).toMatchObject({
+      rounds: [
+        ["A", "4"],
+        ["B", "5"],
+        ["C", "6"],
+      ],
+      hasBareNumberLabels: true,
+    });
+  },
+);
 
 test("reads leading numbers as blocks when they do not count from 1", () => {
-  expect(parseText("1 A\n2 B\n4 C").rounds).toEqual([["1", "A"], ["2", "B"], ["4", "C"]]);
+  expect(parseText("1 A\n2 B\n4 C").rounds).toEqual([
+    ["1", "A"],
+    ["2", "B"],
+    ["4", "C"],
+  ]);
 });
 
-test.each(["A 1\nB 7", "A 1;B 7", "\n\nA 1\r\n\r\nB 7\n", "R1 A 1 R2 B 7", "A;1\nB;7"])("separates the rounds of %j", (text) => {
-  expect(parseText(text)).toMatchObject({ rounds: [["A", "1"], ["B", "7"]], errors: [] });
-});
+test.each(["A 1\nB 7", "A 1;B 7", "\n\nA 1\r\n\r\nB 7\n", "R1 A 1 R2 B 7", "A;1\nB;7"])(
+  "separates the rounds of %j",
+  (text) => {
+    expect(parseText(text)).toMatchObject({
+      rounds: [
+        ["A", "1"],
+        ["B", "7"],
+      ],
+      errors: [],
+    });
+  },
+);
 
 test.each([
   ["Spring league\nA 1", "Spring league"],
@@ -48,7 +89,14 @@ test("takes the discipline from the title", () => {
 });
 
 test.each(["TB: B 7", "Tie-break B 7", "Round 2 (tie-break): B 7"])("marks %j as the tie-break", (line) => {
-  expect(parseText(`A 1\n${line}`)).toMatchObject({ rounds: [["A", "1"], ["B", "7"]], hasTieBreak: true, errors: [] });
+  expect(parseText(`A 1\n${line}`)).toMatchObject({
+    rounds: [
+      ["A", "1"],
+      ["B", "7"],
+    ],
+    hasTieBreak: true,
+    errors: [],
+  });
 });
 
 test("refuses a tie-break above another round", () => {
@@ -83,19 +131,26 @@ test("accepts 10,000 characters", () => {
 });
 
 test("refuses 10,001 characters", () => {
-  expect(parseText("A".padEnd(10_001))).toMatchObject({ rounds: [], errors: [{ message: expect.stringContaining("10,000") }] });
+  expect(parseText("A".padEnd(10_001))).toMatchObject({
+    rounds: [],
+    errors: [{ message: expect.stringContaining("10,000") }],
+  });
 });
 
 describe.each(PUBLISHED_DRAWS)("published draw %#", ({ rounds }) => {
   const labels = ["", "Rd N: ", "RN ", "Round N - ", "N) ", "N. ", "N ", "N\t"];
   const separators = ["-", " – ", " / ", " > ", ",", ", ", " ", "\t"];
   const formats = labels.flatMap((label) =>
-    separators.flatMap((separator) => ["\n", "\r\n\r\n", "; "].map((roundSeparator) => ({ label, separator, roundSeparator }))),
+    separators.flatMap((separator) =>
+      ["\n", "\r\n\r\n", "; "].map((roundSeparator) => ({ label, separator, roundSeparator })),
+    ),
   );
 
   test("parses in every format, with or without a title and in either case", () => {
     for (const { label, separator, roundSeparator } of formats) {
-      const text = rounds.map((codes, index) => label.replace("N", String(index + 1)) + codes.join(separator)).join(roundSeparator);
+      const text = rounds
+        .map((codes, index) => label.replace("N", String(index + 1)) + codes.join(separator))
+        .join(roundSeparator);
       expect(parseText(text)).toMatchObject({ rounds, errors: [] });
       expect(parseText(`Meet 3\n${text.toLowerCase()}`)).toMatchObject({ title: "Meet 3", rounds, errors: [] });
     }
@@ -109,21 +164,53 @@ describe.each(PUBLISHED_DRAWS)("published draw %#", ({ rounds }) => {
 
 test("shared text parses back to the same draw, whatever its name", () => {
   const awkwardName = fc.constantFrom("A-13-K", "Round 1", "TB: 7; 8", "<b>A & B</b>", "Cup · 8-way · Open");
-  const name = fc.oneof(awkwardName, fc.string({ unit: "binary" }), fc.string()).map(normalizeDrawName).filter(Boolean);
+  const name = fc
+    .oneof(awkwardName, fc.string({ unit: "binary" }), fc.string())
+    .map(normalizeDrawName)
+    .filter(Boolean);
   const round = fc.array(fc.constantFrom(...FULL_POOL.map(({ code }) => code)), { minLength: 1 });
   const rounds = fc.array(round, { minLength: 1, maxLength: 11 });
-  const property = fc.property(name, fc.constantFrom(...COMPETITION_CLASSES), rounds, fc.boolean(), (title, { discipline, name: className }, drawRounds, hasTieBreak) => {
-    const fields = { discipline, className, rounds: drawRounds, hasTieBreak };
-    expect(parseText(formatDrawText({ name: title, ...fields }))).toMatchObject({ title, errors: [], ...fields });
-  });
+  const property = fc.property(
+    name,
+    fc.constantFrom(...COMPETITION_CLASSES),
+    rounds,
+    fc.boolean(),
+    (title, { discipline, name: className }, drawRounds, hasTieBreak) => {
+      const fields = { discipline, className, rounds: drawRounds, hasTieBreak };
+      expect(parseText(formatDrawText({ name: title, ...fields }))).toMatchObject({ title, errors: [], ...fields });
+    },
+  );
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
 test("random text never throws, and each token is found at its offset", () => {
-  const fragment = fc.constantFrom("A", "k", "13", "1", "0", "R", "Round ", "TB", ")", ".", ";", "\n", " ", "-", "ß", "🪂", " · 4-way · ");
-  const text = fc.oneof(fc.string({ unit: "binary", maxLength: 200, size: "max" }), fc.string({ unit: fragment, maxLength: 60, size: "max" }));
+  const fragment = fc.constantFrom(
+    "A",
+    "k",
+    "13",
+    "1",
+    "0",
+    "R",
+    "Round ",
+    "TB",
+    ")",
+    ".",
+    ";",
+    "\n",
+    " ",
+    "-",
+    "ß",
+    "🪂",
+    " · 4-way · ",
+  );
+  const text = fc.oneof(
+    fc.string({ unit: "binary", maxLength: 200, size: "max" }),
+    fc.string({ unit: fragment, maxLength: 60, size: "max" }),
+  );
   const property = fc.property(text, (value) =>
-    parseText(value).roundLines.every(({ tokens }) => tokens.every((token) => value.startsWith(token.text, token.offset))),
+    parseText(value).roundLines.every(({ tokens }) =>
+      tokens.every((token) => value.startsWith(token.text, token.offset)),
+    ),
   );
   fc.assert(property, { seed: 1, numRuns: 5000 });
 });

@@ -1,6 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { createTestDraw, getSavedDraws, pressButton, renderDrawScreen, selectMenuAction, SLOT_SWITCHING_CODE } from "../../testing/renderDrawScreen";
+import {
+  createTestDraw,
+  getSavedDraws,
+  pressButton,
+  renderDrawScreen,
+  selectMenuAction,
+  SLOT_SWITCHING_CODE,
+} from "../../testing/renderDrawScreen";
 import { DrawScreen } from "./DrawScreen";
 
 const DRAW_MENU = "Options for Spring league";
@@ -18,7 +25,9 @@ test("shows all three panels of a block", async () => {
 
 test("badges only the block that switches slots", async () => {
   await renderDraw();
-  expect(screen.getByRole("button", { name: /slot switch/ })).toHaveAccessibleName(new RegExp(`^${SLOT_SWITCHING_CODE},`));
+  expect(screen.getByRole("button", { name: /slot switch/ })).toHaveAccessibleName(
+    new RegExp(`^${SLOT_SWITCHING_CODE},`),
+  );
 });
 
 test("a formation opens its page", async () => {
@@ -34,20 +43,28 @@ test.each([
 ])("%s opens %s", async (name, pathname, codes) => {
   await renderDraw();
   await pressButton(name);
-  expect(router.push).toHaveBeenCalledWith({ pathname, params: expect.objectContaining({ discipline: "4way", codes }) });
+  expect(router.push).toHaveBeenCalledWith({
+    pathname,
+    params: expect.objectContaining({ discipline: "4way", codes }),
+  });
 });
 
 test("shares the draw as text", async () => {
   const { phone } = await renderDraw();
   await selectMenuAction(DRAW_MENU, "Share as text");
-  expect(phone.adapters.shareSheet.shareText).toHaveBeenCalledWith("Spring league · 4-way · Open\nR1: A-13-K-5\nR2: 21-B-3");
+  expect(phone.adapters.shareSheet.shareText).toHaveBeenCalledWith(
+    "Spring league · 4-way · Open\nR1: A-13-K-5\nR2: 21-B-3",
+  );
 });
 
 test("edits one round with the keypad", async () => {
   const { scope } = await renderDraw();
   await selectMenuAction("Options for Round 2", "Edit formations");
   for (const name of ["Delete last formation", "Block 7", "Save round"]) await pressButton(name);
-  expect(getSavedDraws(scope)[0]?.rounds).toEqual([["A", "13", "K", "5"], ["21", "B", "7"]]);
+  expect(getSavedDraws(scope)[0]?.rounds).toEqual([
+    ["A", "13", "K", "5"],
+    ["21", "B", "7"],
+  ]);
 });
 
 test("redraws one round and leaves the other", async () => {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 import { Button } from "../../../../components/Button";
 import { Notice } from "../../../../components/Notice";
 import { Text } from "../../../../components/Text";
@@ -34,16 +35,19 @@ export function EditRoundSheet({ round, pool, onClose }: RoundOverlayProps): Rea
       footer={
         <>
           {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
-          {/* Always one line, so that the keys stay under the thumb as warnings come and go. */}
-          <Text variant="caption" color={warning ? "warning" : "secondary"} numberOfLines={1} adjustsFontSizeToFit>
-            {warning?.message ?? `A legal ${competitionClass.name} round.`}
-          </Text>
-          <Button
-            label="Save round"
-            isDisabled={codes.length === 0}
-            isLoading={isSaving}
-            onPress={() => updateDraws((history) => replaceRound(history, round, codes), onClose)}
-          />
+          <View className="flex-row items-center gap-3">
+            <Text variant="caption" color={warning ? "warning" : "secondary"} aria-live="polite" className="flex-1">
+              {warning?.message ?? `A legal ${competitionClass.name} round.`}
+            </Text>
+            <Button
+              label="Save"
+              accessibilityLabel="Save round"
+              className="min-w-24"
+              isDisabled={codes.length === 0}
+              isLoading={isSaving}
+              onPress={() => updateDraws((history) => replaceRound(history, round, codes), onClose)}
+            />
+          </View>
         </>
       }
     />

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { createErrorResponse } from "../../../../testing/createFakeApi";
 import { createDrawPhone, getSavedDraws, pressButton, renderDrawScreen } from "../../testing/renderDrawScreen";
 import { GeneratorScreen } from "./GeneratorScreen";
 
@@ -53,7 +54,7 @@ test("generates from the cached pool after a restart offline", async () => {
 
 test("offers Retry when no pool is cached and the server fails", async () => {
   const phone = createDrawPhone();
-  phone.api.setHandler("GET /catalogue", () => Response.json({ code: "internal_error", message: "" }, { status: 500 }));
+  phone.api.setHandler("GET /catalogue", () => createErrorResponse(500, "internal_error"));
   await renderDrawScreen(<GeneratorScreen />, [], phone);
 
   expect(screen.getByText("Couldn't load the dive pool")).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import type { Line } from "./readLines";
-import { isWord } from "./readTokens";
+import { isWord, normalizeCode } from "./readTokens";
 
 export interface ClassifiedLines {
   /** The lines above the first round. */
@@ -17,7 +17,7 @@ function isProse({ label, tokens }: Line, minWordCount: number): boolean {
 
 function countsFromOne(lines: Line[]): boolean {
   const isNumbered = ({ label, tokens }: Line, index: number): boolean =>
-    label !== undefined || (tokens.length > 1 && tokens[0]?.text === String(index + 1));
+    label !== undefined || (tokens.length > 1 && normalizeCode(tokens[0]?.text ?? "") === String(index + 1));
   return lines.filter(({ label }) => label === undefined).length > 1 && lines.every(isNumbered);
 }
 
