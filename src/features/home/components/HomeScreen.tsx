@@ -3,16 +3,18 @@ import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
-import { useRefreshLibrary } from "../../library/hooks/useRefreshLibrary";
+import { useRefreshHome } from "../hooks/useRefreshHome";
+import { LatestNewsSection } from "./LatestNewsSection";
 import { NewContentSection } from "./NewContentSection";
+import { UpcomingEventsSection } from "./UpcomingEventsSection";
 
 export function HomeScreen(): ReactElement {
-  const refreshLibrary = useRefreshLibrary();
+  const refreshHome = useRefreshHome();
   return (
     <Screen
       isTab
       title="Home"
-      onRefresh={refreshLibrary}
+      onRefresh={refreshHome}
       actions={
         <IconButton
           icon={Search}
@@ -23,6 +25,8 @@ export function HomeScreen(): ReactElement {
       }
     >
       <NewContentSection />
+      <UpcomingEventsSection />
+      <LatestNewsSection />
     </Screen>
   );
 }
