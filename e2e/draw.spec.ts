@@ -89,3 +89,17 @@ test("a saved draw opens with its diagrams after a cold start offline", async ({
   await expect(page.getByText("Offline – showing saved content")).toBeVisible();
   await expect(page.getByRole("img", { name: "Diagram of block 21, inter" })).toBeVisible();
 });
+
+test("a ten-round 8-way draw renders its last round only when it is scrolled to", async ({ page, signIn }) => {
+  await signIn({ path: "/draws/new" });
+  await page.getByRole("radio", { name: "8-way" }).click();
+  await pressButton(page, "Generate");
+  const lastRound = page.getByRole("heading", { name: "Round 10" });
+  await page.getByRole("heading", { name: "Round 1", exact: true }).hover();
+  await expect(lastRound).toHaveCount(0);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(lastRound).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});
