@@ -7,6 +7,8 @@ import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/Icon";
+import { formatCount } from "../core/formatCount";
+import { useUnreadCount } from "../features/ask/hooks/readMarkers";
 import { useTheme } from "../theme/ThemeScope";
 
 const TAB_BAR_HEIGHT = 60;
@@ -22,6 +24,11 @@ const TABS = [
 export function TabsLayout(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadCount();
+  const unreadOptions = unreadCount > 0 && {
+    tabBarBadge: unreadCount,
+    tabBarAccessibilityLabel: `Ask, ${formatCount(unreadCount, "new answer")}`,
+  };
   return (
     <Tabs
       screenOptions={{
@@ -30,6 +37,7 @@ export function TabsLayout(): ReactElement {
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { fontFamily: "Inter_600SemiBold", fontWeight: "normal", fontSize: 11, lineHeight: 15 },
+        tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors["on-accent"], fontFamily: "Inter_600SemiBold", fontWeight: "normal", fontSize: 11 },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: 2,
@@ -45,6 +53,7 @@ export function TabsLayout(): ReactElement {
           options={{
             title,
             tabBarIcon: ({ focused }) => <Icon icon={icon} size={24} color={focused ? "accent" : "secondary"} />,
+            ...(name === "ask" && unreadOptions),
           }}
         />
       ))}

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { getErrorMessage } from "../../../../api/getErrorMessage";
+import { Button } from "../../../../components/Button";
+import { Dialog } from "../../../../components/Dialog";
+import { Notice } from "../../../../components/Notice";
+import { useToast } from "../../../../components/Toast";
+import { useUserScope, useUserService } from "../../../../composition/UserScopeContext";
+import type { Delivery } from "../../core/describeDelivery";
+import type { OutboxEntry } from "../../core/types";
+import { createQuestionOutbox } from "../../createQuestionOutbox";
+import { removeEntries } from "../../services/removeEntries";
+
+interface DeliveryActionsProps {
+  entry: OutboxEntry;
+  delivery: Delivery;
+  /** Offered once the message has failed. A queued one may already be on the server, so it cannot be edited. */
+  onEdit?: () => void;
+  onDeleted?: () => void;
+}
+
+/** Why a message has not gone yet, and what the user can do about it. */
+export function DeliveryActions({ entry, delivery, onEdit, onDeleted }: DeliveryActionsProps): ReactElement {
+  const scope = useUserScope();
+  const { retryEntry } = useUserService(createQuestionOutbox);
+  const showToast = useToast();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const showError = (error: unknown): void => showToast(getErrorMessage(error));
+  const retryAction = { label: "Try again", onPress: () => void retryEntry(entry.id).catch(showError) };
+
+  function deleteEntry(): void {
+    setIsDialogOpen(false);
+    removeEntries(scope, [entry.id]).then(onDeleted, showError);
+  }
+
+  return (
+    <View className="gap-2">
+      <Notice
+        tone={delivery.status === "failed" ? "danger" : "neutral"}
+        message={delivery.message}
+        action={entry.failure === "attempts_exhausted" ? retryAction : undefined}
+      />
+      <View className="flex-row gap-2">
+        <Button
+          label="Delete"
+          variant="secondary"
+          isDisabled={delivery.status === "sending"}
+          className="flex-1"
+          onPress={() => setIsDialogOpen(true)}
+        />
+        {entry.failure && onEdit && <Button label="Edit" className="flex-1" onPress={onEdit} />}
+      </View>
+      <Dialog
+        isOpen={isDialogOpen && delivery.status !== "sending"}
+        isDestructive
+        title={entry.kind === "question" ? "Delete this question?" : "Delete this follow-up?"}
+        message="It will be removed from this phone and won't be sent."
+        confirmLabel={entry.kind === "question" ? "Delete question" : "Delete follow-up"}
+        onConfirm={deleteEntry}
+        onClose={() => setIsDialogOpen(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import type { CachedQuery } from "../../../../api/useCachedQuery";
+import { Notice } from "../../../../components/Notice";
+import { TextRowsSkeleton } from "../../../../components/QueryContent";
+import { Text } from "../../../../components/Text";
+import { hasLatestReplies } from "../../core/threads";
+import type { Question, Reply } from "../../core/types";
+
+/** Follows the last reply: says that one is missing from the phone, or that the coaches have yet to answer. */
+export function RepliesStatus(props: { question: Question; query: CachedQuery<Reply[]> }): ReactElement | null {
+  const { question, query } = props;
+  if (!hasLatestReplies(question, query.data ?? [])) {
+    if (query.isLoading || query.isFetching) return <TextRowsSkeleton rowCount={1} />;
+    return (
+      <Notice
+        tone="warning"
+        message="The latest reply isn't on this phone yet."
+        action={{ label: "Retry", onPress: () => void query.refetch() }}
+      />
+    );
+  }
+  if (question.status !== "sent") return null;
+  return (
+    <Text variant="caption" color="secondary" className="text-center">
+      We&apos;ll email you when a coach answers.
+    </Text>
+  );
+}
