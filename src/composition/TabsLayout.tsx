@@ -37,7 +37,13 @@ export function TabsLayout(): ReactElement {
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { fontFamily: "Inter_600SemiBold", fontWeight: "normal", fontSize: 11, lineHeight: 15 },
-        tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors["on-accent"], fontFamily: "Inter_600SemiBold", fontWeight: "normal", fontSize: 11 },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.accent,
+          color: colors["on-accent"],
+          fontFamily: "Inter_600SemiBold",
+          fontWeight: "normal",
+          fontSize: 11,
+        },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,
           paddingTop: 2,

@@ -57,7 +57,17 @@ export function AttachmentCard(props: { attachment: Attachment; onRemove?: () =>
   const row = useAttachmentRow(attachment);
   if (!row) return null;
   const removeButton = onRemove && (
-    <IconButton icon={X} color="secondary" accessibilityLabel="Remove attachment" className="-mr-2" onPress={onRemove} />
+    <IconButton
+      icon={X}
+      color="secondary"
+      accessibilityLabel="Remove attachment"
+      className="-mr-2"
+      onPress={onRemove}
+    />
   );
-  return <Card>{removeButton ? <ListRow {...row} onPress={undefined} trailing={removeButton} /> : <ListRow {...row} />}</Card>;
+  return (
+    <Card>
+      {removeButton ? <ListRow {...row} onPress={undefined} trailing={removeButton} /> : <ListRow {...row} />}
+    </Card>
+  );
 }

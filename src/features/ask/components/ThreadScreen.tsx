@@ -19,7 +19,8 @@ export function ThreadScreen({ questionId }: { questionId: string }): ReactEleme
 
   const question = questions?.find(({ id }) => id === questionId);
   const entry = outbox.entries.find(({ id }) => id === questionId);
-  if (question && !areDraftsLoading) return <SentThread question={question} outbox={outbox} refreshQuestion={refetch} />;
+  if (question && !areDraftsLoading)
+    return <SentThread question={question} outbox={outbox} refreshQuestion={refetch} />;
   if (entry?.kind === "question") return <UnsentThread entry={entry} outbox={outbox} />;
 
   const isPending = isLoading || isFetching || outbox.isLoading || areDraftsLoading;

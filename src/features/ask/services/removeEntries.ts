@@ -12,6 +12,7 @@ export async function removeEntries(scope: UserScope, entryIds: string[]): Promi
   await store.update((entries) => entries.filter(({ id }) => !entryIds.includes(id)));
   for (const entry of removedEntries) {
     if (entry.failure) await saveDraft(scope, entry.id, EMPTY_DRAFT);
-    if (entry.kind === "question" && entry.photoPath) await scope.getService(createPhotoStore).deleteUnusedPhotos([entry.photoPath]);
+    if (entry.kind === "question" && entry.photoPath)
+      await scope.getService(createPhotoStore).deleteUnusedPhotos([entry.photoPath]);
   }
 }

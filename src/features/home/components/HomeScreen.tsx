@@ -3,9 +3,12 @@ import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
+import { CurrentDrawCard } from "../../draw/components/CurrentDrawCard";
 import { useRefreshHome } from "../hooks/useRefreshHome";
+import { FirstSteps } from "./FirstSteps";
 import { LatestNewsSection } from "./LatestNewsSection";
 import { NewContentSection } from "./NewContentSection";
+import { ShortcutTiles } from "./ShortcutTiles";
 import { UpcomingEventsSection } from "./UpcomingEventsSection";
 
 export function HomeScreen(): ReactElement {
@@ -24,6 +27,9 @@ export function HomeScreen(): ReactElement {
         />
       }
     >
+      <CurrentDrawCard />
+      <FirstSteps />
+      <ShortcutTiles />
       <NewContentSection />
       <UpcomingEventsSection />
       <LatestNewsSection />

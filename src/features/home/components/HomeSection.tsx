@@ -23,7 +23,7 @@ export function HomeSection<Data>({
   children,
 }: HomeSectionProps<Data>): ReactElement {
   return (
-    <View className="gap-3 pt-1">
+    <View className="gap-3">
       <SectionHeader title={title} action={{ label: link.label, onPress: () => router.push(link.path) }} />
       {query.isLoading && <TextRowsSkeleton rowCount={1} />}
       {!query.isLoading && query.data === undefined && (
