@@ -13,8 +13,10 @@ function prepareDestination(path: string): File {
 
 function downloadFile(url: string, path: string, { signal, onProgress }: DownloadOptions): Promise<void> {
   return new Promise((resolve, reject) => {
+    const rejectAsAborted = (): void => reject(new Error(`The download of ${path} was aborted`));
+    if (signal.aborted) return rejectAsAborted();
     // On Android a cancelled task can leave its own promise unsettled.
-    signal.addEventListener("abort", () => reject(new Error(`The download of ${path} was aborted`)));
+    signal.addEventListener("abort", rejectAsAborted);
     File.createDownloadTask(url, prepareDestination(path), {
       signal,
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
@@ -27,7 +29,10 @@ function downloadFile(url: string, path: string, { signal, onProgress }: Downloa
 export function createFileStore(): FileStore {
   return {
     getUri: async (path) => getFile(path).uri,
-    getSizeBytes: async (path) => (getFile(path).exists ? getFile(path).size : null),
+    getSizeBytes: async (path) => {
+      const file = getFile(path);
+      return file.exists ? file.size : null;
+    },
     listFileNames: async (directoryPath) => {
       const directory = getDirectory(directoryPath);
       const entries = directory.exists ? directory.list() : [];

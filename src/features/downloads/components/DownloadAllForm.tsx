@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import DownloadIcon from "lucide-react-native/icons/download";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 import type { ContentItem } from "../../../api/types";
 import { Button } from "../../../components/Button";
 import { Notice } from "../../../components/Notice";
@@ -17,6 +16,7 @@ import { usePreferences } from "../../../services/usePreferences";
 import { getDownloadErrorMessage, QUALITY_OPTIONS, WAIT_MESSAGES } from "../core/downloadLabels";
 import { createDownloadQueue } from "../createDownloadQueue";
 import { useBatchPlan } from "../hooks/useBatchPlan";
+import { useWaitReason } from "../hooks/useWaitReason";
 
 interface DownloadAllFormProps {
   items: readonly ContentItem[];
@@ -25,7 +25,7 @@ interface DownloadAllFormProps {
 
 export function DownloadAllForm({ items, onClose }: DownloadAllFormProps): ReactElement {
   const queue = useUserService(createDownloadQueue);
-  const waitReason = useStore(queue.transferStore, (state) => state.waitReason);
+  const waitReason = useWaitReason();
   const [{ downloadQuality }, savePreferences] = usePreferences();
   const showToast = useToast();
   const { videos, lockedVideos, existingCount, totalBytes } = useBatchPlan(items);

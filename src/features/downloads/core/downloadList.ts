@@ -15,7 +15,7 @@ export function calculateShortfallBytes(requiredBytes: number, freeBytes: number
   return freeBytes === null ? 0 : Math.max(0, requiredBytes + RESERVED_BYTES - freeBytes);
 }
 
-export function findSavedDownload(downloads: readonly Download[], itemId: string): Download | undefined {
+export function findSavedDownload(downloads: readonly Download[], itemId: string | undefined): Download | undefined {
   return downloads.find((download) => download.itemId === itemId && download.state === "done");
 }
 

@@ -24,3 +24,8 @@ export async function deleteFiles({ fileStore, userId }: FileContext, fileNames:
 export async function hasCompleteFile({ fileStore, userId }: FileContext, download: Download): Promise<boolean> {
   return (await fileStore.getSizeBytes(getDownloadPath(userId, download.localPath))) === download.bytes;
 }
+
+export async function findFileUri({ fileStore, userId }: FileContext, fileName: string): Promise<string | null> {
+  const path = getDownloadPath(userId, fileName);
+  return (await fileStore.getSizeBytes(path)) === null ? null : fileStore.getUri(path);
+}

@@ -1,23 +1,18 @@
 import Lock from "lucide-react-native/icons/lock";
-import { memo, type ReactElement, type ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { ContentItem } from "../../../api/types";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
+import { DownloadButton } from "../../downloads/components/DownloadButton";
 import { useCanAccessItem } from "../../subscription/hooks/useCanAccessItem";
 import { getItemAccessibilityLabel, getItemSubtitle } from "../core/itemLabels";
 import { useOpenItem } from "../hooks/useOpenItem";
 import { ItemThumbnail } from "./ItemThumbnail";
 
-interface ItemRowProps {
-  item: ContentItem;
-  /** A control beside the row, such as a download button. A locked row shows the lock instead. */
-  trailing?: ReactNode;
-}
-
-/** Opens the item, or the Paywall if it is locked. It has no horizontal padding. */
-export const ItemRow = memo(function ItemRow({ item, trailing }: ItemRowProps): ReactElement {
+/** Opens the item, or the Paywall if it is locked. A video has a download button. It has no horizontal padding. */
+export const ItemRow = memo(function ItemRow({ item }: { item: ContentItem }): ReactElement {
   const openItem = useOpenItem();
   const isLocked = !useCanAccessItem()(item);
   const isNarrowScreen = useWindowDimensions().width < 360;
@@ -39,7 +34,7 @@ export const ItemRow = memo(function ItemRow({ item, trailing }: ItemRowProps): 
         </View>
         {isLocked && <Icon icon={Lock} color="secondary" />}
       </Touchable>
-      {!isLocked && trailing}
+      {!isLocked && item.type === "video" && <DownloadButton item={item} />}
     </View>
   );
 });

@@ -15,6 +15,8 @@ import { Text } from "../../../components/Text";
 import { useServices } from "../../../composition/ServicesContext";
 import { ThemeScope } from "../../../theme/ThemeScope";
 import { useFormation } from "../../catalogue/hooks/useFormation";
+import { useSavedPosterUri } from "../../downloads/hooks/useSavedPosterUri";
+import { getPosterUrl } from "../../media/api/getPosterUrl";
 import { formatDuration, type ItemType } from "../core/itemLabels";
 
 const ICON_BY_TYPE: Record<ItemType, LucideIcon> = {
@@ -51,19 +53,23 @@ export function ItemThumbnail({
 }: ItemThumbnailProps): ReactElement {
   const { apiUrl, connectivity } = useServices();
   const isOffline = useStore(connectivity.store, (state) => state.isOffline);
+  const savedUri = useSavedPosterUri(item);
+  const posterUri = savedUri === null ? item.posterKey && getPosterUrl(apiUrl, item.posterKey) : savedUri;
   // A failure holds for one poster and one connection state: rows are recycled, and a reconnect deserves a new attempt.
-  const attemptKey = `${item.posterKey}/${isOffline}`;
+  const attemptKey = `${posterUri}/${isOffline}`;
   const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
   const hasPoster = item.posterKey !== null && failedAttemptKey !== attemptKey;
 
   return (
     <View aria-hidden className="overflow-hidden rounded-control bg-plate" style={{ width, height }}>
       {/* Offline, a poster that is not on disk can take long to fail, so the fallback waits underneath it. */}
-      {(!hasPoster || isOffline) && <FallbackArtwork item={item} width={width} height={height} />}
-      {hasPoster && (
+      {(!hasPoster || (isOffline && savedUri === null)) && (
+        <FallbackArtwork item={item} width={width} height={height} />
+      )}
+      {hasPoster && posterUri && (
         <Image
           testID="item-poster"
-          source={`${apiUrl}/posters/${item.posterKey}`}
+          source={posterUri}
           recyclingKey={item.posterKey}
           cachePolicy="memory-disk"
           contentFit="cover"

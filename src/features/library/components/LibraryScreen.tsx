@@ -5,6 +5,7 @@ import { Screen } from "../../../components/Screen";
 import { usePreferences } from "../../../services/usePreferences";
 import { SyncFailureNotice } from "../../catalogue/components/SyncFailureNotice";
 import { useCatalogue } from "../../catalogue/hooks/useCatalogue";
+import { LibraryToolCards } from "../../tools/components/LibraryToolCards";
 import { hasActiveFilters } from "../core/libraryFilters";
 import { useLibraryFilters, type LibraryLink } from "../hooks/useLibraryFilters";
 import { useLibraryItems } from "../hooks/useLibraryItems";
@@ -23,6 +24,8 @@ export function LibraryScreen(link: LibraryLink): ReactElement {
   const listFilters = useDeferredValue(filters);
   const { items, isSectionEmpty } = useLibraryItems(discipline, listFilters);
   const isFiltered = hasActiveFilters(listFilters);
+  const isWholeLibrary = !isFiltered && listFilters.section === null;
+  const hasToolCards = hasData && (isWholeLibrary || (!isFiltered && listFilters.section === "basics"));
 
   return (
     <Screen
@@ -41,7 +44,7 @@ export function LibraryScreen(link: LibraryLink): ReactElement {
       <SectionTabs value={filters.section} onChange={(section) => onChange({ section })} />
       <LibraryList
         items={items}
-        hasSectionHeadings={!isFiltered && listFilters.section === null}
+        hasSectionHeadings={isWholeLibrary}
         scrollResetKey={JSON.stringify([discipline, listFilters])}
         header={
           <View className="gap-1.5 pt-2">
@@ -49,7 +52,10 @@ export function LibraryScreen(link: LibraryLink): ReactElement {
               <FilterChips discipline={discipline} filters={filters} onChange={onChange} />
             )}
             <SyncFailureNotice />
-            {isFiltered && items.length > 0 && <ResultSummary resultCount={items.length} onClear={onClear} />}
+            {hasToolCards && <LibraryToolCards discipline={discipline} />}
+            {!isWholeLibrary && items.length > 0 && (
+              <ResultSummary items={items} isFiltered={isFiltered} onClear={onClear} />
+            )}
           </View>
         }
         emptyState={

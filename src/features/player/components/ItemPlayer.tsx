@@ -5,6 +5,7 @@ import { useItemSource } from "../hooks/useItemSource";
 import { usePlayback } from "../hooks/usePlayback";
 import { usePlaybackSource } from "../hooks/usePlaybackSource";
 import { useSavePosition } from "../hooks/useSavePosition";
+import { AskButton } from "./AskButton";
 import { ItemFailureBoundary } from "./ItemFailureBoundary";
 import { PlayerActions } from "./PlayerActions";
 import { PlayerLayout } from "./PlayerLayout";
@@ -18,7 +19,13 @@ interface ItemPlayerProps {
 
 export function ItemPlayer({ item, startSec, shouldAutoplay }: ItemPlayerProps): ReactElement {
   const playback = usePlayback({ frameRate: item.frameRate, frameCount: item.frameCount, startSec, shouldAutoplay });
-  const retry = usePlaybackSource(playback, useItemSource(item));
+  const resolveSource = useItemSource(item);
+  const [isLocalFile, setIsLocalFile] = useState(false);
+  const retry = usePlaybackSource(playback, async () => {
+    const source = await resolveSource();
+    setIsLocalFile(source.expiresAt === undefined);
+    return source;
+  });
   useSavePosition(playback, item.id);
   const [isMirrored, setIsMirrored] = useState(false);
 
@@ -27,8 +34,13 @@ export function ItemPlayer({ item, startSec, shouldAutoplay }: ItemPlayerProps):
       <PlayerLayout
         playback={playback}
         title={item.title}
-        subtitle={getItemSubtitle(item)}
-        actions={<PlayerActions isMirrored={isMirrored} onToggleMirror={() => setIsMirrored(!isMirrored)} />}
+        subtitle={isLocalFile ? "Playing from this phone" : getItemSubtitle(item)}
+        actions={
+          <>
+            <AskButton playback={playback} itemId={item.id} />
+            <PlayerActions isMirrored={isMirrored} onToggleMirror={() => setIsMirrored(!isMirrored)} />
+          </>
+        }
       >
         <VideoSurface playback={playback} isMirrored={isMirrored} />
       </PlayerLayout>

@@ -26,12 +26,12 @@ export function PlayerHeader({ title, subtitle, actions }: PlayerHeaderProps): R
           </Text>
         )}
         {subtitle && (
-          <Text variant="caption" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" color="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}
       </View>
-      {actions}
+      <View className="flex-row">{actions}</View>
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { useUserService } from "../../../composition/UserScopeContext";
-import { useCatalogueItem } from "../../catalogue/hooks/useCatalogueItem";
 import { useCanAccessItem } from "../../subscription/hooks/useCanAccessItem";
 import { useEntitlement } from "../../subscription/hooks/useEntitlement";
+import { usePlayableItem } from "../hooks/usePlayableItem";
 import { createPlaybackPositionsStore } from "../services/createPlaybackPositionsStore";
 import { ItemPlayer } from "./ItemPlayer";
 import { PaywallRedirect } from "./PaywallRedirect";
@@ -25,7 +25,7 @@ export function PlayerScreen(props: PlayerScreenProps): ReactElement {
 }
 
 function PlayerContent({ itemId, startSec }: PlayerScreenProps): ReactElement {
-  const { item, isLoading, error, refresh } = useCatalogueItem(itemId);
+  const { item, isLoading, error, refresh } = usePlayableItem(itemId);
   const entitlement = useEntitlement();
   const canAccessItem = useCanAccessItem();
   const positionsStore = useUserService(createPlaybackPositionsStore);

@@ -2,16 +2,25 @@ import { ApiError } from "../../../api/ApiError";
 import type { ContentItem } from "../../../api/types";
 import { useUserScope } from "../../../composition/UserScopeContext";
 import { createPreferencesStore } from "../../../services/createPreferencesStore";
+import { selectRendition } from "../../downloads/core/Download";
+import { createDownloadQueue } from "../../downloads/createDownloadQueue";
 import { fetchMediaUrl } from "../../media/api/fetchMediaUrl";
 import type { VideoSource } from "../services/connectSource";
 
-/** Returns the function that chooses where a library video plays from, for `usePlaybackSource`. */
+/** Returns the function for `usePlaybackSource` that chooses a library video's download, or else its stream. */
 export function useItemSource({ id, renditions }: ContentItem): () => Promise<VideoSource> {
   const scope = useUserScope();
   return async () => {
+    // A video can still be streamed when the download index is unreadable.
+    const localUri = await scope
+      .getService(createDownloadQueue)
+      .findLocalUri(id)
+      .catch(() => undefined);
+    if (localUri) return { uri: localUri };
+
     const preferencesStore = scope.getService(createPreferencesStore);
     const { downloadQuality } = await preferencesStore.load().catch(() => preferencesStore.getState().value);
-    const rendition = renditions.find(({ quality }) => quality === downloadQuality) ?? renditions.at(0);
+    const rendition = selectRendition(renditions, downloadQuality);
     if (!rendition) throw new ApiError("not_found", `Item "${id}" has no rendition`);
 
     // Never a cached URL: the server checks the entitlement for each playback, and recovery needs a new signature.

@@ -1,0 +1,44 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState, type ReactElement } from "react";
+import { View } from "react-native";
+import type { Download } from "../core/Download";
+import { listDownloadRows, type DownloadListRow } from "../core/listDownloadRows";
+import { DeleteDownloadsDialog } from "./DeleteDownloadsDialog";
+import { DownloadGroupHeading } from "./DownloadGroupHeading";
+import { DownloadNotices } from "./DownloadNotices";
+import { DownloadRow } from "./DownloadRow";
+import { StorageCard } from "./StorageCard";
+
+const getRowKey = (row: DownloadListRow): string => ("group" in row ? row.group : row.localPath);
+const getRowType = (row: DownloadListRow): string => ("group" in row ? "heading" : "download");
+
+export function DownloadList({ downloads }: { downloads: readonly Download[] }): ReactElement {
+  const rows = useMemo(() => listDownloadRows(downloads), [downloads]);
+  const [downloadsToDelete, setDownloadsToDelete] = useState<Download[]>([]);
+  return (
+    <>
+      <FlashList
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={({ item: row }) =>
+          "group" in row ? (
+            <DownloadGroupHeading {...row} onDelete={setDownloadsToDelete} />
+          ) : (
+            <DownloadRow download={row} onDelete={setDownloadsToDelete} />
+          )
+        }
+        ListHeaderComponent={
+          <View className="gap-2">
+            <StorageCard />
+            <DownloadNotices downloads={downloads} />
+          </View>
+        }
+        // FlashList would otherwise follow a finished download to its new group.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ padding: 16 }}
+      />
+      <DeleteDownloadsDialog downloads={downloadsToDelete} onClose={() => setDownloadsToDelete([])} />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import Library from "lucide-react-native/icons/library";
+import Settings2 from "lucide-react-native/icons/settings-2";
+import { useState, type ReactElement } from "react";
+import { useStore } from "zustand";
+import { Card } from "../../../components/Card";
+import { EmptyState } from "../../../components/EmptyState";
+import { ErrorState } from "../../../components/ErrorState";
+import { IconButton } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
+import { Sheet } from "../../../components/Sheet";
+import { SkeletonList } from "../../../components/Skeleton";
+import { useUserService } from "../../../composition/UserScopeContext";
+import { createDownloadQueue } from "../createDownloadQueue";
+import { DownloadList } from "./DownloadList";
+import { DownloadSettingsRows } from "./DownloadSettingsRows";
+
+export function DownloadsScreen(): ReactElement {
+  const queue = useUserService(createDownloadQueue);
+  const { status, value: downloads, error } = useStore(queue.store);
+  const [areSettingsOpen, setAreSettingsOpen] = useState(false);
+
+  function renderContent(): ReactElement {
+    if (status === "loading") return <SkeletonList />;
+    if (status === "error") {
+      // A failure is published as `error`.
+      return (
+        <ErrorState
+          title="Couldn't open your downloads"
+          error={error}
+          onRetry={() => void queue.load().catch(() => undefined)}
+        />
+      );
+    }
+    if (downloads.length > 0) return <DownloadList downloads={downloads} />;
+    return (
+      <EmptyState
+        title="Nothing saved for the dropzone yet"
+        message="Download a video and it plays here, frame by frame, with no signal."
+        action={{ label: "Browse videos", icon: Library, onPress: () => router.dismissTo("/library") }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title="Downloads"
+      isScrollable={downloads.length === 0}
+      actions={
+        <IconButton
+          icon={Settings2}
+          variant="filled"
+          accessibilityLabel="Download settings"
+          onPress={() => setAreSettingsOpen(true)}
+        />
+      }
+    >
+      {renderContent()}
+      <Sheet title="Download settings" isOpen={areSettingsOpen} onClose={() => setAreSettingsOpen(false)}>
+        <Card>
+          <DownloadSettingsRows />
+        </Card>
+      </Sheet>
+    </Screen>
+  );
+}

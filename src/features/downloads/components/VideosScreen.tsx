@@ -1,0 +1,78 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { useMemo, useState, type ReactElement } from "react";
+import type { ContentItem, Discipline } from "../../../api/types";
+import { Card } from "../../../components/Card";
+import { EmptyState } from "../../../components/EmptyState";
+import { ErrorState } from "../../../components/ErrorState";
+import { Screen } from "../../../components/Screen";
+import { SkeletonList } from "../../../components/Skeleton";
+import { SwitchRow } from "../../../components/SwitchRow";
+import { formatCount } from "../../../core/formatCount";
+import { useCatalogue } from "../../catalogue/hooks/useCatalogue";
+import { ItemRow } from "../../library/components/ItemRow";
+import { selectFormationVideos } from "../core/selectFormationVideos";
+import { DownloadAllButton } from "./DownloadAllButton";
+
+interface VideosScreenProps {
+  discipline: Discipline;
+  codes: readonly string[];
+  title: string;
+}
+
+const renderRow = ({ item }: { item: ContentItem }): ReactElement => <ItemRow item={item} />;
+
+/** The videos of a draw, a round or a formation, with one action that downloads them all. */
+export function VideosScreen({ discipline, codes, title }: VideosScreenProps): ReactElement {
+  const { items, hasData, isLoading, error, refresh } = useCatalogue();
+  const [hasTrainingDives, setHasTrainingDives] = useState(false);
+  const { videos, trainingDives } = useMemo(
+    () => selectFormationVideos(items, discipline, codes),
+    [items, discipline, codes],
+  );
+  const listedVideos = useMemo(
+    () => (hasTrainingDives ? [...videos, ...trainingDives] : videos),
+    [hasTrainingDives, videos, trainingDives],
+  );
+
+  function renderEmptyState(): ReactElement {
+    if (isLoading) return <SkeletonList />;
+    if (!hasData) return <ErrorState title="Couldn't load the videos" error={error} onRetry={() => void refresh()} />;
+    return (
+      <EmptyState
+        title="No videos yet"
+        message="The coaches haven't published a video of these formations."
+        action={{ label: "Browse the library", onPress: () => router.dismissTo("/library") }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      isScrollable={false}
+      footer={listedVideos.length > 0 && <DownloadAllButton title={title} items={listedVideos} />}
+    >
+      <FlashList
+        data={listedVideos}
+        renderItem={renderRow}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          trainingDives.length === 0 ? null : (
+            <Card className="mb-2">
+              <SwitchRow
+                title="Include training dives"
+                subtitle={`${formatCount(trainingDives.length, "dive")} with ${new Set(codes).size === 1 ? "this formation" : "one of these formations"}`}
+                value={hasTrainingDives}
+                onChange={setHasTrainingDives}
+              />
+            </Card>
+          )
+        }
+        ListEmptyComponent={renderEmptyState()}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ padding: 16 }}
+      />
+    </Screen>
+  );
+}
