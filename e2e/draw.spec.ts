@@ -86,7 +86,7 @@ test("a saved draw opens with its diagrams after a cold start offline", async ({
   await setNetwork("offline");
   await page.reload();
 
-  await expect(page.getByText("Offline – showing saved content")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Offline – showing saved content/ })).toBeVisible();
   await expect(page.getByRole("img", { name: "Diagram of block 21, inter" })).toBeVisible();
 });
 
