@@ -1,0 +1,56 @@
+import { useKeepAwake } from "expo-keep-awake";
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { ThemeScope } from "../../../../theme/ThemeScope";
+import type { TimerParameters } from "../../core/timerParameters";
+import type { TimerSetup } from "../../core/TimerSession";
+import { useTimerRun } from "../../hooks/useTimerRun";
+import { useTimerSetup } from "../../hooks/useTimerSetup";
+import { TapArea } from "../TapArea";
+import { RunClock } from "./RunClock";
+import { RunControl } from "./RunControl";
+import { RunDisplay } from "./RunDisplay";
+
+const SCREEN_OPTIONS = { gestureEnabled: false, animation: "fade" } as const;
+const CONTROL_MARGIN = 12;
+const CONTROL_HEIGHT = 64;
+
+export function TimerRunScreen({ parameters }: { parameters: TimerParameters }): ReactElement {
+  const setup = useTimerSetup(parameters);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      {setup && <TimerRunView setup={setup} />}
+    </>
+  );
+}
+
+function TimerRunView({ setup }: { setup: TimerSetup }): ReactElement {
+  const run = useTimerRun(setup);
+  const insets = useSafeAreaInsets();
+  const isInverted = useStore(run, ({ phase }) => phase === "expired" || phase === "interrupted");
+  const controlTop = insets.top + CONTROL_MARGIN;
+
+  return (
+    <ThemeScope scheme={isInverted ? "dark" : "light"} className="flex-1 bg-background">
+      <StatusBar style={isInverted ? "light" : "dark"} />
+      <TapArea accessibilityLabel="Log the exit or a point" onTap={run.logTap} className="flex-1">
+        <View
+          className="flex-1 px-4"
+          style={{ paddingTop: controlTop + CONTROL_HEIGHT + CONTROL_MARGIN, paddingBottom: insets.bottom + 12 }}
+        >
+          <RunClock run={run} workingTimeSec={setup.workingTimeSec} />
+          <RunDisplay run={run} setup={setup} />
+        </View>
+      </TapArea>
+      <View className="absolute left-4" style={{ top: controlTop }}>
+        <RunControl run={run} />
+      </View>
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import type { Discipline } from "../../../../api/types";
+import { CodeKeypad } from "../../../../components/CodeKeypad";
+import { Text } from "../../../../components/Text";
+import { TextField } from "../../../../components/TextField";
+import { appendCode, deleteLastCode, parseSequenceText } from "../../core/sequenceText";
+import { StepDiagram } from "../StepDiagram";
+
+const DIAGRAM_SIZE = 52;
+
+interface SequenceFieldProps {
+  discipline: Discipline;
+  title: string | undefined;
+  text: string;
+  error: string | undefined;
+  onChange: (text: string) => void;
+}
+
+export function SequenceField({ discipline, title, text, error, onChange }: SequenceFieldProps): ReactElement {
+  const { sequence } = parseSequenceText(text);
+  return (
+    <View className="gap-2">
+      <TextField
+        label={title ? `Sequence · ${title}` : "Sequence"}
+        placeholder="Tap the codes, or paste a round"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+        value={text}
+        error={error}
+        onChangeText={onChange}
+      />
+      {/* The strip keeps its height when empty, so that the keys do not move under the thumb. */}
+      <View className="justify-center" style={{ minHeight: DIAGRAM_SIZE }}>
+        {sequence.length === 0 ? (
+          <Text variant="caption" color="secondary">
+            Leave it empty to count points by number.
+          </Text>
+        ) : (
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: 12 }}>
+            {sequence.map((code, index) => (
+              <View key={index} className="flex-row items-center gap-1.5">
+                <Text variant="subheading">{code}</Text>
+                <StepDiagram discipline={discipline} code={code} size={DIAGRAM_SIZE} />
+              </View>
+            ))}
+          </ScrollView>
+        )}
+      </View>
+      <CodeKeypad
+        onPressCode={(code) => onChange(appendCode(text, code))}
+        onBackspace={() => onChange(deleteLastCode(text))}
+      />
+    </View>
+  );
+}
