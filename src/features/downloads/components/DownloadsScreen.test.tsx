@@ -1,0 +1,172 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { createTestSession } from "../../../testing/createTestPhone";
+import { renderScreen } from "../../../testing/renderScreen";
+import { FREE_ENTITLEMENT, serveEntitlement } from "../../../testing/serveCatalogue";
+import { ItemRow } from "../../library/components/ItemRow";
+import { PlayerScreen } from "../../player/components/PlayerScreen";
+import { RESERVED_BYTES } from "../core/downloadList";
+import {
+  createDownloadPhone,
+  DONUT,
+  DRAIN_MS,
+  NEW_STAR,
+  PAID_BLOCK,
+  STAR,
+  startDownloads,
+  TRANSFER_MS,
+  type DownloadPhone,
+} from "../testing/createDownloadPhone";
+import { DownloadAllSheet } from "./DownloadAllSheet";
+import { DownloadsScreen } from "./DownloadsScreen";
+
+jest.mock("expo-video", () => jest.requireActual("../../../testing/fakeExpoVideo"));
+
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+async function restartWith(element: ReactElement, phone: DownloadPhone, session = createTestSession()) {
+  await phone.startApp(session);
+  await renderScreen(element, phone.getScope());
+  await advanceTime(0);
+}
+
+async function press(label: string | RegExp, durationMs = 0) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime(durationMs);
+}
+
+async function createPhoneWith(items = [STAR, PAID_BLOCK]) {
+  const phone = createDownloadPhone(items);
+  await startDownloads(phone, items);
+  return phone;
+}
+
+function loseCacheAndServer(phone: DownloadPhone) {
+  [...phone.storage.values.keys()]
+    .filter((key) => key.includes("/cache/"))
+    .forEach((key) => phone.storage.values.set(key, "{"));
+  phone.adapters.fetch = () => new Promise(() => undefined);
+}
+
+describe("the Downloads screen", () => {
+  it("shows each size and the total", async () => {
+    await restartWith(<DownloadsScreen />, await createPhoneWith());
+    expect(screen.getByText("2 MB used")).toBeOnTheScreen();
+    expect(screen.getAllByText("4-way · 1 MB · Standard")).toHaveLength(2);
+  });
+
+  it("deletes one video after asking", async () => {
+    const phone = await createPhoneWith();
+    await restartWith(<DownloadsScreen />, phone);
+    await press("Delete M · Star");
+    expect(phone.listStates()).toHaveLength(2);
+    await press("Delete");
+    expect([phone.listStates(), phone.listFileSizes()]).toEqual([["block done"], [1_000_000]]);
+  });
+
+  it("is empty after Delete all", async () => {
+    const phone = await createPhoneWith();
+    await restartWith(<DownloadsScreen />, phone);
+    await press(/^Delete all/);
+    await press("Delete");
+    expect(screen.getByText("Nothing saved for the dropzone yet")).toBeOnTheScreen();
+    expect(phone.listFileSizes()).toEqual([]);
+  });
+
+  it("lists an expired video as locked, and leads to the Paywall", async () => {
+    const phone = await createPhoneWith();
+    serveEntitlement(phone.api, FREE_ENTITLEMENT);
+    await restartWith(<DownloadsScreen />, phone);
+    await press(/Locked$/);
+    expect(router.push).toHaveBeenCalledWith("/paywall?itemId=block");
+  });
+
+  it("shows the saved poster with an unreadable cache and a server that never answers", async () => {
+    const phone = await createPhoneWith([{ ...STAR, posterKey: "poster.jpg" }]);
+    loseCacheAndServer(phone);
+    await restartWith(<DownloadsScreen />, phone);
+    await advanceTime(1);
+    const { source } = screen.getByTestId("item-poster", { includeHiddenElements: true }).props;
+    expect(JSON.stringify(source)).toMatch(/file:.*\.jpg/);
+  });
+
+  it("recovers from an unreadable index with Retry", async () => {
+    const phone = await createPhoneWith();
+    const { getItem } = phone.storage;
+    phone.storage.getItem = (key) =>
+      key.endsWith("/downloads") ? Promise.reject(new Error("Database error")) : getItem(key);
+    await restartWith(<DownloadsScreen />, phone);
+    phone.storage.getItem = getItem;
+    await press("Retry");
+    expect(screen.getByText("2 MB used")).toBeOnTheScreen();
+  });
+});
+
+describe("a Library row", () => {
+  it("goes from Download through progress to Downloaded", async () => {
+    await restartWith(<ItemRow item={STAR} />, createDownloadPhone());
+    await press("Download M · Star", TRANSFER_MS / 2);
+    expect(screen.getByLabelText("Cancel download of M · Star")).toHaveAccessibilityValue({ text: "50%" });
+    await advanceTime(TRANSFER_MS);
+    expect(screen.getByLabelText("Downloaded. Delete M · Star")).toBeOnTheScreen();
+  });
+
+  it("says when there is not enough storage", async () => {
+    const phone = createDownloadPhone();
+    phone.disk.freeBytes = RESERVED_BYTES;
+    await restartWith(<ItemRow item={STAR} />, phone);
+    await press("Download M · Star");
+    expect(screen.getByText("Not enough storage. Free up 1 MB and try again.")).toBeOnTheScreen();
+  });
+});
+
+describe("Download all", () => {
+  const sheet = <DownloadAllSheet title="Round 1" items={[STAR, DONUT, PAID_BLOCK]} isOpen onClose={jest.fn()} />;
+
+  it("totals only the videos that are not on the phone", async () => {
+    const phone = createDownloadPhone();
+    await startDownloads(phone, [STAR]);
+    await restartWith(sheet, phone);
+    expect(screen.getByText("2 MB")).toBeOnTheScreen();
+    expect(screen.getByText("2 videos · 1 already in Downloads")).toBeOnTheScreen();
+  });
+
+  it("leaves out locked videos", async () => {
+    const phone = createDownloadPhone(undefined, FREE_ENTITLEMENT);
+    await restartWith(sheet, phone);
+    await press("Download 2 videos", DRAIN_MS);
+    expect(phone.listStates()).toEqual(["star done", "donut done"]);
+  });
+});
+
+describe("the player", () => {
+  it("plays a download with an expired token, an unreadable cache and a server that never answers", async () => {
+    const phone = await createPhoneWith();
+    loseCacheAndServer(phone);
+    await restartWith(<PlayerScreen itemId="block" />, phone, createTestSession("user-1", "2020-01-01T00:00:00Z"));
+    expect(screen.getByText("Playing from this phone")).toBeOnTheScreen();
+  });
+
+  it("plays the saved version of a replaced video", async () => {
+    const phone = await createPhoneWith();
+    phone.publishItems([NEW_STAR]);
+    await restartWith(<PlayerScreen itemId="star" />, phone);
+    expect(screen.getByText(/of 180$/)).toBeOnTheScreen();
+  });
+
+  it("refuses a withdrawn video, offline too", async () => {
+    const phone = await createPhoneWith();
+    phone.publishItems([]);
+    await phone.startApp();
+    phone.setNetwork("offline");
+    await restartWith(<PlayerScreen itemId="star" />, phone);
+    expect(screen.getByText("This video is no longer available")).toBeOnTheScreen();
+  });
+
+  it("asks about the frame on screen", async () => {
+    await restartWith(<PlayerScreen itemId="star" startSec={2} />, await createPhoneWith());
+    await press("Ask about this");
+    expect(router.push).toHaveBeenCalledWith("/ask/new?itemId=star&videoTimeSec=2.017");
+  });
+});
