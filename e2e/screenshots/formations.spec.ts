@@ -37,7 +37,11 @@ test("formation pages", async ({ page, signIn }) => {
   await page.goto("/formation/4way/3");
   await page.getByRole("switch", { name: "Mirror diagrams" }).click();
   await page.getByRole("slider").click();
-  await captureScreen(page, "formation-slot-switch", FULL_PAGE_SIZES.map((size) => ({ ...size, height: 900 })));
+  await captureScreen(
+    page,
+    "formation-slot-switch",
+    FULL_PAGE_SIZES.map((size) => ({ ...size, height: 900 })),
+  );
   await page.goto("/formation/8way/13");
   await page.getByRole("slider").click();
   await getButton(page, "View Outside Front").click();

@@ -10,6 +10,8 @@ import { listFormationPanels } from "./listFormationPanels";
 
 const MAX_PANEL_HEIGHT = 220;
 const PANEL_HEIGHT_RATIO = 1.2;
+/** Keeps neighbouring diagrams from reading as one picture. */
+const PANEL_INSET = 4;
 
 interface BlockPanelsProps extends Omit<DiagramOptions, "panel" | "progress"> {
   formation: FormationModel;
@@ -44,8 +46,18 @@ export function BlockPanels({
     >
       {panels.map(({ panel, name }, index) => {
         const content = (
-          <View key={panel} className="items-center" style={{ width: panelWidth }}>
-            <FormationDiagram {...options} formation={formation} panel={panel} width={panelWidth} size={panelHeight} />
+          <View
+            key={panel}
+            className={`items-center ${index > 0 ? "border-l border-border" : ""}`}
+            style={{ width: panelWidth }}
+          >
+            <FormationDiagram
+              {...options}
+              formation={formation}
+              panel={panel}
+              width={panelWidth - 2 * PANEL_INSET}
+              size={panelHeight}
+            />
             {hasCaptions && (
               <Text variant="captionStrong" maxFontSizeMultiplier={1.3} className="px-1 pb-1 text-center">
                 {captions === "code" && index === 0 ? `${formation.code} · ${name}` : name}

@@ -26,7 +26,6 @@ export function DeckCard({ deck }: { deck: StandardDeck }): ReactElement {
     <Card>
       <Touchable
         accessibilityLabel={[deck.title, knownText, ...(isEmpty ? [] : [dueText])].join(", ")}
-        disabled={isEmpty}
         onPress={() => router.push(`/flash-cards/deck?deckId=${deck.id}`)}
         className="flex-row items-center gap-3 p-3"
       >

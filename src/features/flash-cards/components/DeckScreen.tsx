@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
 import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
 import { useFormations } from "../../catalogue/hooks/useFormations";

@@ -36,11 +36,11 @@ test("a cancelled reset erases nothing", async () => {
   expect(screen.getByLabelText(/^4-way randoms, 1 of 2 known/)).toBeOnTheScreen();
 });
 
-test("a class without blocks disables the blocks deck", async () => {
+test("a class without blocks empties the blocks deck", async () => {
   await renderWithKnownCards();
   await pressControl("4-way class: All classes");
   await pressControl("Rookie", "radio");
-  expect(screen.getByLabelText("4-way blocks, No cards in this class")).toBeDisabled();
+  expect(screen.getByLabelText("4-way blocks, No cards in this class")).toBeOnTheScreen();
 });
 
 test("unreadable progress loads on Retry", async () => {

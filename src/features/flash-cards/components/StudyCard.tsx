@@ -16,6 +16,10 @@ import { FlipView } from "./FlipView";
 import { QuestionFace } from "./QuestionFace";
 import { SwipeView } from "./SwipeView";
 
+const GUTTER = 16;
+/** A face's border and padding. */
+const FACE_INSET = 17;
+
 interface StudyCardProps {
   formation: Formation;
   front: CardFront;
@@ -27,18 +31,23 @@ interface StudyCardProps {
 export function StudyCard({ formation, front, gradeCount, onGrade }: StudyCardProps): ReactElement {
   const { highlightedSlot, isMirrored } = useDiagramOptions(formation.discipline);
   const window = useWindowDimensions();
-  const [size, setSize] = useState({ width: window.width - 32, height: window.height / 2 });
+  const [size, setSize] = useState({ width: window.width - 2 * GUTTER, height: window.height / 2 });
   const [flip, setFlip] = useState({ gradeCount, isFlipped: false });
   if (flip.gradeCount !== gradeCount) setFlip({ gradeCount, isFlipped: false });
   const { isFlipped } = flip;
   const flipCard = (): void => setFlip({ gradeCount, isFlipped: !isFlipped });
 
-  const face = { formation: isMirrored ? mirrorFormation(formation) : formation, slot: highlightedSlot, ...size };
+  const face = {
+    formation: isMirrored ? mirrorFormation(formation) : formation,
+    slot: highlightedSlot,
+    width: size.width - 2 * FACE_INSET,
+    height: size.height - 2 * FACE_INSET,
+  };
   const label = isFlipped ? getAnswerLabel(face.formation, face.slot) : getQuestionLabel(face.formation, front);
   useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label, gradeCount]);
 
   return (
-    <View className="flex-1 gap-3 overflow-hidden px-4 pb-4 pt-3">
+    <View className="flex-1 gap-3 overflow-hidden px-4 pb-4 pt-2">
       <View
         accessible
         role="group"

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import type { Formation } from "../../../api/types";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
@@ -54,25 +55,14 @@ export function StudyScreen({ deck, cards }: { deck: Deck; cards: Formation[] })
   }
 
   const knownCount = cardCount - queue.length;
-  const position = (
-    <Text variant="caption" color="secondary" isTabular maxFontSizeMultiplier={1.3}>
-      {`${knownCount + 1} of ${cardCount}`}
-    </Text>
-  );
   return (
-    <Screen
-      isScrollable={false}
-      title={deck.title}
-      actions={
-        <>
-          {position}
-          {undoButton}
-        </>
-      }
-    >
+    <Screen isScrollable={false} title={deck.title} actions={undoButton}>
       {/* On iOS a swipe to the right anywhere on the screen would otherwise go back. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <ProgressBar accessibilityLabel="Deck progress" progress={knownCount / cardCount} className="mx-4 mt-3 h-1" />
+      <View className="flex-row items-center gap-3 px-4 pt-2">
+        <ProgressBar accessibilityLabel="Deck progress" progress={knownCount / cardCount} className="h-1.5 flex-1" />
+        <Text variant="caption" color="secondary" isTabular>{`${knownCount + 1} of ${cardCount}`}</Text>
+      </View>
       <StudyCard formation={card} front={front} gradeCount={study.gradeCount} onGrade={study.gradeCurrentCard} />
     </Screen>
   );

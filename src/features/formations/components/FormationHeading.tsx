@@ -1,4 +1,4 @@
-import FlipHorizontal2 from "lucide-react-native/icons/flip-horizontal-2";
+import FlipVertical2 from "lucide-react-native/icons/flip-vertical-2";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Formation } from "../../../api/types";
@@ -30,7 +30,7 @@ export function FormationHeading({ formation }: { formation: Formation }): React
         role="switch"
         aria-checked={isMirrored}
         accessibilityLabel="Mirror diagrams"
-        icon={FlipHorizontal2}
+        icon={FlipVertical2}
         variant={isMirrored ? "active" : "filled"}
         onPress={() => savePreferences({ isMirrored: !isMirrored })}
       />

@@ -81,7 +81,10 @@ test("tagged items of the same discipline are listed, with dives last", async ()
 test("Ask about this names the formation", async () => {
   await renderFormation("6");
   await pressControl("Ask about this");
-  expect(router.push).toHaveBeenCalledWith({ pathname: "/ask/new", params: { discipline: "4way", formationCode: "6" } });
+  expect(router.push).toHaveBeenCalledWith({
+    pathname: "/ask/new",
+    params: { discipline: "4way", formationCode: "6" },
+  });
 });
 
 test("the formation before the first is the last", async () => {

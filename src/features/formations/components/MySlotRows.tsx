@@ -1,4 +1,4 @@
-import FlipHorizontal2 from "lucide-react-native/icons/flip-horizontal-2";
+import FlipVertical2 from "lucide-react-native/icons/flip-vertical-2";
 import type { ReactElement } from "react";
 import type { Discipline } from "../../../api/types";
 import { RowGroup } from "../../../components/RowGroup";
@@ -16,7 +16,7 @@ export function MySlotRows({ disciplines = DISCIPLINES }: { disciplines?: readon
         <MySlotRow key={discipline} discipline={discipline} />
       ))}
       <SwitchRow
-        icon={FlipHorizontal2}
+        icon={FlipVertical2}
         title="Mirror diagrams"
         subtitle="Swaps left and right"
         value={isMirrored}

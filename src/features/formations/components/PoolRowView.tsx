@@ -22,12 +22,10 @@ function PoolTile({ formation, width, height }: { formation: Formation; width: n
       style={{ width }}
     >
       <BlockPanels {...options} formation={formation} width={width} height={height} captions="none" />
-      <View className="flex-row items-start gap-1.5 px-0.5">
-        <Text variant="subheading">{formation.code}</Text>
-        <Text variant="caption" color="secondary" numberOfLines={2} className="flex-1 pt-[3px]">
-          {formation.name}
-        </Text>
-      </View>
+      <Text variant="caption" color="secondary" className="px-0.5">
+        <Text variant="label">{`${formation.code} `}</Text>
+        {formation.name}
+      </Text>
     </Touchable>
   );
 }

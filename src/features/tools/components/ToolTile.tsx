@@ -19,6 +19,7 @@ interface ToolTileProps {
 /** Half of a row in the launcher. */
 export function ToolTile({ title, subtitle, href, children: renderArtwork }: ToolTileProps): ReactElement {
   const { width } = useWindowDimensions();
+  const isNarrowScreen = width < 360;
   const size = Math.min(Math.round(width * ARTWORK_WIDTH_RATIO), MAX_ARTWORK_SIZE);
   return (
     <TouchableCard
@@ -32,8 +33,8 @@ export function ToolTile({ title, subtitle, href, children: renderArtwork }: Too
           {renderArtwork(size)}
         </ThemeScope>
       </View>
-      <View className="gap-0.5 px-3 pb-3 pt-2.5">
-        <Text variant={width < 360 ? "label" : "subheading"}>{title}</Text>
+      <View className={`gap-0.5 pb-3 pt-2.5 ${isNarrowScreen ? "pl-2.5 pr-1" : "px-3"}`}>
+        <Text variant={isNarrowScreen ? "label" : "subheading"}>{title}</Text>
         <Text variant="caption" color="secondary">
           {subtitle}
         </Text>

@@ -17,10 +17,10 @@ export function ToolsScreen(): ReactElement {
     <Screen isTab title="Tools">
       <View className="gap-3">
         <View className="flex-row gap-3">
-          <ToolTile title="Draw generator" subtitle="Rounds for any class" href="/draws">
+          <ToolTile title="Draw generator" subtitle="For any class" href="/draws">
             {(size) => <DrawArtwork discipline={discipline} size={size} />}
           </ToolTile>
-          <ToolTile title="Dive timer" subtitle="Tap for every point" href="/timer">
+          <ToolTile title="Dive timer" subtitle="Tap each point" href="/timer">
             {(size) => <TimerArtwork discipline={discipline} size={size} />}
           </ToolTile>
         </View>
