@@ -4,6 +4,7 @@ import { z } from "zod";
 import { runEntryPoint, waitForShutdownSignal } from "../src/composition/processLifecycle";
 import { parseInput } from "../src/http/parseInput";
 import { loadStarterLibrary } from "./sample-data/loadStarterLibrary";
+import { COACH_EMAIL } from "./sample-data/seedCoach";
 import { seedSampleData, TEST_LOGINS } from "./sample-data/seedSampleData";
 import { startDevServer } from "./startDevServer";
 
@@ -31,6 +32,7 @@ await runEntryPoint(async () => {
   });
   console.log("Test logins (each sign-in code is printed here):");
   for (const { email, description } of TEST_LOGINS) console.log(`  ${email.padEnd(26)}${description}`);
+  console.log(`  ${COACH_EMAIL.padEnd(26)}Coach, in the console at ${server.url}/admin`);
   console.log(`OnLevel API listening on ${server.url}`);
 
   await shutdownSignal;

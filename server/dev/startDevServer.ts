@@ -2,6 +2,7 @@ import cors from "cors";
 import express from "express";
 import { pino } from "pino";
 import type { ServerContext } from "../src/composition/ServerContext";
+import { startVideoWorker } from "../src/features/uploads/startVideoWorker";
 import { createApp } from "../src/http/createApp";
 import { startHttpServer } from "../src/http/startHttpServer";
 import type { Email } from "../src/ports/SendEmail";
@@ -58,7 +59,9 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   try {
     await seedData?.(context);
     const server = await startHttpServer(app, { host: listensOnAllInterfaces ? undefined : "127.0.0.1", port });
-    return { url: `http://127.0.0.1:${server.port}`, context, close: () => server.close(0).then(closeStorage) };
+    const videoWorker = startVideoWorker(context);
+    const close = (): Promise<void> => Promise.all([server.close(0), videoWorker.stop()]).then(closeStorage);
+    return { url: `http://127.0.0.1:${server.port}`, context, close };
   } catch (error) {
     closeStorage();
     throw error;

@@ -4,6 +4,7 @@ import { parseConfiguration } from "./composition/parseConfiguration";
 import { runEntryPoint } from "./composition/processLifecycle";
 import type { ServerContext } from "./composition/ServerContext";
 import { runCreateBackupCommand } from "./features/backup/createBackupCommand";
+import { runAddCoachCommand, runListCoachesCommand, runRemoveCoachCommand } from "./features/coaches/coachCommands";
 import { runGrantPlanCommand } from "./features/entitlement/grantPlanCommand";
 import { runImportContentCommand } from "./features/import/importContentCommand";
 
@@ -21,6 +22,24 @@ const COMMANDS: Command[] = [
     parameters: "<directory>",
     summary: "Imports the items that items.csv lists, and formations.json if the directory has one.",
     run: runImportContentCommand,
+  },
+  {
+    name: "add-coach",
+    parameters: "<email>",
+    summary: "Lets the owner of this address sign in to the coach console at /admin.",
+    run: runAddCoachCommand,
+  },
+  {
+    name: "remove-coach",
+    parameters: "<email>",
+    summary: "Ends a coach's access to the console at once.",
+    run: runRemoveCoachCommand,
+  },
+  {
+    name: "list-coaches",
+    parameters: "",
+    summary: "Prints the address of every coach.",
+    run: runListCoachesCommand,
   },
   {
     name: "grant-plan",

@@ -2,7 +2,7 @@ import { destination } from "pino";
 import { createServerContext } from "./composition/createServerContext";
 import { parseConfiguration } from "./composition/parseConfiguration";
 import { runEntryPoint, waitForShutdownSignal } from "./composition/processLifecycle";
-import { deleteOrphanFiles } from "./features/media/deleteOrphanFiles";
+import { startVideoWorker } from "./features/uploads/startVideoWorker";
 import { createApp } from "./http/createApp";
 import { startHttpServer } from "./http/startHttpServer";
 
@@ -16,10 +16,10 @@ await runEntryPoint(async () => {
   const shutdownSignal = waitForShutdownSignal();
   const server = await startHttpServer(createApp(context), { host, port });
   context.logger.info({ host, port: server.port }, "listening");
-  await deleteOrphanFiles(context).catch((err: unknown) => context.logger.error({ err }, "orphan cleanup failed"));
+  const videoWorker = startVideoWorker(context);
 
   context.logger.info({ signal: await shutdownSignal }, "shutting down");
-  await server.close(SHUTDOWN_GRACE_PERIOD_MS);
+  await Promise.all([server.close(SHUTDOWN_GRACE_PERIOD_MS), videoWorker.stop()]);
   context.database.close();
   return 0;
 });

@@ -9,6 +9,7 @@ import { SAMPLE_ARTICLES } from "./sampleArticles";
 import { SAMPLE_STILLS, SAMPLE_VIDEOS } from "./sampleClips";
 import { SAMPLE_CONTINUITY_PLANS } from "./sampleContinuityPlans";
 import { SAMPLE_EXITS } from "./sampleExits";
+import { seedCoach } from "./seedCoach";
 import { seedEvents } from "./seedEvents";
 import { seedNews } from "./seedNews";
 import { seedThreads } from "./seedThreads";
@@ -33,6 +34,7 @@ function seedUsers(context: ServerContext): void {
 /** Adds the test logins and each sample item that is missing. An existing item keeps its edits. */
 export async function seedSampleData(context: ServerContext): Promise<void> {
   seedUsers(context);
+  seedCoach(context);
   seedNews(context);
   seedEvents(context);
   seedThreads(context, findOrCreateUser(context, SUBSCRIBER_EMAIL).id);

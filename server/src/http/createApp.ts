@@ -1,5 +1,6 @@
 import express, { type Express } from "express";
 import helmet from "helmet";
+import { createAdminRouter } from "../admin/createAdminRouter";
 import type { ServerContext } from "../composition/ServerContext";
 import { ApplicationError } from "../errors";
 import { createFileRouter } from "../features/media/createFileRouter";
@@ -14,6 +15,7 @@ export function createApp(context: ServerContext): Express {
   app.use(createRequestLogger(context.logger));
   app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
   app.use(createFileRouter(context));
+  app.use(createAdminRouter(context));
 
   app.use((_request, response, next) => {
     // Android's HTTP client keeps a disk cache, which would outlive a sign-out.

@@ -1,0 +1,15 @@
+/** What a page says after a change. The URL carries only the name, so a link cannot put other text on a page. */
+export const NOTICES = {
+  replied: { tone: "success", text: "Reply sent. The athlete gets an email too." },
+  "email-failed": { tone: "warning", text: "Your reply is in the app, but the email could not be sent." },
+  closed: { tone: "success", text: "Thread closed." },
+  saved: { tone: "success", text: "Saved." },
+  published: { tone: "success", text: "Published. Athletes can see it now." },
+  scheduled: { tone: "success", text: "Scheduled." },
+  withdrawn: { tone: "success", text: "Withdrawn. It leaves each phone the next time the app connects." },
+  deleted: { tone: "success", text: "Deleted." },
+  granted: { tone: "success", text: "Plan granted." },
+  revoked: { tone: "success", text: "Granted plans revoked." },
+};
+
+export type NoticeName = keyof typeof NOTICES;

@@ -1,0 +1,38 @@
+const MESSAGE_BY_STATUS = {
+  0: "the connection was lost",
+  401: "you have been signed out; sign in and try again",
+  403: "this page is out of date; reload it and try again",
+};
+
+export class RequestError extends Error {
+  /** `status` is 0 when no response arrived. */
+  constructor(status, serverMessage) {
+    super(MESSAGE_BY_STATUS[status] ?? serverMessage ?? `the server answered ${status}`);
+    // A reverse proxy answers 502 to 504, without the server's message, while the server restarts.
+    this.isTemporary = status === 0 || (status >= 500 && !serverMessage);
+  }
+}
+
+/** Sends a Blob as bytes or anything else as JSON, and resolves with the JSON reply. `fetch` reports no progress. */
+export function sendRequest(method, url, body, { signal, onProgress } = {}) {
+  return new Promise((resolve, reject) => {
+    signal?.throwIfAborted();
+    const request = new XMLHttpRequest();
+    const abortRequest = () => request.abort();
+    const isBlob = body instanceof Blob;
+    request.open(method, url);
+    request.responseType = "json";
+    request.setRequestHeader("Content-Type", isBlob ? "application/octet-stream" : "application/json");
+    request.setRequestHeader("X-CSRF-Token", document.querySelector("meta[name=csrf-token]").content);
+    request.setRequestHeader("X-Requested-With", "XMLHttpRequest");
+    request.upload.onprogress = ({ loaded }) => onProgress?.(loaded);
+    request.onloadend = () => {
+      signal?.removeEventListener("abort", abortRequest);
+      if (signal?.aborted) reject(signal.reason);
+      else if (request.status === 200) resolve(request.response);
+      else reject(new RequestError(request.status, request.response?.message));
+    };
+    signal?.addEventListener("abort", abortRequest);
+    request.send(isBlob ? body : JSON.stringify(body));
+  });
+}
