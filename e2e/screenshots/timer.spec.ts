@@ -1,0 +1,119 @@
+import { createTestTimerSession } from "../../src/features/timer/testing/createTestTimerSession";
+import { createTimerHistory } from "../../src/features/timer/testing/createTimerHistory";
+import { pressButton, scrubTo, test, waitForPausedFrame } from "../player/fixtures";
+import { captureScreen } from "../support/captureScreen";
+import { expect } from "../support/fixtures";
+import { createTouchscreen, getPointRows, storeSavedSessions } from "../timer/timerPage";
+
+const ROUND_QUERY = "discipline=4way&codes=H-21-J-P&title=Spring league · Round 3";
+const TAPS = [0, 2410, 3930, 6640, 8280, 11_300, 12_880, 14_480, 17_100, 18_420, 19_900];
+
+test("timer setup", async ({ page, signIn }) => {
+  await signIn({ path: "/timer" });
+  await expect(page.getByLabel("Sequence")).toBeVisible();
+  await captureScreen(page, "timer-setup");
+
+  await page.goto(`/timer?${ROUND_QUERY}`);
+  await expect(page.getByRole("img").first()).toBeVisible();
+  await captureScreen(page, "timer-setup-round");
+
+  await page.getByRole("radio", { name: "Custom" }).click();
+  await page.getByLabel("Seconds").fill("2");
+  await page.getByLabel(/^Sequence/).fill("A 23");
+  await captureScreen(page, "timer-setup-errors");
+});
+
+test("timer run and result", async ({ page, signIn }) => {
+  await signIn({ path: `/timer?${ROUND_QUERY}` });
+  await pressButton(page, "Start timer");
+  await expect(page.getByText("Bow")).toBeVisible();
+  await captureScreen(page, "timer-ready");
+  const touchscreen = await createTouchscreen(page);
+  await touchscreen.tapAt(...TAPS.slice(0, 8));
+  await captureScreen(page, "timer-running");
+  await touchscreen.tapAt(...TAPS.slice(8), 36_000);
+  await expect(page.getByText("See result")).toBeVisible();
+  await captureScreen(page, "timer-time");
+
+  await pressButton(page, "See result");
+  await getPointRows(page).nth(4).click();
+  await captureScreen(page, "timer-result-menu");
+  await page.getByRole("button", { name: /^Mark as bust/ }).click();
+  await getPointRows(page).nth(5).click();
+  await page.getByRole("button", { name: /^Mark an omission/ }).click();
+  await page.getByText("Median split").scrollIntoViewIfNeeded();
+  await captureScreen(page, "timer-result");
+  await pressButton(page, "Add a note");
+  await captureScreen(page, "timer-result-note");
+  await pressButton(page, "Done");
+  await captureScreen(page, "timer-result-end");
+  await pressButton(page, "Back");
+  await captureScreen(page, "timer-result-leave");
+});
+
+test("timer interrupted with no pool", async ({ page, api, signIn }) => {
+  await api.addFault({ pathPrefix: "/", kind: "drop" });
+  await signIn({ path: `/timer/run?${ROUND_QUERY}` });
+  await (await createTouchscreen(page)).tapAt(...TAPS.slice(0, 4));
+  await captureScreen(page, "timer-running-no-pool");
+  await page.evaluate(() => {
+    Object.defineProperty(document, "visibilityState", { value: "hidden" });
+    document.dispatchEvent(new Event("visibilitychange"));
+  });
+  await captureScreen(page, "timer-interrupted");
+  await page.goto("/timer");
+  await expect(page.getByText("Review")).toBeVisible();
+  await captureScreen(page, "timer-setup-unsaved");
+});
+
+test("timer history", async ({ page, signIn }) => {
+  const { userId } = await signIn({ path: "/timer/history" });
+  await expect(page.getByText("No saved results yet")).toBeVisible();
+  await captureScreen(page, "timer-history-empty");
+
+  const video = { kind: "phone", uri: "blob:deleted", exitSec: 2 } as const;
+  const clipSession = createTestTimerSession({ venue: "tunnel", video, createdAt: "2026-12-01T12:00:00.000Z" });
+  await storeSavedSessions(page, userId, [...createTimerHistory(48), clipSession]);
+  await page.reload();
+  await expect(page.getByRole("radio", { name: "Trends" })).toBeVisible();
+  await captureScreen(page, "timer-history");
+  await page.getByRole("radio", { name: "Trends" }).click();
+  await captureScreen(page, "timer-trends");
+  await page.getByRole("button", { name: /^13, median/ }).click();
+  await captureScreen(page, "timer-trends-formation");
+
+  await page.goto(`/timer/result/${clipSession.id}`);
+  await expect(page.getByText("Choose clip")).toBeVisible();
+  await captureScreen(page, "timer-result-clip-deleted");
+  await pressButton(page, "Time again");
+  await expect(page.getByRole("button", { name: "Finish" })).toBeVisible();
+  await expect(page.getByText("Choose clip")).toBeVisible();
+  await captureScreen(page, "timer-video-error");
+
+  await storeSavedSessions(page, userId, "damaged");
+  await page.goto("/timer/history");
+  await expect(page.getByText("Couldn't load your results")).toBeVisible();
+  await captureScreen(page, "timer-history-error");
+});
+
+test("timer on a video", async ({ page, signIn }) => {
+  await signIn({ plan: "four_way", path: "/timer/video" });
+  await expect(page.getByText("Choose a clip")).toBeVisible();
+  await captureScreen(page, "timer-video-setup");
+  await pressButton(page, "Library video");
+  await captureScreen(page, "timer-video-library");
+
+  await page.goto("/timer/video?itemId=4way-block-21");
+  await pressButton(page, "Time this video");
+  await waitForPausedFrame(page);
+  await captureScreen(page, "timer-video-exit");
+  await pressButton(page, "Mark exit");
+  for (const fraction of [0.3, 0.7, 0.85]) {
+    await scrubTo(page, fraction);
+    await page.getByRole("button", { name: /^Log / }).click();
+  }
+  await captureScreen(page, "timer-video-points");
+  await pressButton(page, "Finish");
+  await getPointRows(page).nth(1).click();
+  await captureScreen(page, "timer-video-result");
+});
