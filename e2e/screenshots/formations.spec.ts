@@ -12,7 +12,9 @@ test("tools and the pool", async ({ page, signIn, setNetwork }) => {
   await signIn({ path: "/tools" });
   await waitForSavedCatalogue(page);
   await captureScreen(page, "tools");
-  await getButton(page, "Dive pool").click();
+  await page.getByRole("tab", { name: "Library" }).click();
+  await captureScreen(page, "library-tool-cards");
+  await getButton(page, "Dive pool").last().click();
   await captureScreen(page, "pool");
   await getButton(page, /^4-way class/).click();
   await captureScreen(page, "pool-class-sheet");

@@ -9,6 +9,7 @@ import { Screen } from "../../../components/Screen";
 import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { DISCIPLINE_LABELS } from "../../../core/disciplines";
 import { useFormations } from "../../catalogue/hooks/useFormations";
+import { FormationTimes } from "../../timer-trends/components/FormationTimes";
 import { getFormationTitle } from "../core/getFormationTitle";
 import { FormationClasses } from "./FormationClasses";
 import { FormationHeading } from "./FormationHeading";
@@ -57,6 +58,7 @@ export function FormationScreen({ discipline, code }: { discipline: Discipline; 
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <FormationHeading formation={formation} />
       <FormationStudy formation={formation} />
+      <FormationTimes discipline={discipline} code={code} />
       <FormationClasses formation={formation} />
       <FormationItems formation={formation} />
     </Screen>
