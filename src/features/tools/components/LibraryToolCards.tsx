@@ -8,7 +8,7 @@ import { FormationArtwork } from "../../formations/components/FormationArtwork";
 
 const TOOLS = [
   { title: "Dive pool", subtitle: "Every code", artworkCode: "M", href: "/pool" },
-  { title: "Flash cards", subtitle: "Test yourself", artworkCode: "J", href: "/flash-cards" },
+  { title: "Flash cards", subtitle: "Self-test", artworkCode: "J", href: "/flash-cards" },
 ] as const;
 
 /** Compact entries to the dive pool and the flash cards. It has no outer padding. */
