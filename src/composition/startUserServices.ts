@@ -1,3 +1,4 @@
+import { createQuestionOutbox } from "../features/ask/createQuestionOutbox";
 import { createCatalogueStore } from "../features/catalogue/createCatalogueStore";
 import { createDownloadQueue } from "../features/downloads/createDownloadQueue";
 import { createEntitlementStore } from "../features/subscription/createEntitlementStore";
@@ -10,6 +11,7 @@ const BACKGROUND_SERVICES: UserServiceFactory<unknown>[] = [
   createCatalogueStore,
   createEntitlementStore,
   createDownloadQueue,
+  createQuestionOutbox,
 ];
 
 export function startUserServices(scope: UserScope): void {
