@@ -1,5 +1,6 @@
 import type { Database } from "better-sqlite3";
 import type { Logger } from "pino";
+import type { PurchaseVerifier } from "../ports/PurchaseVerifier";
 import type { SendEmail } from "../ports/SendEmail";
 
 /** The dependencies of every use case. The release entry, the dev entry, the CLI and tests each build one. */
@@ -14,6 +15,7 @@ export interface ServerContext {
   /** The number of reverse proxies whose `X-Forwarded-For` entry is trusted. */
   trustedProxyCount: number;
   sendEmail: SendEmail;
+  purchaseVerifier: PurchaseVerifier;
   getCurrentTime: () => Date;
   logger: Logger;
 }

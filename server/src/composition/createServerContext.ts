@@ -1,4 +1,5 @@
 import { pino, type DestinationStream } from "pino";
+import { createRejectingPurchaseVerifier } from "../adapters/createRejectingPurchaseVerifier";
 import { createSmtpEmailSender } from "../adapters/createSmtpEmailSender";
 import { openDataDirectory } from "../db/openDataDirectory";
 import type { Configuration } from "./parseConfiguration";
@@ -14,6 +15,7 @@ export function createServerContext(configuration: Configuration, logDestination
     publicUrl,
     trustedProxyCount,
     sendEmail: createSmtpEmailSender(configuration),
+    purchaseVerifier: createRejectingPurchaseVerifier(),
     getCurrentTime: () => new Date(),
     logger: pino({ level: logLevel, timestamp: pino.stdTimeFunctions.isoTime }, logDestination),
   };

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import type { Express } from "express";
 import { pino } from "pino";
 import { onTestFinished } from "vitest";
+import { createRejectingPurchaseVerifier } from "../adapters/createRejectingPurchaseVerifier";
 import type { ServerContext } from "../composition/ServerContext";
 import { openDatabase } from "../db/openDatabase";
 import { createAccessToken } from "../features/auth/accessTokens";
@@ -35,6 +36,7 @@ export function createTestServer(overrides: Partial<ServerContext> = {}): TestSe
     publicUrl: null,
     trustedProxyCount: 0,
     sendEmail: async (email) => void sentEmails.push(email),
+    purchaseVerifier: createRejectingPurchaseVerifier(),
     getCurrentTime: () => new Date(currentTimeMs),
     logger: pino({ enabled: false }),
     ...overrides,

@@ -12,6 +12,7 @@ import { createAccessToken } from "../auth/accessTokens";
 import { sendSignInCode } from "../auth/sendSignInCode";
 import { createSession } from "../auth/sessions";
 import { grantPlan } from "../entitlement/planGrants";
+import { recordPurchase } from "../entitlement/recordPurchase";
 import { replyAsCoach } from "../questions/replyAsCoach";
 
 const EMAIL = "leaving@example.com";
@@ -24,6 +25,9 @@ async function createActiveUser(server: TestServer, email: string) {
   await sendSignInCode(context, { email, purpose: "console" });
   const { refreshToken } = await createSession(context, email);
   grantPlan(context, { userId: client.user.id, plan: "four_way", dayCount: 30 });
+  const purchase = { id: email, plan: "eight_way", expiresAt: new Date("2028-01-01"), isRevoked: false } as const;
+  const purchaseVerifier = { verifyPurchase: async () => purchase };
+  await recordPurchase({ ...context, purchaseVerifier }, { userId: client.user.id, proof: `Proof of ${email}` });
   const { id } = await client.createQuestion({ subject: email }, await createTestPicture().jpeg().toBuffer());
   await replyAsCoach(context, { questionId: id, body: `Reply to ${email}` });
   await client.postFollowUp(id).expect(200);
@@ -103,4 +107,13 @@ it("refuses a token that another secret signed", async () => {
   const { app, context } = createTestServer();
   const accessToken = await createAccessToken({ ...context, authSecret: "another-secret" }, "unknown");
   expect((await request(app).delete("/me").auth(accessToken, { type: "bearer" })).status).toBe(401);
+});
+
+it("reports a deletion to a phone that has no session", async () => {
+  const server = createTestServer();
+  const { user, deleteAccount } = await createActiveUser(server, EMAIL);
+  const fetchStatus = async () => (await request(server.app).get(`/account-deletions/${user.id}`)).body;
+  expect(await fetchStatus()).toEqual({ isDeleted: false });
+  await deleteAccount().expect(204);
+  expect(await fetchStatus()).toEqual({ isDeleted: true });
 });

@@ -11,6 +11,10 @@ export const entitlementSchema = z
   })
   .meta({ id: "Entitlement" });
 
+export const purchaseProofSchema = z.object({
+  proof: z.string().min(1).max(32_000).describe("The store's token for the purchase, which only the verifier reads."),
+});
+
 export const MAX_GRANT_DAY_COUNT = 3650;
 
 export const planGrantSchema = z.object({
