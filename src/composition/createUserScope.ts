@@ -28,6 +28,7 @@ export function createUserScope(services: Services, userId: string): UserScope {
   const sendRequest = createUserRequestSender(services, userId);
   const queryClient = createQueryClient();
   const controller = new AbortController();
+  const cleanUps: (() => void)[] = [];
   const servicesByFactory = new Map<UserServiceFactory<unknown>, unknown>();
 
   const scope: UserScope = {
@@ -42,8 +43,11 @@ export function createUserScope(services: Services, userId: string): UserScope {
       return servicesByFactory.get(createService) as Service;
     },
     signal: controller.signal,
-    onDispose: (cleanUp) => controller.signal.addEventListener("abort", cleanUp),
-    dispose: () => controller.abort(),
+    onDispose: (cleanUp) => void cleanUps.push(cleanUp),
+    dispose: () => {
+      controller.abort();
+      cleanUps.splice(0).forEach((cleanUp) => cleanUp());
+    },
   };
 
   scope.onDispose(() => queryClient.clear());
