@@ -42,6 +42,8 @@ test("empty and unreadable", async ({ page, signIn, setNetwork }) => {
   await page.reload();
   await expect(page.getByText("Couldn't open your downloads")).toBeVisible();
   await captureScreen(page, "downloads-error");
+  await pressButton(page, "Start again");
+  await captureScreen(page, "downloads-start-again");
 });
 
 test("a round's videos, from the sheet to the queue", async ({ page, signIn }) => {
@@ -71,7 +73,7 @@ test("locked and absent videos", async ({ page, signIn }) => {
   await pressButton(page, /^Download \d/);
   await captureScreen(page, "download-all-locked");
   await page.goto("/videos?discipline=8way&codes=Q&title=Videos%20of%20Q");
-  await expect(page.getByText("No videos yet")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "No videos yet" })).toBeVisible();
   await captureScreen(page, "videos-empty");
 });
 

@@ -24,6 +24,8 @@ export interface DownloadQueue extends Pick<DownloadIndex, "store" | "load"> {
   retry: (downloads: readonly Download[]) => Promise<void>;
   /** Cancels or deletes. */
   remove: (downloads: readonly Download[]) => Promise<void>;
+  /** Removes the stored index if it still cannot be read. Reconciliation then deletes the files. */
+  discardUnreadableIndex: () => Promise<void>;
   /** Resolves with the URI of the item's verified file, if there is one. It makes no request. */
   findLocalUri: (itemId: string) => Promise<string | undefined>;
 }
@@ -85,6 +87,10 @@ export function createDownloadQueue(scope: UserScope): DownloadQueue {
       await deleteFiles(scope, listDownloadFileNames(removed));
       const paths = collectPaths(removed);
       await index.update((downloads) => downloads.filter(({ localPath }) => !paths.has(localPath)));
+    },
+    discardUnreadableIndex: async () => {
+      await index.load().catch(() => scope.storage.removeData("downloads"));
+      await index.load();
     },
     findLocalUri: async (itemId) => {
       const download = findSavedDownload(await index.load(), itemId);

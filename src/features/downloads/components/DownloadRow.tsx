@@ -1,19 +1,18 @@
-import { router } from "expo-router";
-import Lock from "lucide-react-native/icons/lock";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import X from "lucide-react-native/icons/x";
 import { memo, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Icon } from "../../../components/Icon";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { DISCIPLINE_LABELS } from "../../../core/disciplines";
+import { formatBytes } from "../../../core/formatBytes";
+import { openPlayer } from "../../item/components/video/openPlayer";
 import { ItemThumbnail } from "../../library/components/ItemThumbnail";
 import { useOpenItem } from "../../library/hooks/useOpenItem";
 import { useCanAccessItem } from "../../subscription/hooks/useCanAccessItem";
 import { toContentItem, type Download } from "../core/Download";
-import { describeDownload } from "../core/downloadLabels";
+import { getDownloadNote } from "../core/downloadLabels";
 import { useDownloadActions } from "../hooks/useDownloadActions";
 import { useWaitReason } from "../hooks/useWaitReason";
 import { DownloadStatusLine } from "./DownloadStatusLine";
@@ -31,19 +30,19 @@ export const DownloadRow = memo(function DownloadRow({ download, onDelete }: Dow
   const item = toContentItem(download);
   const isLocked = !useCanAccessItem()(item) && download.publication !== "withdrawn";
   const canRetry = download.state === "failed" && !isLocked;
-  const description = describeDownload(download, useWaitReason(), isLocked);
-  const discipline = DISCIPLINE_LABELS[item.discipline];
+  const note = getDownloadNote(download, useWaitReason(), isLocked);
+  const facts = [DISCIPLINE_LABELS[item.discipline], formatBytes(download.bytes)];
 
   function handlePress(): void {
     if (canRetry) retry([download]);
-    else if (download.state === "done" && !isLocked) router.push(`/player/${encodeURIComponent(item.id)}`);
+    else if (download.state === "done" && !isLocked) openPlayer(item.id);
     else openItem(item);
   }
 
   return (
     <View className="-mr-3 flex-row items-center">
       <Touchable
-        accessibilityLabel={[item.title, discipline, description, isLocked && "Locked", canRetry && "Retry"]
+        accessibilityLabel={[item.title, ...facts, note, isLocked && "Locked", canRetry && "Retry"]
           .filter(Boolean)
           .join(", ")}
         onPress={handlePress}
@@ -54,13 +53,8 @@ export const DownloadRow = memo(function DownloadRow({ download, onDelete }: Dow
           <Text variant="label" numberOfLines={2}>
             {item.title}
           </Text>
-          <DownloadStatusLine
-            download={download}
-            description={download.state === "done" ? `${discipline} · ${description}` : description}
-            canRetry={canRetry}
-          />
+          <DownloadStatusLine download={download} facts={facts.join(" · ")} note={note} isLocked={isLocked} />
         </View>
-        {isLocked && <Icon icon={Lock} color="secondary" />}
       </Touchable>
       {download.state === "done" ? (
         <IconButton

@@ -1,5 +1,7 @@
+import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Icon } from "../../../components/Icon";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { Text } from "../../../components/Text";
 import type { Download } from "../core/Download";
@@ -8,12 +10,13 @@ import { useWrittenBytes } from "../hooks/useWrittenBytes";
 
 interface DownloadStatusLineProps {
   download: Download;
-  /** Shown unless the download is transferring now. */
-  description: string;
-  canRetry: boolean;
+  facts: string;
+  note: string | null;
+  isLocked: boolean;
 }
 
-export function DownloadStatusLine({ download, description, canRetry }: DownloadStatusLineProps): ReactElement {
+/** The progress of a running transfer, or else `facts` above `note`. */
+export function DownloadStatusLine({ download, facts, note, isLocked }: DownloadStatusLineProps): ReactElement {
   const writtenBytes = useWrittenBytes(download);
   if (writtenBytes !== null) {
     return (
@@ -25,15 +28,25 @@ export function DownloadStatusLine({ download, description, canRetry }: Download
       </View>
     );
   }
+
+  const noteColor = ({ queued: "secondary", done: "warning", failed: "danger" } as const)[download.state];
   return (
-    <View className="flex-row flex-wrap gap-x-2">
-      <Text variant="caption" color={download.failure ? "danger" : "secondary"} className="shrink">
-        {description}
+    <View>
+      <Text variant="caption" color="secondary">
+        {facts}
       </Text>
-      {canRetry && (
-        <Text variant="captionStrong" color="accent">
-          Retry
-        </Text>
+      {note !== null && (
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          {isLocked && <Icon icon={Lock} size={13} color={noteColor} />}
+          <Text variant="caption" color={noteColor} className="shrink">
+            {note}
+          </Text>
+          {download.state === "failed" && !isLocked && (
+            <Text variant="captionStrong" color="accent">
+              Retry
+            </Text>
+          )}
+        </View>
       )}
     </View>
   );

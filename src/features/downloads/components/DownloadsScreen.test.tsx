@@ -53,7 +53,7 @@ describe("the Downloads screen", () => {
   it("shows each size and the total", async () => {
     await restartWith(<DownloadsScreen />, await createPhoneWith());
     expect(screen.getByText("2 MB used")).toBeOnTheScreen();
-    expect(screen.getAllByText("4-way · 1 MB · Standard")).toHaveLength(2);
+    expect(screen.getAllByText("4-way · 1 MB")).toHaveLength(2);
   });
 
   it("deletes one video after asking", async () => {
@@ -100,6 +100,16 @@ describe("the Downloads screen", () => {
     phone.storage.getItem = getItem;
     await press("Retry");
     expect(screen.getByText("2 MB used")).toBeOnTheScreen();
+  });
+
+  it("discards a corrupt index and its files on request", async () => {
+    const phone = await createPhoneWith();
+    phone.storage.values.set("user/user-1/data/downloads", "{");
+    await restartWith(<DownloadsScreen />, phone);
+    await press("Start again");
+    await press("Delete downloads");
+    expect(screen.getByText("Nothing saved for the dropzone yet")).toBeOnTheScreen();
+    expect(phone.listFileSizes()).toEqual([]);
   });
 });
 

@@ -5,7 +5,6 @@ import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 import { Card } from "../../../components/Card";
 import { EmptyState } from "../../../components/EmptyState";
-import { ErrorState } from "../../../components/ErrorState";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { Sheet } from "../../../components/Sheet";
@@ -14,24 +13,15 @@ import { useUserService } from "../../../composition/UserScopeContext";
 import { createDownloadQueue } from "../createDownloadQueue";
 import { DownloadList } from "./DownloadList";
 import { DownloadSettingsRows } from "./DownloadSettingsRows";
+import { UnreadableDownloads } from "./UnreadableDownloads";
 
 export function DownloadsScreen(): ReactElement {
-  const queue = useUserService(createDownloadQueue);
-  const { status, value: downloads, error } = useStore(queue.store);
+  const { status, value: downloads, error } = useStore(useUserService(createDownloadQueue).store);
   const [areSettingsOpen, setAreSettingsOpen] = useState(false);
 
   function renderContent(): ReactElement {
     if (status === "loading") return <SkeletonList />;
-    if (status === "error") {
-      // A failure is published as `error`.
-      return (
-        <ErrorState
-          title="Couldn't open your downloads"
-          error={error}
-          onRetry={() => void queue.load().catch(() => undefined)}
-        />
-      );
-    }
+    if (status === "error") return <UnreadableDownloads error={error} />;
     if (downloads.length > 0) return <DownloadList downloads={downloads} />;
     return (
       <EmptyState

@@ -3,10 +3,8 @@ import { View } from "react-native";
 import type { ContentItem } from "../../../api/types";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
-import { formatBytes } from "../../../core/formatBytes";
 import { usePreferences } from "../../../services/usePreferences";
-import { describeDownload, describeProgress, QUALITY_LABELS } from "../core/downloadLabels";
-import { getVideoBytes } from "../core/downloadList";
+import { describeProgress, describeRendition, getDownloadNote } from "../core/downloadLabels";
 import { useItemDownload, type ItemDownloadStatus } from "../hooks/useItemDownload";
 import { useWaitReason } from "../hooks/useWaitReason";
 import { useWrittenBytes } from "../hooks/useWrittenBytes";
@@ -29,12 +27,9 @@ export function VideoDownloadButton({ item }: { item: ContentItem }): ReactEleme
   const [{ downloadQuality }] = usePreferences();
 
   function describeStatus(): string {
-    if (!download || status === "replaced") {
-      return `${formatBytes(getVideoBytes(item, downloadQuality))} · ${QUALITY_LABELS[downloadQuality]}`;
-    }
-    return writtenBytes === null
-      ? describeDownload(download, waitReason, false)
-      : describeProgress(writtenBytes, download.bytes);
+    if (!download || status === "replaced") return describeRendition(item.renditions, downloadQuality);
+    if (writtenBytes !== null) return describeProgress(writtenBytes, download.bytes);
+    return getDownloadNote(download, waitReason, false) ?? describeRendition(download.video.renditions, download.quality);
   }
 
   return (

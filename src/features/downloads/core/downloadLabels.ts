@@ -1,6 +1,6 @@
 import { getErrorMessage } from "../../../api/getErrorMessage";
 import { formatBytes } from "../../../core/formatBytes";
-import type { Download, DownloadFailure, DownloadQuality } from "./Download";
+import { selectRendition, type Download, type DownloadFailure, type DownloadQuality, type Rendition } from "./Download";
 import { NotEnoughStorageError } from "./NotEnoughStorageError";
 
 export type WaitReason = "offline" | "wifi";
@@ -27,14 +27,19 @@ const FAILURE_LABELS: Record<DownloadFailure, string> = {
   missing_file: "Missing from this phone",
 };
 
-/** One line on a download that is not transferring now. */
-export function describeDownload(download: Download, waitReason: WaitReason | null, isLocked: boolean): string {
-  const size = formatBytes(download.bytes);
+/** What to know about a download that is not transferring now. Null for a saved video that plays and is current. */
+export function getDownloadNote(download: Download, waitReason: WaitReason | null, isLocked: boolean): string | null {
   if (download.failure) return FAILURE_LABELS[download.failure];
-  if (download.publication === "withdrawn") return `${size} · Withdrawn by the coaches`;
-  if (isLocked) return `${size} · Renew to unlock`;
-  if (download.state === "queued") return waitReason ? WAIT_LABELS[waitReason] : `${size} · Queued`;
-  return `${size} · ${download.publication === "replaced" ? "New version available" : QUALITY_LABELS[download.quality]}`;
+  if (download.publication === "withdrawn") return "Withdrawn by the coaches";
+  if (isLocked) return "Renew to unlock";
+  if (download.state === "queued") return waitReason ? WAIT_LABELS[waitReason] : "Queued";
+  return download.publication === "replaced" ? "New version available" : null;
+}
+
+/** Such as "2.4 MB · High". It names the rendition that exists, which can differ from `quality`. */
+export function describeRendition(renditions: readonly Rendition[], quality: DownloadQuality): string {
+  const rendition = selectRendition(renditions, quality);
+  return rendition ? `${formatBytes(rendition.sizeBytes)} · ${QUALITY_LABELS[rendition.quality]}` : "";
 }
 
 export function describeProgress(writtenBytes: number, totalBytes: number): string {

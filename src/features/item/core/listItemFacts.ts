@@ -1,5 +1,4 @@
 import type { ContentItem } from "../../../api/types";
-import { formatBytes } from "../../../core/formatBytes";
 import { formatCount } from "../../../core/formatCount";
 import { formatDuration, LEVEL_LABELS } from "../../library/core/itemLabels";
 
@@ -9,14 +8,13 @@ function formatReadingTime(markdown: string): string {
   return `${Math.max(1, Math.round(markdown.split(/\s+/).length / WORDS_PER_MINUTE))} min read`;
 }
 
-/** The short facts under an item's title, such as its level, duration and size. */
+/** The short facts under an item's title, such as its level and duration. */
 export function listItemFacts({
   level,
   body,
   pictures,
   continuityPlan,
   durationSec,
-  sizeBytes,
 }: ContentItem): string[] {
   return [
     LEVEL_LABELS[level],
@@ -24,6 +22,5 @@ export function listItemFacts({
     pictures !== null && formatCount(pictures.length, "picture"),
     continuityPlan !== null && formatCount(continuityPlan.steps.length, "step"),
     durationSec !== null && formatDuration(durationSec),
-    sizeBytes !== null && formatBytes(sizeBytes),
   ].filter((fact) => fact !== false);
 }

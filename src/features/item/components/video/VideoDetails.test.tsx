@@ -13,7 +13,8 @@ test("opens the player from the poster", async () => {
 
 test("shows the level, duration and size", async () => {
   await renderItem(VIDEO);
-  expect(screen.getByText("Advanced · 0:06 · 1 MB")).toBeOnTheScreen();
+  expect(screen.getByText("Advanced · 0:06")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Download, 1 MB · Standard")).toBeOnTheScreen();
 });
 
 test("names the formations in the order flown", async () => {
