@@ -1,5 +1,13 @@
 import type { ApiControls } from "./support/createApiControls";
-import { expectLocalPlayback, FREE_VIDEO_ID, getDownloadRows, listSavedFiles, PAID_VIDEO_ID, requestDownload, saveDownload } from "./support/downloadsPage";
+import {
+  expectLocalPlayback,
+  FREE_VIDEO_ID,
+  getDownloadRows,
+  listSavedFiles,
+  PAID_VIDEO_ID,
+  requestDownload,
+  saveDownload,
+} from "./support/downloadsPage";
 import { expect, test } from "./support/fixtures";
 import { waitForSavedCatalogue } from "./support/libraryPage";
 
@@ -7,7 +15,12 @@ async function listMediaRequests(api: ApiControls) {
   return (await api.listRequests()).filter(({ path }) => /^\/(media|files)\//.test(path));
 }
 
-test("Acceptance check 4: a download plays from the local file in airplane mode", async ({ page, signIn, api, setNetwork }) => {
+test("Acceptance check 4: a download plays from the local file in airplane mode", async ({
+  page,
+  signIn,
+  api,
+  setNetwork,
+}) => {
   await signIn({ plan: "four_way" });
   await saveDownload(page, PAID_VIDEO_ID);
 

@@ -1,7 +1,14 @@
 import type { Page } from "@playwright/test";
 import type { ContentItem, Schemas } from "../../src/api/types";
 import { captureScreen } from "../support/captureScreen";
-import { expectLocalPlayback, FREE_VIDEO_ID, getDownloadRows, PAID_VIDEO_ID, requestDownload, saveDownload } from "../support/downloadsPage";
+import {
+  expectLocalPlayback,
+  FREE_VIDEO_ID,
+  getDownloadRows,
+  PAID_VIDEO_ID,
+  requestDownload,
+  saveDownload,
+} from "../support/downloadsPage";
 import { expect, test } from "../support/fixtures";
 
 const ROUND_PATH = "/videos?discipline=4way&codes=J-21-M&title=Round%203%20videos";
@@ -27,7 +34,9 @@ function stallTransfers(page: Page) {
       const response = await fetch(url, options);
       if (!String(url).includes("/files/")) return response;
       const bytes = new Uint8Array(await response.arrayBuffer());
-      return new Response(new ReadableStream({ start: (stream) => stream.enqueue(bytes.slice(0, bytes.length * 0.6)) }));
+      return new Response(
+        new ReadableStream({ start: (stream) => stream.enqueue(bytes.slice(0, bytes.length * 0.6)) }),
+      );
     };
   });
 }
@@ -110,7 +119,9 @@ test("saved, playing, replaced and expired", async ({ page, signIn, setNetwork }
   await captureScreen(page, "player-local");
 
   const renditions = [{ quality: "standard" as const, mediaKey: "new.mp4", sizeBytes: 2_400_000 }];
-  await editCatalogue(page, (items) => items.map((item) => (item.id === FREE_VIDEO_ID ? { ...item, renditions } : item)));
+  await editCatalogue(page, (items) =>
+    items.map((item) => (item.id === FREE_VIDEO_ID ? { ...item, renditions } : item)),
+  );
   await page.goto("/downloads");
   await expect(page.getByText("1 video has a new version.")).toBeVisible();
   await captureScreen(page, "downloads-replaced");

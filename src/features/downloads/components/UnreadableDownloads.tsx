@@ -22,7 +22,12 @@ export function UnreadableDownloads({ error }: { error: unknown }): ReactElement
 
   return (
     <>
-      <ErrorState title="Couldn't open your downloads" error={error} isRetrying={retry.isPending} onRetry={() => retry.mutate()} />
+      <ErrorState
+        title="Couldn't open your downloads"
+        error={error}
+        isRetrying={retry.isPending}
+        onRetry={() => retry.mutate()}
+      />
       <Button label="Start again" variant="plain" onPress={() => setIsDialogOpen(true)} />
       <Dialog
         isOpen={isDialogOpen}

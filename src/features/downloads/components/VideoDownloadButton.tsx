@@ -29,7 +29,9 @@ export function VideoDownloadButton({ item }: { item: ContentItem }): ReactEleme
   function describeStatus(): string {
     if (!download || status === "replaced") return describeRendition(item.renditions, downloadQuality);
     if (writtenBytes !== null) return describeProgress(writtenBytes, download.bytes);
-    return getDownloadNote(download, waitReason, false) ?? describeRendition(download.video.renditions, download.quality);
+    return (
+      getDownloadNote(download, waitReason, false) ?? describeRendition(download.video.renditions, download.quality)
+    );
   }
 
   return (

@@ -9,13 +9,7 @@ function formatReadingTime(markdown: string): string {
 }
 
 /** The short facts under an item's title, such as its level and duration. */
-export function listItemFacts({
-  level,
-  body,
-  pictures,
-  continuityPlan,
-  durationSec,
-}: ContentItem): string[] {
+export function listItemFacts({ level, body, pictures, continuityPlan, durationSec }: ContentItem): string[] {
   return [
     LEVEL_LABELS[level],
     body !== null && formatReadingTime(body),
