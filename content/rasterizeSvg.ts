@@ -22,10 +22,13 @@ export async function registerFonts(): Promise<void> {
   for (const fontfile of FONT_FILES) await sharp({ text: { text: "Inter", font: "Inter", fontfile } }).toBuffer();
 }
 
+export function escapeXml(text: string): string {
+  return text.replace(/[&<>]/g, (character) => XML_ENTITIES[character] ?? character);
+}
+
 export function renderText(text: string, { x, y, fontSize, color, weight = 700, anchor = "start" }: TextStyle): string {
-  const escapedText = text.replace(/[&<>]/g, (character) => XML_ENTITIES[character] ?? character);
   const font = `font-family="Inter" font-size="${fontSize}" font-weight="${weight}"`;
-  return `<text x="${x}" y="${y}" ${font} fill="${color}" text-anchor="${anchor}">${escapedText}</text>`;
+  return `<text x="${x}" y="${y}" ${font} fill="${color}" text-anchor="${anchor}">${escapeXml(text)}</text>`;
 }
 
 /** Call `registerFonts` first if `content` has text. */

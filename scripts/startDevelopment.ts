@@ -5,8 +5,11 @@ import { concurrently } from "concurrently";
 
 const ROOT_DIRECTORY = join(__dirname, "..");
 
-const { values: options } = parseArgs({ options: { localhost: { type: "boolean", default: false } } });
+const { values: options } = parseArgs({
+  options: { localhost: { type: "boolean" }, "all-videos": { type: "boolean" } },
+});
 const hostFlag = options.localhost ? " --localhost" : "";
+const videosFlag = options["all-videos"] ? " --all-videos" : "";
 
 if (!existsSync(join(ROOT_DIRECTORY, "server/node_modules/better-sqlite3"))) {
   console.error("The server's packages are not installed. Run `npm ci --prefix server`, then `npm run dev` again.");
@@ -15,7 +18,11 @@ if (!existsSync(join(ROOT_DIRECTORY, "server/node_modules/better-sqlite3"))) {
 
 const { result } = concurrently(
   [
-    { name: "server", command: `node --import tsx dev/main.ts${hostFlag}`, cwd: join(ROOT_DIRECTORY, "server") },
+    {
+      name: "server",
+      command: `node --import tsx dev/main.ts${hostFlag}${videosFlag}`,
+      cwd: join(ROOT_DIRECTORY, "server"),
+    },
     {
       name: "app",
       command: `expo start dev --dev-client${hostFlag}`,

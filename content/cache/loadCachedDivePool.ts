@@ -3,7 +3,12 @@ import { buildDivePool, type DivePool } from "../formations/buildDivePool";
 import { calculateSourceFingerprint } from "./fingerprints";
 import { getCachedFile } from "./getCachedFile";
 
-const SOURCE_PATHS = ["content/formations", "src/core/formations", "src/core/disciplines.ts"];
+const SOURCE_PATHS = [
+  "content/formations",
+  "src/core/formations",
+  "src/core/disciplines.ts",
+  "src/core/formationCodes.ts",
+];
 
 /** Solves the pool only when a formation source, the solver or the engine has changed. */
 export async function loadCachedDivePool(cacheDirectory: string): Promise<DivePool> {

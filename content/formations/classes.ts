@@ -1,5 +1,5 @@
 import type { CompetitionClass } from "../../src/api/types";
-import { BLOCK_CODES, RANDOM_CODES } from "./codes";
+import { BLOCK_CODES, RANDOM_CODES } from "../../src/core/formationCodes";
 
 type ClassSource = Omit<CompetitionClass, "formationCodes"> & { blocks: readonly (number | string)[] };
 

@@ -4,7 +4,7 @@ import path from "node:path";
 import type { Formation } from "../../src/api/types";
 import { DISCIPLINES } from "../../src/core/disciplines";
 import type { Discipline } from "../../src/core/formations/types";
-import { BLOCK_CODES, RANDOM_CODES } from "./codes";
+import { BLOCK_CODES, RANDOM_CODES } from "../../src/core/formationCodes";
 import { solveFormation, type PoolEntry } from "./solver/solveFormation";
 import type { FormationSource } from "./source";
 

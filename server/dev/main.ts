@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 import { z } from "zod";
 import { runEntryPoint, waitForShutdownSignal } from "../src/composition/processLifecycle";
 import { parseInput } from "../src/http/parseInput";
+import { loadLibraryVideos } from "./sample-data/loadLibraryVideos";
 import { loadStarterLibrary } from "./sample-data/loadStarterLibrary";
 import { COACH_EMAIL } from "./sample-data/seedCoach";
 import { seedSampleData, TEST_LOGINS } from "./sample-data/seedSampleData";
@@ -16,6 +17,7 @@ await runEntryPoint(async () => {
       localhost: { type: "boolean" },
       port: { type: "string", default: "4000" },
       "in-memory": { type: "boolean" },
+      "all-videos": { type: "boolean" },
     },
   });
 
@@ -25,7 +27,7 @@ await runEntryPoint(async () => {
     listensOnAllInterfaces: !flags.localhost,
     dataDirectory: flags["in-memory"] ? undefined : DATA_DIRECTORY,
     seedData: async (context) => {
-      await loadStarterLibrary(context);
+      await loadStarterLibrary(context, { videos: "none" });
       await seedSampleData(context);
     },
     onEmail: ({ to, subject, text }) => console.log(`\nEmail to ${to}: ${subject}\n${text}\n`),
@@ -35,7 +37,16 @@ await runEntryPoint(async () => {
   console.log(`  ${COACH_EMAIL.padEnd(26)}Coach, in the console at ${server.url}/admin`);
   console.log(`OnLevel API listening on ${server.url}`);
 
+  // An in-memory server is for tests, which need the same catalogue from start to finish.
+  const controller = new AbortController();
+  const videos = flags["all-videos"] ? "all" : "sample";
+  const videoLoad = flags["in-memory"]
+    ? undefined
+    : loadLibraryVideos(server.context, { videos, signal: controller.signal, printLine: console.log });
+
   await shutdownSignal;
+  controller.abort();
+  await videoLoad;
   await server.close();
   return 0;
 });

@@ -2,7 +2,9 @@ import type { Discipline } from "../../src/features/formations/schemas";
 
 export const MOCK_UP_SIZE = { width: 1280, height: 720 };
 
-export type MockUpView = "inside" | "outside";
+export const MOCK_UP_VIEWS = ["inside", "outside"] as const;
+
+export type MockUpView = (typeof MOCK_UP_VIEWS)[number];
 
 const OUTLINE = 'stroke="#0f172a" stroke-width="5" stroke-linejoin="round"';
 
@@ -32,8 +34,11 @@ function drawRow(colors: string[], y: number, rotation: number): string {
   return colors.map((color, index) => drawFlyer(color, getX(index), y, rotation)).join("");
 }
 
-/** Returns an SVG plan of a door, with the side named by `view` at the bottom. It has no text, so it needs no font. */
-export function drawExitMockUp(discipline: Discipline, view: MockUpView): string {
+/**
+ * Returns an SVG plan of a door, with the side named by `view` at the bottom. It has no text, so it needs no font.
+ * A `spread` from 0 to 1 moves the flyers away from the door.
+ */
+export function drawExitMockUp(discipline: Discipline, view: MockUpView, spread = 0): string {
   const { width, height } = MOCK_UP_SIZE;
   const { inside, outside } = HELMET_COLORS[discipline];
   const wallWidth = (width - inside.length * 190 - 100) / 2;
@@ -43,8 +48,8 @@ export function drawExitMockUp(discipline: Discipline, view: MockUpView): string
       <rect y="360" width="${width}" height="360" fill="#e2e8f0"/>
       <path d="M0 360H${width}" stroke="#64748b" stroke-width="6" stroke-dasharray="20 14"/>
       <path d="M0 360h${wallWidth}M${width} 360h${-wallWidth}" stroke="#334155" stroke-width="36" stroke-linecap="round"/>
-      <path d="M210 110H80m44-40-44 40 44 40" fill="none" stroke="#64748b" stroke-width="12" stroke-linecap="round" stroke-linejoin="round"/>
-      ${drawRow(outside, 250, 180)}${drawRow(inside, 500, 0)}
+      <path d="M210 140H80m44-40-44 40 44 40" fill="none" stroke="#64748b" stroke-width="12" stroke-linecap="round" stroke-linejoin="round"/>
+      ${drawRow(outside, 250 - 50 * spread, 180)}${drawRow(inside, 500 + 70 * spread, 0)}
     </g>
   </svg>`;
 }

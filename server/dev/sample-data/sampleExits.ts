@@ -3,12 +3,12 @@ import type { ServerContext } from "../../src/composition/ServerContext";
 import type { ExitChart, Picture } from "../../src/features/catalogue/bodySchemas";
 import type { ItemRecord } from "../../src/features/catalogue/itemRecord";
 import type { Discipline } from "../../src/features/formations/schemas";
-import { drawExitMockUp, MOCK_UP_SIZE, type MockUpView } from "./drawExitMockUp";
+import { drawExitMockUp, MOCK_UP_SIZE, MOCK_UP_VIEWS } from "./drawExitMockUp";
+import { storeClip, type Clip } from "./sampleClips";
 import type { SampleItem } from "./sampleItem";
 import { storeSampleFile } from "./storeSampleFile";
 
 const POSTER_WIDTH = 480;
-const VIEWS: MockUpView[] = ["inside", "outside"];
 
 const EXIT_NAMES: Record<Discipline, string[]> = {
   "4way": ["B · Stairstep Diamond", "E · Meeker", "H · Bow", "J · Donut", "M · Star", "O · Satellite", "P · Sidebody"],
@@ -20,16 +20,25 @@ async function storeDrawing(context: ServerContext, svg: string, width: number):
   return (await storeSampleFile(context, bytes, "jpg")).mediaKey;
 }
 
+function storePoster(context: ServerContext, discipline: Discipline): Promise<string> {
+  return storeDrawing(context, drawExitMockUp(discipline, "inside"), POSTER_WIDTH);
+}
+
+/** Shows the mock-up from inside, then from outside. `clips/renderExitClips.ts` renders it. */
+export function getExitClip(discipline: Discipline): Clip {
+  return { id: `${discipline}-exit-video`, frameRate: 30, frameCount: 150 };
+}
+
 async function createMockUpContent(context: ServerContext, discipline: Discipline): Promise<Partial<ItemRecord>> {
   const pictures: Picture[] = [];
-  for (const view of VIEWS) {
+  for (const view of MOCK_UP_VIEWS) {
     pictures.push({
       mediaKey: await storeDrawing(context, drawExitMockUp(discipline, view), MOCK_UP_SIZE.width),
       caption: `Helmets and feet from ${view} the door; the arrow points to the nose. A sample, not exit advice.`,
       ...MOCK_UP_SIZE,
     });
   }
-  return { pictures, posterKey: await storeDrawing(context, drawExitMockUp(discipline, "inside"), POSTER_WIDTH) };
+  return { pictures, posterKey: await storePoster(context, discipline) };
 }
 
 /** The marked cells follow an arithmetic pattern, so that nobody can mistake them for a recommendation. */
@@ -40,7 +49,7 @@ function createChart(discipline: Discipline): ExitChart {
 }
 
 function listExitItems(discipline: Discipline, free: boolean): SampleItem[] {
-  const shared = { discipline, free, section: "exits", level: "all" } as const;
+  const shared = { discipline, free, section: "exits", level: "all", ageDays: 7 } as const;
   return [
     {
       ...shared,
@@ -50,6 +59,18 @@ function listExitItems(discipline: Discipline, free: boolean): SampleItem[] {
       tags: ["Sample", "Mock-up"],
       formationCodes: [],
       createContent: (context) => createMockUpContent(context, discipline),
+    },
+    {
+      ...shared,
+      id: getExitClip(discipline).id,
+      type: "video",
+      title: "Sample exit video, inside and outside (not advice)",
+      tags: ["Sample", "Mock-up", "Animation"],
+      formationCodes: [],
+      createContent: async (context) => ({
+        ...(await storeClip(context, getExitClip(discipline))),
+        posterKey: await storePoster(context, discipline),
+      }),
     },
     {
       ...shared,

@@ -7,6 +7,8 @@ type Description = Pick<
 >;
 
 export interface SampleItem extends Description {
+  /** How many days before the seeding the item was published. */
+  ageDays: number;
   /** Stores the item's files and returns its type-specific fields. Runs only for an item that is not seeded yet. */
   createContent: (context: ServerContext) => Partial<ItemRecord> | Promise<Partial<ItemRecord>>;
 }

@@ -5,9 +5,7 @@ import { EMPTY_ITEM_CONTENT } from "../../src/features/catalogue/itemRecord";
 import { findItemRecord, saveItem } from "../../src/features/catalogue/itemStore";
 import { getEntitlement } from "../../src/features/entitlement/getEntitlement";
 import { grantPlan } from "../../src/features/entitlement/planGrants";
-import { SAMPLE_ARTICLES } from "./sampleArticles";
-import { SAMPLE_STILLS, SAMPLE_VIDEOS } from "./sampleClips";
-import { SAMPLE_CONTINUITY_PLANS } from "./sampleContinuityPlans";
+import { LIBRARY_CLIPS } from "./sampleClips";
 import { SAMPLE_EXITS } from "./sampleExits";
 import { seedCoach } from "./seedCoach";
 import { seedEvents } from "./seedEvents";
@@ -22,8 +20,7 @@ export const TEST_LOGINS: { email: string; description: string }[] = [
   { email: SUBSCRIBER_EMAIL, description: "Subscriber on the 4-way plan" },
 ];
 
-/** Newest first. */
-const SAMPLE_ITEMS = [...SAMPLE_VIDEOS, ...SAMPLE_ARTICLES, ...SAMPLE_CONTINUITY_PLANS, SAMPLE_STILLS, ...SAMPLE_EXITS];
+const SAMPLE_ITEMS = [...LIBRARY_CLIPS, ...SAMPLE_EXITS];
 
 function seedUsers(context: ServerContext): void {
   findOrCreateUser(context, ATHLETE_EMAIL);
@@ -38,14 +35,14 @@ export async function seedSampleData(context: ServerContext): Promise<void> {
   seedNews(context);
   seedEvents(context);
   seedThreads(context, findOrCreateUser(context, SUBSCRIBER_EMAIL).id);
-  for (const [index, { createContent, ...description }] of SAMPLE_ITEMS.entries()) {
+  for (const { createContent, ageDays, ...description } of SAMPLE_ITEMS) {
     if (findItemRecord(context, description.id)) continue;
     await saveItem(context, {
       ...EMPTY_ITEM_CONTENT,
       ...description,
       ...(await createContent(context)),
       status: "published",
-      publishedAt: subDays(context.getCurrentTime(), index + 1).toISOString(),
+      publishedAt: subDays(context.getCurrentTime(), ageDays).toISOString(),
       sourceFingerprints: {},
       isCoachEdited: false,
     });
