@@ -124,7 +124,7 @@ for (const [type, itemId, expectedText] of [
   ["an article", "4way-slots", "Choosing a slot"],
   ["a video's page", "4way-random-j", "Study frame by frame"],
   ["a gallery's caption", "4way-exit-mock-up", "from inside the door"],
-  ["a continuity plan", "4way-block-6-plan", "Stay linked to Point"],
+  ["a continuity plan", "4way-block-6-plan", "Stay linked to Point. Get ready"],
   ["an exit chart", "4way-exit-chart", "Next exit"],
 ] as const) {
   test(`${type} opens after a cold start offline`, async ({ page, signIn, setNetwork }) => {

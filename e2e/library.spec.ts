@@ -5,6 +5,7 @@ import { getItemRow, getItemRows, getSearchField, selectFilter, waitForSavedCata
 const OFFLINE_BANNER = "Offline – showing saved content";
 const FREE_ARTICLE = "Building your first Donut";
 const PAID_ARTICLE = "Donuts in an Open dive";
+const ADVANCED_PLAN = "Block 21 vertical plan: Zig Zag - Marquis";
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** FlashList reuses rows, so their order in the document is not their order on screen. */
@@ -46,14 +47,17 @@ test("Acceptance check 12: donut with the advanced filter lists only advanced ma
   await expect(getItemRow(page, FREE_ARTICLE)).toBeVisible();
   const itemCounts = await page.getByText(/^\d+ items?$/).allTextContents();
   await expect(getItemRows(page)).toHaveCount(itemCounts.reduce((sum, text) => sum + parseInt(text), 0));
+  await expect(getItemRow(page, ADVANCED_PLAN)).toContainText("Advanced");
   const allLabels = await listRowLabels(page);
 
   await getSearchField(page).fill("donut");
+  await expect(getItemRow(page, ADVANCED_PLAN)).toHaveCount(0);
+  await expect(getItemRow(page, FREE_ARTICLE)).toContainText("Beginner");
   await selectFilter(page, "level", "Advanced");
 
   await expect(getItemRow(page, PAID_ARTICLE)).toBeVisible();
   await expect(getItemRows(page).filter({ hasNotText: "Advanced" })).toHaveCount(0);
-  await expect(getItemRow(page, "21 · Zig Zag – Marquis, vertical")).toHaveCount(0);
+  await expect(getItemRow(page, ADVANCED_PLAN)).toHaveCount(0);
 
   await page.getByRole("button", { name: "Clear filters" }).click();
 

@@ -1,12 +1,12 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { constants, setPriority } from "node:os";
+import { mkdtemp, rm } from "node:fs/promises";
+import { constants, setPriority, tmpdir } from "node:os";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
 import { text } from "node:stream/consumers";
 import type { ServerContext } from "../../src/composition/ServerContext";
 import { importContent, type ImportOptions, type ImportReport } from "../../src/features/import/importContent";
-import { withTemporaryDirectory } from "../../src/features/media/temporaryDirectories";
 
 const ROOT_DIRECTORY = join(import.meta.dirname, "../../..");
 const BUILD_FLAGS = { none: ["--skip-videos"], sample: ["--sample"], all: [] };
@@ -42,8 +42,9 @@ async function buildLibrary(directory: string, { videos, signal, onRenderProgres
  * Builds the starter library and imports it as a coach's directory is imported. Each call has its own import
  * directory; the build's cache is shared, so only the first one solves formations or renders videos.
  */
-export function loadStarterLibrary(context: ServerContext, options: LoadOptions): Promise<ImportReport> {
-  return withTemporaryDirectory(context, async (directory) => {
+export async function loadStarterLibrary(context: ServerContext, options: LoadOptions): Promise<ImportReport> {
+  const directory = await mkdtemp(join(tmpdir(), "onlevel-library-"));
+  try {
     await buildLibrary(directory, options);
     const report = await importContent(context, directory, options);
     for (const outcome of [report.divePool, ...report.rows]) {
@@ -52,5 +53,7 @@ export function loadStarterLibrary(context: ServerContext, options: LoadOptions)
       throw new Error(`The import of ${file} failed: ${outcome.cause}`);
     }
     return report;
-  });
+  } finally {
+    await rm(directory, { recursive: true, force: true });
+  }
 }
