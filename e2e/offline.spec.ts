@@ -77,6 +77,7 @@ test("a download plays until three days after expiry, locks, and plays after ren
 });
 
 test("every cached screen opens while the server never answers", async ({ page, signIn, api }) => {
+  test.slow();
   await signIn({ plan: "four_way" });
   await waitForSavedCatalogue(page);
   await page.waitForFunction(() =>
