@@ -40,6 +40,7 @@ export function createBrowserStandIns(): Partial<Adapters> {
     fileStore: createBrowserFileStore(),
     shareSheet: createBrowserShareSheet(),
     networkMonitor: createBrowserNetworkMonitor(),
+    clearTemporaryFiles: async () => undefined,
     lockOrientation: async () => undefined,
   };
 }

@@ -1,3 +1,4 @@
+import type { BillingService } from "../ports/BillingService";
 import type { CrashReporter } from "../ports/CrashReporter";
 import type { FileStore } from "../ports/FileStore";
 import type { KeyValueStorage } from "../ports/KeyValueStorage";
@@ -18,6 +19,11 @@ export interface Adapters {
   mediaPicker: MediaPicker;
   networkMonitor: NetworkMonitor;
   crashReporter: CrashReporter;
+  billing: BillingService;
+  /** Opens the page of the store on which the user changes or cancels a subscription. */
+  openSubscriptionSettings: () => Promise<void>;
+  /** Deletes cached images, shared exports and picked media, which the system keeps outside `fileStore`. */
+  clearTemporaryFiles: () => Promise<void>;
   subscribeToForeground: (listener: () => void) => () => void;
   lockOrientation: (orientation: "portrait" | "landscape") => Promise<void>;
   getCurrentTime: () => Date;

@@ -1,13 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { clearTemporaryFiles } from "../adapters/clearTemporaryFiles";
 import { createCrashReporter } from "../adapters/createCrashReporter";
 import { createFileStore } from "../adapters/createFileStore";
 import { createMediaPicker } from "../adapters/createMediaPicker";
 import { createNetworkMonitor } from "../adapters/createNetworkMonitor";
 import { createSecureTokenStore } from "../adapters/createSecureTokenStore";
 import { createShareSheet } from "../adapters/createShareSheet";
+import { createUnavailableBilling } from "../adapters/createUnavailableBilling";
 import { getRandomInt } from "../adapters/getRandomInt";
 import { lockOrientation } from "../adapters/lockOrientation";
+import { openSubscriptionSettings } from "../adapters/openSubscriptionSettings";
 import { subscribeToForeground } from "../adapters/subscribeToForeground";
 import type { Adapters } from "./Adapters";
 
@@ -22,6 +25,9 @@ export function createPhoneAdapters(apiUrl: string): Adapters {
     mediaPicker: createMediaPicker(),
     networkMonitor: createNetworkMonitor(),
     crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    billing: createUnavailableBilling(),
+    openSubscriptionSettings,
+    clearTemporaryFiles,
     subscribeToForeground,
     lockOrientation,
     getCurrentTime: () => new Date(),

@@ -1,8 +1,10 @@
 import { randomInt, randomUUID } from "node:crypto";
+import { createUnavailableBilling } from "../adapters/createUnavailableBilling";
 import type { Session } from "../api/types";
 import type { Adapters } from "../composition/Adapters";
 import { createServices, type Services } from "../composition/createServices";
 import type { UserScope } from "../composition/createUserScope";
+import { startDeletionRecovery } from "../features/account/services/startDeletionRecovery";
 import type { NetworkState } from "../ports/NetworkMonitor";
 import { createFakeApi } from "./createFakeApi";
 import { createMemoryFileStore } from "./createMemoryFileStore";
@@ -55,6 +57,9 @@ export function createTestPhone(overrides: Partial<Adapters> = {}) {
       subscribe: (listener) => addListener(networkListeners, listener),
     },
     crashReporter: { setUserId: () => undefined, reportError: () => undefined },
+    billing: createUnavailableBilling(),
+    openSubscriptionSettings: jest.fn(async () => {}),
+    clearTemporaryFiles: jest.fn(async () => {}),
     subscribeToForeground: (listener) => addListener(foregroundListeners, listener),
     lockOrientation: async () => undefined,
     getCurrentTime: () => new Date(currentTimeMs),
@@ -69,6 +74,7 @@ export function createTestPhone(overrides: Partial<Adapters> = {}) {
     networkListeners.clear();
     foregroundListeners.clear();
     services = createServices(adapters);
+    startDeletionRecovery(services);
     await services.sessionManager.restore();
     return services;
   }

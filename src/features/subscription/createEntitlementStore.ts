@@ -18,8 +18,10 @@ export interface EntitlementState extends KnownEntitlement {
 export interface EntitlementStore extends StoreApi<EntitlementState> {
   /** Resolves once the saved answer, if any, is in the state. It awaits no request. */
   load: () => Promise<void>;
-  /** Asks the server; call it after a purchase or a 403. A failure keeps the last answer and does not reject. */
+  /** Asks the server; call it after a 403. A failure keeps the last answer and does not reject. */
   refresh: () => Promise<void>;
+  /** Takes the answer of another route, such as `POST /purchases`. It outranks a request that is still in flight. */
+  applyAnswer: (answer: Entitlement) => Promise<void>;
 }
 
 /** Asks the server at launch, on every reconnect and when the subscription's expiry passes. */
@@ -44,17 +46,23 @@ export function createEntitlementStore(scope: UserScope): EntitlementStore {
     () => undefined,
   );
 
-  const refresh = createCoalescedTask(async () => {
+  async function applyAnswer(answer: Entitlement): Promise<void> {
     await loading;
-    const answer = await getResponseData(api.GET("/entitlement")).catch(() => undefined);
-    if (!answer) return store.setState({ isLoading: false });
-
     const wasActive = store.getState().entitlement?.active ?? false;
     publishAnswer(answer, getCurrentTimeMs());
     // The catalogue holds the bodies of paid items only while the subscription is active.
     if (answer.active !== wasActive) void scope.getService(createCatalogueStore).refresh();
     // The answer applies even if it cannot be saved, and the next one is saved again.
     await storage.writeData("entitlement", answer).catch(() => undefined);
+  }
+
+  const refresh = createCoalescedTask(async () => {
+    await loading;
+    const previousAnswer = store.getState().entitlement;
+    const answer = await getResponseData(api.GET("/entitlement")).catch(() => undefined);
+    const isSuperseded = store.getState().entitlement !== previousAnswer;
+    if (answer && !isSuperseded) await applyAnswer(answer);
+    else store.setState({ isLoading: false });
   });
 
   function checkClock(): void {
@@ -68,5 +76,5 @@ export function createEntitlementStore(scope: UserScope): EntitlementStore {
   onDispose(scope.subscribeToForeground(checkClock));
   onDispose(connectivity.subscribeToReconnect(() => void refresh()));
   void refresh();
-  return { ...store, load: () => loading, refresh };
+  return { ...store, load: () => loading, refresh, applyAnswer };
 }

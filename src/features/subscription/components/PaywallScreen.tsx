@@ -1,16 +1,17 @@
 import { router } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { Card } from "../../../components/Card";
-import { Notice } from "../../../components/Notice";
+import { Button } from "../../../components/Button";
+import { StarIllustration } from "../../../components/formations/StarIllustration";
+import { goBack } from "../../../components/goBack";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { useCatalogueItem } from "../../catalogue/hooks/useCatalogueItem";
-import { PLAN_LABELS, PLANS } from "../core/plans";
 import { useCanAccessItem } from "../hooks/useCanAccessItem";
 import { useEntitlement } from "../hooks/useEntitlement";
-import { PaywallItem } from "./PaywallItem";
 import { PlanBenefits } from "./PlanBenefits";
+import { PlanOffers } from "./PlanOffers";
+import { SubscriptionCard } from "./SubscriptionCard";
 
 export function PaywallScreen({ itemId }: { itemId?: string }): ReactElement {
   const { item } = useCatalogueItem(itemId);
@@ -25,31 +26,21 @@ export function PaywallScreen({ itemId }: { itemId?: string }): ReactElement {
     if (unlockedItemId !== undefined) router.replace(`/item/${encodeURIComponent(unlockedItemId)}`);
   }, [unlockedItemId]);
 
+  // With an item, the offers stay until it replaces them or the check ends; `buyPlan` sells a subscriber nothing.
+  if (!hasAccess || item) return <PlanOffers item={item} />;
   return (
-    <Screen title="Subscription" onRefresh={refresh}>
-      {item && <PaywallItem item={item} />}
-      <View className="gap-1">
-        <Text variant="title" role="heading">
-          Unlock the whole library
+    <Screen title="Subscription" onRefresh={refresh} footer={<Button label="Done" onPress={goBack} />}>
+      <View className="items-center gap-1">
+        <StarIllustration size={112} />
+        <Text variant="title" role="heading" className="mt-2 text-center">
+          The library is yours
         </Text>
-        <Text color="secondary">Both plans unlock the same 4-way and 8-way content.</Text>
+        <Text color="secondary" className="text-center">
+          Your plan covers both 4-way and 8-way.
+        </Text>
       </View>
+      <SubscriptionCard />
       <PlanBenefits />
-      <View className="flex-row gap-3">
-        {PLANS.map((plan) => (
-          <Card key={plan} className="flex-1 gap-0.5 p-4">
-            <Text variant="subheading">{PLAN_LABELS[plan]}</Text>
-            <Text variant="caption" color="secondary">
-              Renews yearly
-            </Text>
-          </Card>
-        ))}
-      </View>
-      {isChecked && hasAccess ? (
-        <Notice tone="accent" message="Your subscription is active, and everything is unlocked." />
-      ) : (
-        <Notice message="Buying in the app is unavailable. The coaches can add a plan to your account." />
-      )}
     </Screen>
   );
 }

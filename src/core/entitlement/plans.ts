@@ -1,4 +1,4 @@
-import type { Entitlement } from "../../../api/types";
+import type { Entitlement } from "../../api/types";
 
 export type Plan = Exclude<Entitlement["plan"], "none">;
 

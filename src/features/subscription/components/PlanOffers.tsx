@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+import type { ContentItem } from "../../../api/types";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { PLANS, type Plan } from "../../../core/entitlement/plans";
+import { usePreferences } from "../../../services/usePreferences";
+import { useCheckout } from "../hooks/useCheckout";
+import { useEntitlement } from "../hooks/useEntitlement";
+import { CheckoutFooter } from "./CheckoutFooter";
+import { PaywallItem } from "./PaywallItem";
+import { PlanBenefits } from "./PlanBenefits";
+import { PlanOption } from "./PlanOption";
+
+/** The Paywall of a user without access. `item` is the locked item that was tapped. */
+export function PlanOffers({ item }: { item: ContentItem | undefined }): ReactElement {
+  const { refresh } = useEntitlement();
+  const checkout = useCheckout();
+  const [{ discipline }] = usePreferences();
+  const [chosenPlan, setChosenPlan] = useState<Plan>();
+  const selectedPlan = chosenPlan ?? ((item?.discipline ?? discipline) === "8way" ? "eight_way" : "four_way");
+  const getPrice = (plan: Plan): string | undefined => checkout.offers?.find((offer) => offer.plan === plan)?.price;
+  // On a short screen both plans must fit above the Buy button.
+  const isShortScreen = useWindowDimensions().height < 700;
+  const itemCard = item && <PaywallItem item={item} />;
+
+  return (
+    <Screen
+      title="Subscription"
+      onRefresh={refresh}
+      footer={<CheckoutFooter checkout={checkout} plan={selectedPlan} price={getPrice(selectedPlan)} />}
+    >
+      {!isShortScreen && itemCard}
+      <View className="gap-1">
+        <Text variant="title" role="heading">
+          Unlock the whole library
+        </Text>
+        <Text color="secondary">Both plans unlock the same 4-way and 8-way content, so you need only one.</Text>
+      </View>
+      <View role="radiogroup" aria-label="Plan" className="gap-2">
+        {PLANS.map((plan) => (
+          <PlanOption
+            key={plan}
+            plan={plan}
+            price={getPrice(plan)}
+            isLoadingPrice={checkout.isLoadingOffers}
+            isSelected={plan === selectedPlan}
+            onSelect={() => setChosenPlan(plan)}
+          />
+        ))}
+      </View>
+      {isShortScreen && itemCard}
+      <PlanBenefits />
+      <Text variant="caption" color="secondary">
+        Charged to your store account. Renews automatically each year unless you cancel in the store at least 24 hours
+        before it ends.
+      </Text>
+    </Screen>
+  );
+}

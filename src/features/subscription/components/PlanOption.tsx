@@ -1,0 +1,51 @@
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import type { Discipline } from "../../../api/types";
+import { FormationDiagram } from "../../../components/formations/FormationDiagram";
+import { Icon } from "../../../components/Icon";
+import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
+import { Text } from "../../../components/Text";
+import { Touchable } from "../../../components/Touchable";
+import { PLAN_LABELS, type Plan } from "../../../core/entitlement/plans";
+import { useFormations } from "../../catalogue/hooks/useFormations";
+
+const DISCIPLINE_BY_PLAN: Record<Plan, Discipline> = { four_way: "4way", eight_way: "8way" };
+
+interface PlanOptionProps {
+  plan: Plan;
+  price: string | undefined;
+  isLoadingPrice: boolean;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function PlanOption({ plan, price, isLoadingPrice, isSelected, onSelect }: PlanOptionProps): ReactElement {
+  const star = useFormations(DISCIPLINE_BY_PLAN[plan]).find(({ name }) => name === "Star");
+  const terms = price === undefined ? "Renews yearly" : `${price} a year`;
+  return (
+    <Touchable
+      role="radio"
+      accessibilityLabel={`${PLAN_LABELS[plan]}, ${terms}`}
+      aria-checked={isSelected}
+      onPress={onSelect}
+      className={`flex-row items-center gap-3 rounded-card border p-2.5 pr-4 ${isSelected ? "border-accent bg-accent-soft" : "border-border bg-surface"}`}
+    >
+      {star && <FormationDiagram formation={star} size={56} />}
+      <View className="min-h-14 flex-1 justify-center gap-0.5 pl-1">
+        <Text variant="subheading">{PLAN_LABELS[plan]}</Text>
+        {isLoadingPrice ? (
+          <Skeleton>
+            <SkeletonBlock className="my-0.5 h-4 w-24" />
+          </Skeleton>
+        ) : (
+          <Text variant="label" color="secondary">
+            {terms}
+          </Text>
+        )}
+      </View>
+      <Icon icon={isSelected ? CircleCheck : Circle} size={24} color={isSelected ? "accent" : "control"} />
+    </Touchable>
+  );
+}
