@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import { Screen } from "../../../../components/Screen";
+import { useShareDrawPdf } from "../../../draw-export/hooks/useShareDrawPdf";
 import type { Draw } from "../../core/Draw";
 import { useDrawPool } from "../../hooks/useDrawPool";
 import { DrawMenu } from "../DrawMenu";
@@ -12,6 +13,7 @@ import { RoundMenu } from "./RoundMenu";
 
 export function DrawDetails({ draw, isCurrent }: { draw: Draw; isCurrent: boolean }): ReactElement {
   const pool = useDrawPool(draw.discipline);
+  const pdfShare = useShareDrawPdf(draw);
   const rounds = useMemo(() => draw.rounds.map((_, roundIndex) => ({ draw, roundIndex })), [draw]);
   const [menu, setMenu] = useState({ roundIndex: 0, isOpen: false });
 
@@ -20,7 +22,7 @@ export function DrawDetails({ draw, isCurrent }: { draw: Draw; isCurrent: boolea
       title={draw.name}
       actions={<DrawMenu draw={draw} isCurrent={isCurrent} />}
       isScrollable={!pool}
-      footer={pool && <DrawFooter draw={draw} />}
+      footer={pool && <DrawFooter draw={draw} pdfShare={pdfShare} />}
     >
       {pool ? (
         <>
@@ -40,6 +42,7 @@ export function DrawDetails({ draw, isCurrent }: { draw: Draw; isCurrent: boolea
           <RoundMenu
             round={{ draw, roundIndex: menu.roundIndex }}
             pool={pool}
+            onShare={() => pdfShare.sharePdf(menu.roundIndex)}
             isOpen={menu.isOpen}
             onClose={() => setMenu({ ...menu, isOpen: false })}
           />

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import {
   createTestDraw,
@@ -55,6 +55,39 @@ test("shares the draw as text", async () => {
   expect(phone.adapters.shareSheet.shareText).toHaveBeenCalledWith(
     "Spring league · 4-way · Open\nR1: A-13-K-5\nR2: 21-B-3",
   );
+});
+
+test("exports the PDF offline", async () => {
+  const { phone } = await renderDraw();
+  act(() => phone.setNetwork("offline"));
+  await pressButton("Export PDF");
+  expect(phone.adapters.shareSheet.sharePdf).toHaveBeenCalledWith({
+    fileName: "Spring league.pdf",
+    html: expect.stringContaining("21 - B - 3"),
+  });
+});
+
+test("shares one round's diagrams", async () => {
+  const { phone } = await renderDraw();
+  await selectMenuAction("Options for Round 2", "Share diagrams");
+  expect(phone.adapters.shareSheet.sharePdf).toHaveBeenCalledWith({
+    fileName: "Spring league - Round 2.pdf",
+    html: expect.not.stringContaining("Round 1"),
+  });
+});
+
+test("Export PDF is busy while the phone prints", async () => {
+  const { phone } = await renderDraw();
+  jest.mocked(phone.adapters.shareSheet.sharePdf).mockReturnValue(new Promise(() => undefined));
+  await pressButton("Export PDF");
+  expect(screen.getByRole("button", { name: "Export PDF" })).toBeBusy();
+});
+
+test("says so when the PDF fails", async () => {
+  const { phone } = await renderDraw();
+  jest.mocked(phone.adapters.shareSheet.sharePdf).mockRejectedValue(new Error("No space left on device"));
+  await pressButton("Export PDF");
+  expect(screen.getByText(/^Couldn't make the PDF/)).toBeOnTheScreen();
 });
 
 test("edits one round with the keypad", async () => {

@@ -5,6 +5,7 @@ import type { Discipline, Formation } from "../../../../api/types";
 import { Badge } from "../../../../components/Badge";
 import { Text } from "../../../../components/Text";
 import { Touchable } from "../../../../components/Touchable";
+import { isSlotSwitching } from "../../../formations/core/describeSlotSteps";
 import { useDiagramOptions } from "../../../formations/hooks/useDiagramOptions";
 import { packDiagramRows } from "../../core/packDiagramRows";
 import { useCardContentWidth } from "../../hooks/useCardContentWidth";
@@ -19,10 +20,6 @@ interface RoundDiagramsProps {
   discipline: Discipline;
   codes: string[];
   formationPool: Formation[];
-}
-
-function isSlotSwitching(formation: Formation | undefined): boolean {
-  return formation?.geometry.block?.nextSlots.some((nextSlot, slot) => nextSlot !== slot) ?? false;
 }
 
 /** The formations in reading order. A block keeps its three panels together, and every row fills the card's width. */
@@ -50,7 +47,7 @@ export const RoundDiagrams = memo(function RoundDiagrams({
             {row.map(({ code, formation, panelCount }, index) => (
               <Touchable
                 key={index}
-                accessibilityLabel={[code, formation?.name, isSlotSwitching(formation) && "slot switch"]
+                accessibilityLabel={[code, formation?.name, formation && isSlotSwitching(formation) && "slot switch"]
                   .filter(Boolean)
                   .join(", ")}
                 onPress={() => router.push(`/formation/${discipline}/${code}`)}
@@ -69,7 +66,7 @@ export const RoundDiagrams = memo(function RoundDiagrams({
                   <Text variant="caption" color="secondary" numberOfLines={2} className="flex-1">
                     <Text variant="label">{code}</Text> {formation?.name}
                   </Text>
-                  {isSlotSwitching(formation) && <Badge label="Slot switch" tone="warning" />}
+                  {formation && isSlotSwitching(formation) && <Badge label="Slot switch" tone="warning" />}
                 </View>
               </Touchable>
             ))}
