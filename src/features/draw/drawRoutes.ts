@@ -9,9 +9,15 @@ export function getRoundTitle({ draw, roundIndex }: DrawRound): string {
   return `${getRoundLabel(draw, roundIndex)} · ${draw.name}`;
 }
 
+/** `drawId` and `roundIndex` let a screen offer the draw's next round. */
+export function createRoundParameters(round: DrawRound): Record<string, string> {
+  const { draw, roundIndex } = round;
+  const codes = draw.rounds[roundIndex]?.join("-") ?? "";
+  return { discipline: draw.discipline, codes, title: getRoundTitle(round), drawId: draw.id, roundIndex: String(roundIndex) };
+}
+
 export function createRoundHref(pathname: CodesPathname, round: DrawRound): Href {
-  const { discipline, rounds } = round.draw;
-  return { pathname, params: { discipline, codes: rounds[round.roundIndex]?.join("-"), title: getRoundTitle(round) } };
+  return { pathname, params: createRoundParameters(round) };
 }
 
 /** Passes each formation of the draw once. */

@@ -4,6 +4,7 @@ import type { Motion, Point, Subgroup } from "../types";
 import { easeBetween, getCentroid, getDistance, getHeading, movePoint, subtractPoints } from "../vectors";
 import { KEYFRAME_COUNT } from "./createSubgroup";
 import { getCenterAt, listEncounters, type Encounter } from "./listEncounters";
+import { completePlanning, type Planning } from "./planning";
 
 export interface AvoidanceOptions {
   sampleCount: number;
@@ -66,13 +67,14 @@ function addPush(total: Point, push: Point, sign: number): void {
 }
 
 /** Bends the subgroups' paths apart until flyers on the same level clear each other, or the iterations run out. */
-export function avoidCollisions(motion: Motion, { sampleCount, maxIterationCount }: AvoidanceOptions): Motion {
+export function* planAvoidance(motion: Motion, { sampleCount, maxIterationCount }: AvoidanceOptions): Planning<Motion> {
   const progresses = Array.from({ length: sampleCount }, (_, index) => (index + 0.5) / sampleCount);
   const encounters = listEncounters(motion, progresses);
   const pushWeights = createPushWeights(progresses);
   const subgroups = motion.subgroups.map((subgroup) => ({ ...subgroup, x: [...subgroup.x], y: [...subgroup.y] }));
 
   for (let iteration = 0, isClear = false; !isClear && iteration < maxIterationCount; iteration++) {
+    yield;
     isClear = true;
     const centers = progresses.map((progress) => subgroups.map((subgroup) => getCenterAt(subgroup, progress)));
     const pushes = subgroups.map(() => progresses.map(() => ({ x: 0, y: 0 })));
@@ -89,4 +91,8 @@ export function avoidCollisions(motion: Motion, { sampleCount, maxIterationCount
     subgroups.forEach((subgroup, index) => applyPushes(subgroup, getElement(pushes, index), pushWeights));
   }
   return { ...motion, subgroups };
+}
+
+export function avoidCollisions(motion: Motion, options: AvoidanceOptions): Motion {
+  return completePlanning(planAvoidance(motion, options));
 }

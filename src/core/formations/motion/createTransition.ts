@@ -2,8 +2,9 @@ import { findRotation } from "../findRotation";
 import { getElement } from "../getElement";
 import type { Motion, Shape } from "../types";
 import { getHeading, normalizeDegrees, rotatePose } from "../vectors";
-import { avoidCollisions } from "./avoidCollisions";
+import { planAvoidance } from "./avoidCollisions";
 import { createSubgroup } from "./createSubgroup";
+import { completePlanning, type Planning } from "./planning";
 
 /** Coarser than for inters, because transitions are planned on the phone. */
 const AVOIDANCE_OPTIONS = { sampleCount: 16, maxIterationCount: 16 };
@@ -12,7 +13,7 @@ const RELEASE_SPREAD = 0.12;
 const APPROACH_SPREAD = 1.45;
 
 /** All grips open, each flyer takes the shorter turn, and `to` is built in the orientation nearest to `from`. */
-export function createTransition(from: Shape, to: Shape): Motion {
+export function planTransition(from: Shape, to: Shape): Planning<Motion> {
   const rotation = findRotation(to.poses, from.poses);
   const subgroups = from.poses.map((start, slot) => {
     const end = rotatePose(getElement(to.poses, slot), rotation);
@@ -20,11 +21,15 @@ export function createTransition(from: Shape, to: Shape): Motion {
     const turn = normalizeDegrees(end.heading - start.heading);
     return createSubgroup({ slots: [slot], printedDegrees: null, start, end, turn, waypoints: [{ at: 0.5, offset }] });
   });
-  return avoidCollisions({ from, to, heldGrips: [], rotation, subgroups }, AVOIDANCE_OPTIONS);
+  return planAvoidance({ from, to, heldGrips: [], rotation, subgroups }, AVOIDANCE_OPTIONS);
+}
+
+export function createTransition(from: Shape, to: Shape): Motion {
+  return completePlanning(planTransition(from, to));
 }
 
 /** Builds `shape` from an open start, in which the flyers are apart and face the centre. */
-export function createApproach(shape: Shape): Motion {
+export function planApproach(shape: Shape): Planning<Motion> {
   const poses = shape.poses.map(({ x, y }) => ({
     x: x * APPROACH_SPREAD,
     y: y * APPROACH_SPREAD,
@@ -32,5 +37,5 @@ export function createApproach(shape: Shape): Motion {
   }));
   const rotation = findRotation(poses, shape.poses);
   const start = { name: "Approach", poses: poses.map((pose) => rotatePose(pose, rotation)), grips: [], keySlots: [] };
-  return createTransition(start, shape);
+  return planTransition(start, shape);
 }

@@ -20,7 +20,8 @@ import { useSaveDraw } from "../../hooks/useSaveDraw";
 import { ClassRow } from "../ClassRow";
 import { PoolUnavailable } from "../PoolUnavailable";
 import { ConstraintRows } from "./ConstraintRows";
-import { RoundCountRow } from "./RoundCountRow";
+import { MAX_ROUND_COUNT } from "../../core/generateDraw";
+import { StepperRow } from "../StepperRow";
 
 export function GeneratorScreen(): ReactElement {
   const { getRandomInt } = useUserScope();
@@ -63,7 +64,7 @@ export function GeneratorScreen(): ReactElement {
               {(field) => <ClassRow pool={pool} classId={field.state.value} onChange={field.handleChange} />}
             </form.Field>
             <form.Field name="roundCount">
-              {(field) => <RoundCountRow value={field.state.value} onChange={field.handleChange} />}
+              {(field) => <StepperRow title="Rounds" unit="rounds" minimum={1} maximum={MAX_ROUND_COUNT} value={field.state.value} onChange={field.handleChange} />}
             </form.Field>
             <form.Field name="hasTieBreak">
               {(field) => (

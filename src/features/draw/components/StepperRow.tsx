@@ -2,22 +2,32 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { IconButton } from "../../../../components/IconButton";
-import { ListRow } from "../../../../components/ListRow";
-import { Text } from "../../../../components/Text";
-import { MAX_ROUND_COUNT } from "../../core/generateDraw";
+import { IconButton } from "../../../components/IconButton";
+import { ListRow } from "../../../components/ListRow";
+import { Text } from "../../../components/Text";
 
-export function RoundCountRow({ value, onChange }: { value: number; onChange: (value: number) => void }): ReactElement {
+interface StepperRowProps {
+  title: string;
+  subtitle?: string;
+  /** What is counted, in the plural. It labels the buttons. */
+  unit: string;
+  value: number;
+  minimum: number;
+  maximum: number;
+  onChange: (value: number) => void;
+}
+
+export function StepperRow({ unit, value, minimum, maximum, onChange, ...row }: StepperRowProps): ReactElement {
   return (
     <ListRow
-      title="Rounds"
+      {...row}
       trailing={
         <View className="-my-1 flex-row items-center">
           <IconButton
             icon={Minus}
             variant="filled"
-            accessibilityLabel="Fewer rounds"
-            disabled={value <= 1}
+            accessibilityLabel={`Fewer ${unit}`}
+            disabled={value <= minimum}
             onPress={() => onChange(value - 1)}
           />
           <Text variant="heading" isTabular aria-live="polite" className="min-w-12 text-center">
@@ -26,8 +36,8 @@ export function RoundCountRow({ value, onChange }: { value: number; onChange: (v
           <IconButton
             icon={Plus}
             variant="filled"
-            accessibilityLabel="More rounds"
-            disabled={value >= MAX_ROUND_COUNT}
+            accessibilityLabel={`More ${unit}`}
+            disabled={value >= maximum}
             onPress={() => onChange(value + 1)}
           />
         </View>

@@ -1,0 +1,58 @@
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import { useMemo, useState, type ReactElement } from "react";
+import { EmptyState } from "../../../components/EmptyState";
+import { goBack } from "../../../components/goBack";
+import { IconButton } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
+import { useFormations } from "../../catalogue/hooks/useFormations";
+import { PoolUnavailable } from "../../draw/components/PoolUnavailable";
+import { findFormations } from "../../draw/core/rounds";
+import type { RehearsalRound } from "../core/parseRehearsalParameters";
+import type { RehearsalView } from "../core/RehearsalDive";
+import { Rehearsal } from "./Rehearsal";
+import { SettingsSheet } from "./SettingsSheet";
+
+export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement {
+  const { discipline, codes, title } = round;
+  const pool = useFormations(discipline);
+  const sequence = codes.join("-");
+  const formations = useMemo(() => findFormations(sequence.split("-"), pool), [sequence, pool]);
+  const [view, setView] = useState<RehearsalView>("team");
+  const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+  const openSettings = (): void => setIsSettingsOpen(true);
+
+  const missingCode = codes.find((code) => !formations.some((formation) => formation.code === code));
+  if (missingCode !== undefined) {
+    return (
+      <Screen title={title}>
+        {pool.length === 0 ? (
+          <PoolUnavailable />
+        ) : (
+          <EmptyState
+            title={`${missingCode} isn't in the dive pool`}
+            message="The coaches have withdrawn this formation. Edit the round to rehearse it."
+            action={{ label: "Go back", onPress: goBack }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      isScrollable={false}
+      actions={<IconButton icon={SlidersHorizontal} accessibilityLabel="Rehearsal settings" className="-mr-2" onPress={openSettings} />}
+    >
+      <Rehearsal
+        key={`${discipline} ${sequence} ${round.source?.roundIndex}`}
+        round={round}
+        formations={formations}
+        view={view}
+        onChangeView={setView}
+        onOpenSettings={openSettings}
+      />
+      <SettingsSheet discipline={discipline} isOpen={isSettingsOpen} onClose={() => setIsSettingsOpen(false)} />
+    </Screen>
+  );
+}
