@@ -1,5 +1,8 @@
+import { execFileSync } from "node:child_process";
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
+import sharp from "sharp";
+import { getSlots } from "../src/core/formations/slots";
 import { excludeAllBlocks, pressButton, savePostedDraw } from "./draw/drawSteps";
 import { expect, test } from "./support/fixtures";
 
@@ -13,6 +16,28 @@ async function pressAndReadShared(page: Page, buttonName: string) {
   await pressButton(page, buttonName);
   const download = await downloadEvent;
   return { fileName: download.suggestedFilename(), text: await readFile(await download.path(), "utf8") };
+}
+
+/** Prints `html` offline, as the phone's web view does, and returns the PDF with the text of each page. */
+async function printPdf(page: Page, html: string) {
+  const printPage = await page.context().newPage();
+  await printPage.context().setOffline(true);
+  await printPage.setContent(html);
+  const pdf = await printPage.pdf({ preferCSSPageSize: true, printBackground: false });
+  const text = execFileSync("pdftotext", ["-layout", "-", "-"], { input: pdf, encoding: "utf8" });
+  return { pdf, pages: text.split("\f").slice(0, -1) };
+}
+
+/** The `#rrggbb` colours on the second page, which has diagrams but no legend. */
+async function listDiagramColors(pdf: Buffer) {
+  const png = execFileSync("pdftoppm", ["-png", "-r", "150", "-f", "2", "-l", "2"], { input: pdf, maxBuffer: 2 ** 25 });
+  const pixels = await sharp(png).removeAlpha().raw().toBuffer();
+  return new Set(
+    pixels
+      .toString("hex")
+      .match(/.{6}/g)
+      ?.map((color) => `#${color}`),
+  );
 }
 
 const isBlock = (code: string) => /^\d/.test(code);
@@ -50,15 +75,59 @@ test("Acceptance check 9: excluding all blocks with firstIsBlock disables Genera
   await expect(page.getByText("The first point must be a block, but every block is excluded.")).toBeVisible();
 });
 
-test("three taps lead from a copied message to rehearsing round 1", async ({ page, signIn }) => {
-  await signIn();
+test("Acceptance check 10: Export opens a PDF of the colour-coded diagrams in the share sheet", async ({
+  page,
+  signIn,
+  setNetwork,
+}) => {
+  await signIn({ path: "/draws/new" });
+  await page.getByRole("radio", { name: "8-way" }).click();
+  await pressButton(page, "Generate");
+  await pressButton(page, "Options for Practice draw");
+  await pressButton(page, "Rename");
+  await page.getByRole("textbox", { name: "Name" }).fill("<b>A & B</b>");
+  await pressButton(page, "Save");
+  await setNetwork("offline");
+
+  const { fileName, text: html } = await pressAndReadShared(page, "Export PDF");
+  const { pdf, pages } = await printPdf(page, html);
+
+  expect(fileName).toBe("b A & B b.pdf.html");
+  expect(pages[0]).toMatch(/^\s*<b>A & B<\/b>.*Outside Front/s);
+  expect(pages.at(-1)).toMatch(/Codes only.*Round 1 .*Round 10 /s);
+  const colors = await listDiagramColors(pdf);
+  expect(getSlots("8way").filter(({ color }) => !colors.has(color))).toEqual([]);
+  expect(pdf.includes("/Subtype /Image")).toBe(false);
+
+  const diagramPages = pages.slice(0, -1);
+  expect(diagramPages.join("").match(/Round \d+/g)).toHaveLength(10);
+  for (const pageText of diagramPages.slice(1)) expect(pageText).toMatch(/^\s*Round \d+/);
+});
+
+test("one round's diagrams are shared as a one-page PDF", async ({ page, signIn }) => {
+  await signIn({ path: "/draws/paste" });
+  await savePostedDraw(page, POSTED_DRAW);
+  await pressButton(page, "Options for Round 2");
+
+  const { pages } = await printPdf(page, (await pressAndReadShared(page, "Share diagrams")).text);
+
+  expect(pages).toEqual([expect.stringMatching(/Round 2\s+7 - B - 9/)]);
+});
+
+test("three taps lead from a copied message to rehearsing round 1 with my slot lit", async ({ page, signIn }) => {
+  await signIn({ path: "/rehearse?discipline=4way&codes=M" });
+  await pressButton(page, "I fly Inside Center");
+  await expect(page.getByRole("note")).toBeVisible();
+  await page.goto("/");
   await page.evaluate((text) => navigator.clipboard.writeText(text), POSTED_DRAW);
 
   await pressButton(page, "Paste a draw");
   await pressButton(page, "Paste from clipboard");
   await pressButton(page, "Save and rehearse round 1");
 
-  await expect(page).toHaveURL(/\/rehearse\?.*codes=A-21-H-J/);
+  await expect(page.getByRole("heading", { name: "Round 1 · Spring league" })).toBeVisible();
+  await expect(page.getByRole("img", { name: "The dive from above, Inside Center highlighted" })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Score [1-9]/ })).toBeVisible();
   await pressButton(page, "Back");
   await expect(page.getByRole("heading", { name: "Spring league", exact: true })).toBeVisible();
 });

@@ -90,3 +90,23 @@ test("no pool yet", async ({ page, api, signIn }) => {
   await expect(page.getByText("Couldn't load the dive pool")).toBeVisible({ timeout: 20_000 });
   await captureScreen(page, "draw-pool-error");
 });
+
+test("missing and unreadable draws", async ({ page, signIn }) => {
+  const { userId } = await signIn({ path: "/draws/unknown" });
+  await expect(page.getByText("This draw isn't saved on this phone.")).toBeVisible();
+  await captureScreen(page, "draw-missing");
+  await page.evaluate((key) => localStorage.setItem(key, "{"), `user/${userId}/data/draws`);
+  await page.goto("/draws");
+  await expect(page.getByText("Couldn't open your draws")).toBeVisible();
+  await captureScreen(page, "draw-history-error");
+});
+
+test("failed export", async ({ page, signIn }) => {
+  await signIn({ path: "/draws/paste" });
+  await savePostedDraw(page, FOUR_WAY_DRAW);
+  // The browser's share sheet saves through an object URL.
+  await page.evaluate(() => Object.assign(URL, { createObjectURL: undefined }));
+  await pressButton(page, "Export PDF");
+  await expect(page.getByText(/^Couldn't make the PDF/)).toBeVisible();
+  await captureScreen(page, "draw-export-failed", [{ width: 320, height: 568 }]);
+});

@@ -13,7 +13,13 @@ export function getRoundTitle({ draw, roundIndex }: DrawRound): string {
 export function createRoundParameters(round: DrawRound): Record<string, string> {
   const { draw, roundIndex } = round;
   const codes = draw.rounds[roundIndex]?.join("-") ?? "";
-  return { discipline: draw.discipline, codes, title: getRoundTitle(round), drawId: draw.id, roundIndex: String(roundIndex) };
+  return {
+    discipline: draw.discipline,
+    codes,
+    title: getRoundTitle(round),
+    drawId: draw.id,
+    roundIndex: String(roundIndex),
+  };
 }
 
 export function createRoundHref(pathname: CodesPathname, round: DrawRound): Href {

@@ -35,7 +35,10 @@ const MOTION_WEIGHTS = { transition: 1, inter: 1.8 };
 const HOLD_WEIGHT = 0.35;
 
 /** Gives each point of a planned dive its time. The result is plain data that a worklet can read. */
-export function scheduleDive({ cycle, approach }: DivePlan, { pointCount, durationMs }: Omit<TimelineOptions, "technique">): Timeline {
+export function scheduleDive(
+  { cycle, approach }: DivePlan,
+  { pointCount, durationMs }: Omit<TimelineOptions, "technique">,
+): Timeline {
   if (!Number.isInteger(pointCount) || pointCount < 1 || pointCount > MAX_POINT_COUNT) {
     throw new RangeError(`pointCount must be an integer from 1 to ${MAX_POINT_COUNT}; received ${pointCount}`);
   }

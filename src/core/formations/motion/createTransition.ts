@@ -39,3 +39,7 @@ export function planApproach(shape: Shape): Planning<Motion> {
   const start = { name: "Approach", poses: poses.map((pose) => rotatePose(pose, rotation)), grips: [], keySlots: [] };
   return planTransition(start, shape);
 }
+
+export function createApproach(shape: Shape): Motion {
+  return completePlanning(planApproach(shape));
+}

@@ -13,7 +13,10 @@ export function completePlanning<Result>(planning: Planning<Result>): Result {
 }
 
 /** Runs `planning` in short slices, between which renders and touches are handled. Rejects once `signal` aborts. */
-export async function completePlanningInSlices<Result>(planning: Planning<Result>, signal?: AbortSignal): Promise<Result> {
+export async function completePlanningInSlices<Result>(
+  planning: Planning<Result>,
+  signal?: AbortSignal,
+): Promise<Result> {
   for (;;) {
     await waitForNextTask();
     if (signal?.aborted) throw new Error("Planning was aborted by its signal");

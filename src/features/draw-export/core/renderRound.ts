@@ -1,4 +1,4 @@
-import type { Formation } from "../../../api/types";
+import type { Discipline, Formation } from "../../../api/types";
 import { listFormationPanels } from "../../../components/formations/listFormationPanels";
 import { formatCount } from "../../../core/formatCount";
 import { PLATE_COLOR } from "../../../core/formations/drawing/colors";
@@ -11,15 +11,24 @@ import { isSlotSwitching } from "../../formations/core/describeSlotSteps";
 import { escapeHtml } from "./escapeHtml";
 import { CONTENT_WIDTH, renderFullWidthSvg, RULE_COLOR, SECONDARY_COLOR } from "./pageLayout";
 
-const PANELS_PER_ROW = 6;
 const GAP = 5;
-const PANEL_PITCH = (CONTENT_WIDTH + GAP) / PANELS_PER_ROW;
-const PANEL_WIDTH = PANEL_PITCH - GAP;
-const HEADING_HEIGHT = 24;
-const CODE_HEIGHT = 13;
-const NAME_HEIGHT = 13;
-/** A round of twelve blocks, the longest that can be pasted, fits on the first page. */
-const TILE_HEIGHT = 102;
+const HEADING_HEIGHT = 28;
+const CODE_HEIGHT = 14;
+const NAME_HEIGHT = 14;
+const NAME_FONT_SIZE = 8;
+/** The mean width of a character, as a fraction of the font size, in the widest fallback font. */
+const CHARACTER_WIDTH = 0.58;
+
+interface Grid {
+  panelsPerRow: number;
+  tileHeight: number;
+}
+
+/** Twelve blocks, the longest round that can be pasted, fit on the first page in this grid. */
+const COMPACT_GRID: Grid = { panelsPerRow: 6, tileHeight: 102 };
+/** For 8-way, whose flyers are told apart by their letters. */
+const LARGE_GRID: Grid = { panelsPerRow: 5, tileHeight: 132 };
+const MAX_LARGE_ROW_COUNT = 4;
 
 export interface PrintOptions {
   formationPool: readonly Formation[];
@@ -32,23 +41,37 @@ interface Tile {
   panelCount: number;
 }
 
-function renderName(name: string, panelIndex: number, y: number): string {
-  const x = panelIndex * PANEL_PITCH + PANEL_WIDTH / 2;
-  return `<text x="${x}" y="${y}" font-size="7" text-anchor="middle">${escapeHtml(name)}</text>`;
+function chooseGrid(discipline: Discipline, tiles: Tile[]): Grid {
+  const fitsPage = packDiagramRows(tiles, LARGE_GRID.panelsPerRow).length <= MAX_LARGE_ROW_COUNT;
+  return discipline === "8way" && fitsPage ? LARGE_GRID : COMPACT_GRID;
 }
 
-function renderTile({ code, formation, panelCount }: Tile, isMirrored: boolean): string {
-  const width = panelCount * PANEL_PITCH - GAP;
-  const plate =
-    `<rect width="${width}" height="${TILE_HEIGHT}" rx="6" fill="${PLATE_COLOR}"/>` +
-    `<text x="5" y="13" font-size="12" font-weight="700">${escapeHtml(code)}</text>`;
-  if (!formation) return plate + renderName("Not in the dive pool", 0, TILE_HEIGHT / 2);
+/** The distance from one panel to the next. */
+function getPanelPitch({ panelsPerRow }: Grid): number {
+  return (CONTENT_WIDTH + GAP) / panelsPerRow;
+}
 
-  const viewport = { y: CODE_HEIGHT, width: PANEL_WIDTH, height: TILE_HEIGHT - CODE_HEIGHT - NAME_HEIGHT };
+/** SVG text does not wrap, so a long name gets a smaller font. */
+function renderName(name: string, panelIndex: number, grid: Grid): string {
+  const width = getPanelPitch(grid) - GAP;
+  const fontSize = Math.min(NAME_FONT_SIZE, width / (CHARACTER_WIDTH * name.length));
+  const x = panelIndex * getPanelPitch(grid) + width / 2;
+  return `<text x="${x}" y="${grid.tileHeight - 5}" font-size="${fontSize}" text-anchor="middle">${escapeHtml(name)}</text>`;
+}
+
+function renderTile({ code, formation, panelCount }: Tile, grid: Grid, isMirrored: boolean): string {
+  const pitch = getPanelPitch(grid);
+  const width = panelCount * pitch - GAP;
+  const plate =
+    `<rect width="${width}" height="${grid.tileHeight}" rx="6" fill="${PLATE_COLOR}"/>` +
+    `<text x="5" y="13" font-size="12" font-weight="700">${escapeHtml(code)}</text>`;
+  if (!formation) return plate + renderName("Not in the dive pool", 0, grid);
+
+  const viewport = { y: CODE_HEIGHT, width: pitch - GAP, height: grid.tileHeight - CODE_HEIGHT - NAME_HEIGHT };
   const panels = listFormationPanels(formation).map(
     ({ panel, name }, index) =>
-      renderSvg(drawFormation(formation, { panel, isMirrored }), { ...viewport, x: index * PANEL_PITCH }) +
-      renderName(name, index, TILE_HEIGHT - 5),
+      renderSvg(drawFormation(formation, { panel, isMirrored }), { ...viewport, x: index * pitch }) +
+      renderName(name, index, grid),
   );
   const badge = `<text x="${width - 5}" y="11" font-size="7" font-weight="700" text-anchor="end">Slot switch</text>`;
   return plate + panels.join("") + (isSlotSwitching(formation) ? badge : "");
@@ -61,18 +84,19 @@ export function renderRound({ draw, roundIndex }: DrawRound, { formationPool, is
     const [formation] = findFormations([code], formationPool);
     return { code, formation, panelCount: formation ? listFormationPanels(formation).length : 1 };
   });
-  const rows = packDiagramRows(tiles, PANELS_PER_ROW).map((row, rowIndex) =>
+  const grid = chooseGrid(draw.discipline, tiles);
+  const rows = packDiagramRows(tiles, grid.panelsPerRow).map((row, rowIndex) =>
     row.map((tile, index) => {
-      const x = row.slice(0, index).reduce((sum, { panelCount }) => sum + panelCount * PANEL_PITCH, 0);
-      const y = HEADING_HEIGHT + rowIndex * (TILE_HEIGHT + GAP);
-      return `<g transform="translate(${x} ${y})">${renderTile(tile, isMirrored)}</g>`;
+      const x = row.slice(0, index).reduce((sum, { panelCount }) => sum + panelCount * getPanelPitch(grid), 0);
+      const y = HEADING_HEIGHT + rowIndex * (grid.tileHeight + GAP);
+      return `<g transform="translate(${x} ${y})">${renderTile(tile, grid, isMirrored)}</g>`;
     }),
   );
   const points = formatCount(sumPoints(findFormations(codes, formationPool)), "point");
   const heading =
-    `<path d="M0 0.5H${CONTENT_WIDTH}" stroke="${RULE_COLOR}" stroke-width="0.6"/>` +
-    `<text y="17" font-size="12" font-weight="700">${getRoundLabel(draw, roundIndex)}</text>` +
-    `<text x="${PANEL_PITCH}" y="17" font-size="12">${escapeHtml(codes.join(" - "))}</text>` +
-    `<text x="${CONTENT_WIDTH}" y="17" font-size="9" text-anchor="end" fill="${SECONDARY_COLOR}">${points}</text>`;
-  return renderFullWidthSvg(HEADING_HEIGHT + rows.length * (TILE_HEIGHT + GAP), heading + rows.flat().join(""));
+    `<path d="M0 5H${CONTENT_WIDTH}" stroke="${RULE_COLOR}" stroke-width="0.6"/>` +
+    `<text y="21" font-size="12" font-weight="700">${getRoundLabel(draw, roundIndex)}</text>` +
+    `<text x="${getPanelPitch(grid)}" y="21" font-size="12">${escapeHtml(codes.join(" - "))}</text>` +
+    `<text x="${CONTENT_WIDTH}" y="21" font-size="9" text-anchor="end" fill="${SECONDARY_COLOR}">${points}</text>`;
+  return renderFullWidthSvg(HEADING_HEIGHT + rows.length * (grid.tileHeight + GAP), heading + rows.flat().join(""));
 }

@@ -44,7 +44,13 @@ export function FlightPath({ timeline, timeMs, teamFrame, flyer, color, isMyView
         strokeWidth={20}
         strokeDasharray={[50, 60]}
       />
-      <AnimatedPath animatedProps={trackProps} fill="none" stroke={INK_COLOR} strokeWidth={60} strokeDasharray={[1, 130]} />
+      <AnimatedPath
+        animatedProps={trackProps}
+        fill="none"
+        stroke={INK_COLOR}
+        strokeWidth={60}
+        strokeDasharray={[1, 130]}
+      />
     </>
   );
 }

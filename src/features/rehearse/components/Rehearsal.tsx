@@ -42,7 +42,10 @@ export function Rehearsal({ round, formations, ...controls }: RehearsalProps): R
   const plan = useDivePlan(formations, settings.technique, isMirrored);
   const targetScore = settings.targetScoreByDiscipline[discipline];
   const workingTimeMs = WORKING_TIMES_SEC[discipline].standard * 1000;
-  const timeline = useMemo(() => plan && paceDive(plan, { targetScore, workingTimeMs }), [plan, targetScore, workingTimeMs]);
+  const timeline = useMemo(
+    () => plan && paceDive(plan, { targetScore, workingTimeMs }),
+    [plan, targetScore, workingTimeMs],
+  );
 
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingVertical: 12 }}>

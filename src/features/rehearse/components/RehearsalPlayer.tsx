@@ -30,14 +30,23 @@ interface RehearsalPlayerProps extends PlayerControls {
 }
 
 /** It renders twice per point: when the point scores, and when the next motion starts. */
-export function RehearsalPlayer({ dive, view, hasHapticBeat, onChangeView, onOpenSettings }: RehearsalPlayerProps): ReactElement {
+export function RehearsalPlayer({
+  dive,
+  view,
+  hasHapticBeat,
+  onChangeView,
+  onOpenSettings,
+}: RehearsalPlayerProps): ReactElement {
   const { timeline, discipline, flyer } = dive;
   const playback = useRehearsalPlayback(timeline);
   const { timeMs } = playback;
   const targetScore = timeline.steps.length;
   // Both values lag a lowered target score by one render.
   const score = Math.min(targetScore, useReactValue(useDerivedValue(() => getScore(timeline, timeMs.get()))));
-  const stepIndex = Math.min(targetScore - 1, useReactValue(useDerivedValue(() => getStepIndex(timeline, timeMs.get()))));
+  const stepIndex = Math.min(
+    targetScore - 1,
+    useReactValue(useDerivedValue(() => getStepIndex(timeline, timeMs.get()))),
+  );
   const step = getElement(timeline.steps, stepIndex);
   const isCodesOnly = view === "codesOnly";
   const isMyView = view === "myView" && flyer !== undefined;
@@ -57,7 +66,11 @@ export function RehearsalPlayer({ dive, view, hasHapticBeat, onChangeView, onOpe
         )}
       </ThemeScope>
       {!isCodesOnly &&
-        (flyer === undefined ? <SlotPrompt discipline={discipline} /> : <CueCard dive={dive} flyer={flyer} score={score} />)}
+        (flyer === undefined ? (
+          <SlotPrompt discipline={discipline} />
+        ) : (
+          <CueCard dive={dive} flyer={flyer} score={score} />
+        ))}
       <View>
         <RoundScrubber playback={playback} score={score} targetScore={targetScore} />
         <PlaybackControls playback={playback} view={view} hasSlot={flyer !== undefined} onChangeView={onChangeView} />

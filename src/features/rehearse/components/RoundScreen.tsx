@@ -42,7 +42,14 @@ export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement 
     <Screen
       title={title}
       isScrollable={false}
-      actions={<IconButton icon={SlidersHorizontal} accessibilityLabel="Rehearsal settings" className="-mr-2" onPress={openSettings} />}
+      actions={
+        <IconButton
+          icon={SlidersHorizontal}
+          accessibilityLabel="Rehearsal settings"
+          className="-mr-2"
+          onPress={openSettings}
+        />
+      }
     >
       <Rehearsal
         key={`${discipline} ${sequence} ${round.source?.roundIndex}`}

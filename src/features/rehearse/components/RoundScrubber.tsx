@@ -17,7 +17,13 @@ interface RoundScrubberProps {
 function ElapsedTime({ playback: { progress, workingTimeMs } }: Pick<RoundScrubberProps, "playback">): ReactElement {
   const elapsedSec = useReactValue(useDerivedValue(() => Math.floor((progress.get() * workingTimeMs) / 1000)));
   return (
-    <Text variant="captionStrong" color="secondary" isTabular maxFontSizeMultiplier={1.3} className="min-w-16 text-right">
+    <Text
+      variant="captionStrong"
+      color="secondary"
+      isTabular
+      maxFontSizeMultiplier={1.3}
+      className="min-w-16 text-right"
+    >
       {elapsedSec} / {workingTimeMs / 1000} s
     </Text>
   );

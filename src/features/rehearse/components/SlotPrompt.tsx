@@ -21,7 +21,9 @@ export function SlotPrompt({ discipline }: { discipline: Discipline }): ReactEle
           <Touchable
             key={slot.name}
             accessibilityLabel={`I fly ${slot.name}`}
-            onPress={() => savePreferences({ slotIndexByDiscipline: { ...slotIndexByDiscipline, [discipline]: slotIndex } })}
+            onPress={() =>
+              savePreferences({ slotIndexByDiscipline: { ...slotIndexByDiscipline, [discipline]: slotIndex } })
+            }
             className="h-11 w-1/4 items-center justify-center"
           >
             <SlotMarker slot={slot} size={38} />

@@ -37,7 +37,9 @@ export const Stage = memo(function Stage({ timeline, timeMs, discipline, flyer, 
           highlightedSlot={flyer}
           width={layout?.width}
           size={layout?.height ?? 0}
-          accessibilityLabel={flyer === undefined ? subject : `${subject}, ${getSlot(discipline, flyer).name} highlighted`}
+          accessibilityLabel={
+            flyer === undefined ? subject : `${subject}, ${getSlot(discipline, flyer).name} highlighted`
+          }
         >
           {flyer !== undefined && (
             <FlightPath

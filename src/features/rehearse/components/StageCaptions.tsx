@@ -16,7 +16,9 @@ export function StageCaptions({ dive, step }: { dive: RehearsalDive; step: Timel
       <Text variant="captionStrong" color="secondary" maxFontSizeMultiplier={1.3} className="shrink">
         {getElement(timeline.motions, step.motionIndex).to.name}
       </Text>
-      {hasSwitched && <Badge tone="warning" label={`You fly ${getSlot(discipline, step.flyerBySlot.indexOf(flyer)).name}`} />}
+      {hasSwitched && (
+        <Badge tone="warning" label={`You fly ${getSlot(discipline, step.flyerBySlot.indexOf(flyer)).name}`} />
+      )}
     </View>
   );
 }

@@ -27,7 +27,10 @@ export function StageHeader({ dive: { codes, timeline }, step, score, onPressSco
         {codes.map((code, index) => {
           const isCurrent = index === step.formationIndex;
           return (
-            <View key={index} className={`h-8 min-w-8 items-center justify-center rounded-full px-1.5 ${isCurrent ? "bg-primary" : "bg-transparent"}`}>
+            <View
+              key={index}
+              className={`h-8 min-w-8 items-center justify-center rounded-full px-1.5 ${isCurrent ? "bg-primary" : "bg-transparent"}`}
+            >
               <Text variant="subheading" color={isCurrent ? "background" : "secondary"} maxFontSizeMultiplier={1.3}>
                 {code}
               </Text>

@@ -34,7 +34,9 @@ export function useRehearsalPlayback(timeline: Timeline): RehearsalPlayback {
   const workingTimeMs = durationMs - FINAL_HOLD_MS;
   const isMotionReduced = useReducedMotion();
   const [{ isPlaying, move }, setState] = useState<PlaybackState>(
-    isMotionReduced ? { isPlaying: false, move: { fromMs: 0, toMs: getNextPointTime(timeline, 0) } } : { isPlaying: true },
+    isMotionReduced
+      ? { isPlaying: false, move: { fromMs: 0, toMs: getNextPointTime(timeline, 0) } }
+      : { isPlaying: true },
   );
   const clockMs = useLoopClock(durationMs, isPlaying);
   const timeMs = useDerivedValue(() => clockMs.get() % durationMs);

@@ -11,7 +11,13 @@ import { createDrawHref } from "../../drawRoutes";
 export function DrawFooter({ draw, pdfShare }: { draw: Draw; pdfShare: DrawPdfShare }): ReactElement {
   return (
     <View className="flex-row gap-2">
-      <Button label="Export PDF" icon={FileDown} className="shrink grow" isLoading={pdfShare.isSharing} onPress={() => pdfShare.sharePdf()} />
+      <Button
+        label="Export PDF"
+        icon={FileDown}
+        className="shrink grow"
+        isLoading={pdfShare.isSharing}
+        onPress={() => pdfShare.sharePdf()}
+      />
       <Button
         label="Get videos"
         icon={Film}

@@ -64,7 +64,16 @@ export function GeneratorScreen(): ReactElement {
               {(field) => <ClassRow pool={pool} classId={field.state.value} onChange={field.handleChange} />}
             </form.Field>
             <form.Field name="roundCount">
-              {(field) => <StepperRow title="Rounds" unit="rounds" minimum={1} maximum={MAX_ROUND_COUNT} value={field.state.value} onChange={field.handleChange} />}
+              {(field) => (
+                <StepperRow
+                  title="Rounds"
+                  unit="rounds"
+                  minimum={1}
+                  maximum={MAX_ROUND_COUNT}
+                  value={field.state.value}
+                  onChange={field.handleChange}
+                />
+              )}
             </form.Field>
             <form.Field name="hasTieBreak">
               {(field) => (
