@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useUserScope, useUserService } from "../../../composition/UserScopeContext";
 import type { OutboxMessage, QuestionDraft } from "../core/types";
 import { createQuestionOutbox } from "../createQuestionOutbox";
@@ -21,17 +21,23 @@ export function useDraft(draftKey: string): DraftControls {
   const outbox = useUserService(createQuestionOutbox);
   const [restoredDraft] = useState(() => scope.getService(createDraftStore).getState().value[draftKey]);
   const [error, setError] = useState<unknown>();
+  const isQueueingRef = useRef(false);
 
   function save(draft: QuestionDraft): void {
     saveDraft(scope, draftKey, draft).then(() => setError(undefined), setError);
   }
 
   async function send(message: OutboxMessage, replacedEntryId?: string): Promise<boolean> {
+    // A second tap can arrive before the button has rendered as busy.
+    if (isQueueingRef.current) return false;
+    isQueueingRef.current = true;
     try {
       await outbox.queueMessage(message, replacedEntryId);
     } catch (queueError) {
       setError(queueError);
       return false;
+    } finally {
+      isQueueingRef.current = false;
     }
     save(EMPTY_DRAFT);
     return true;

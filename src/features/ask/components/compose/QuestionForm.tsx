@@ -29,6 +29,8 @@ interface QuestionFormProps {
 export function QuestionForm({ attachment, editedEntry }: QuestionFormProps): ReactElement {
   const draft = useDraft(editedEntry?.id ?? NEW_DRAFT_KEY);
   const showToast = useToast();
+  // The button stays busy while the screen slides away, where another tap would queue a copy.
+  const [isQueued, setIsQueued] = useState(false);
   const subjectRef = useRef<TextInput>(null);
   const bodyRef = useRef<TextInput>(null);
   const [defaultValues] = useState((): QuestionDraft => {
@@ -45,6 +47,7 @@ export function QuestionForm({ attachment, editedEntry }: QuestionFormProps): Re
     onSubmit: async ({ value }) => {
       const text = { subject: subjectSchema.parse(value.subject), body: bodySchema.parse(value.body) };
       if (!(await draft.send({ kind: "question", ...value, ...text }, editedEntry?.id))) return;
+      setIsQueued(true);
       if (attachment && router.canGoBack()) {
         // The user came from a video or a formation, and returns to it.
         showToast("Your question is in the Ask tab.");
@@ -58,7 +61,7 @@ export function QuestionForm({ attachment, editedEntry }: QuestionFormProps): Re
       {draft.error !== undefined && <Notice tone="danger" message={getErrorMessage(draft.error)} />}
       <form.Subscribe selector={({ isSubmitting }) => isSubmitting}>
         {(isSubmitting) => (
-          <Button label="Send question" icon={Send} isLoading={isSubmitting} onPress={() => void form.handleSubmit()} />
+          <Button label="Send question" icon={Send} isLoading={isSubmitting || isQueued} onPress={() => void form.handleSubmit()} />
         )}
       </form.Subscribe>
     </>

@@ -6,9 +6,14 @@ import { Text } from "../../../../components/Text";
 import { hasLatestReplies } from "../../core/threads";
 import type { Question, Reply } from "../../core/types";
 
+interface RepliesStatusProps {
+  question: Question;
+  query: CachedQuery<Reply[]>;
+  hasUnsentFollowUp: boolean;
+}
+
 /** Follows the last reply: says that one is missing from the phone, or that the coaches have yet to answer. */
-export function RepliesStatus(props: { question: Question; query: CachedQuery<Reply[]> }): ReactElement | null {
-  const { question, query } = props;
+export function RepliesStatus({ question, query, hasUnsentFollowUp }: RepliesStatusProps): ReactElement | null {
   if (!hasLatestReplies(question, query.data ?? [])) {
     if (query.isLoading || query.isFetching) return <TextRowsSkeleton rowCount={1} />;
     return (
@@ -19,7 +24,7 @@ export function RepliesStatus(props: { question: Question; query: CachedQuery<Re
       />
     );
   }
-  if (question.status !== "sent") return null;
+  if (question.status !== "sent" || hasUnsentFollowUp) return null;
   return (
     <Text variant="caption" color="secondary" className="text-center">
       We&apos;ll email you when a coach answers.

@@ -90,7 +90,7 @@ export function SentThread({ question, outbox, refreshQuestion }: SentThreadProp
           photo={question.photoKey && <SentPhoto photoKey={question.photoKey} caption={question.subject} />}
         />
         {replies.map(renderMessage)}
-        {unsentEntries.length === 0 && <RepliesStatus question={question} query={query} />}
+        <RepliesStatus question={question} query={query} hasUnsentFollowUp={unsentEntries.length > 0} />
         {unsentEntries.map((entry) => (
           <Fragment key={entry.id}>
             {renderMessage({ ...entry, createdAt: entry.queuedAt })}
