@@ -36,8 +36,8 @@ function EmptyList({ query }: { query: CachedQuery<unknown> }): ReactElement {
   }
   return (
     <EmptyState
-      title="Stuck on a block or an exit?"
-      message="Send the coaches a question, with a photo if it helps, and read their answer here."
+      title="Stuck on something?"
+      message="Send the coaches a question, with a photo if it helps."
       action={{ label: "Ask a question", icon: SquarePen, onPress: openNewQuestion }}
     />
   );

@@ -26,7 +26,7 @@ function useAttachmentRow(attachment: Attachment): ComponentProps<typeof ListRow
   const openItem = useOpenItem();
 
   if (item) {
-    const leading = <ItemThumbnail item={{ ...item, durationSec: null }} width={72} height={ARTWORK_SIZE} />;
+    const leading = <ItemThumbnail item={{ ...item, durationSec: null }} width={80} />;
     if (videoTimeSec === null) {
       return { leading, title: item.title, subtitle: getTypeLabel(item), onPress: () => openItem(item) };
     }

@@ -32,11 +32,16 @@ export function hasLatestReplies(question: Question, replies: Reply[]): boolean 
   );
 }
 
+/** A thread's unsent follow-up decides its status, and a failed one comes before a queued one. */
+export function findFollowUpDelivery(questionId: string, outbox: OutboxSnapshot): Delivery | undefined {
+  const followUps = outbox.entries.filter((entry) => entry.kind === "followUp" && entry.questionId === questionId);
+  const followUp = followUps.find(({ failure }) => failure) ?? followUps.at(-1);
+  return followUp && describeDelivery(followUp, outbox);
+}
+
 function summarizeQuestion(question: Question, outbox: OutboxSnapshot, readMarkers: ReadMarkers): ThreadSummary {
   const { id, subject, preview, status, lastActivityAt, photoKey } = question;
-  const followUps = outbox.entries.filter((entry) => entry.kind === "followUp" && entry.questionId === id);
-  const followUp = followUps.find(({ failure }) => failure) ?? followUps.at(-1);
-  const delivery = followUp && describeDelivery(followUp, outbox);
+  const delivery = findFollowUpDelivery(id, outbox);
   return {
     id,
     subject,

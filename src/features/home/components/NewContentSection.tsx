@@ -38,7 +38,7 @@ function NewItemCards(): ReactElement {
   if (!hasData) {
     return (
       <Notice
-        tone="danger"
+        tone="warning"
         message={getErrorMessage(error)}
         action={{ label: "Retry", onPress: () => void refresh() }}
       />

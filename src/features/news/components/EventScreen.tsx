@@ -46,7 +46,7 @@ function EventDetails({ event }: { event: CalendarEvent }): ReactElement {
         <DateTile date={event.startDate} isHighlighted={isEventUpcoming} />
         <View className="flex-1 flex-row flex-wrap gap-2">
           <Badge label={formatCountdown(event, currentTime)} tone={isEventUpcoming ? "accent" : "neutral"} />
-          <Badge label={formatEventLength(event)} tone="neutral" />
+          <Badge label={`Lasts ${formatEventLength(event)}`} tone="neutral" />
         </View>
       </View>
       <Text variant="title" role="heading">

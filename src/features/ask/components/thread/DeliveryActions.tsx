@@ -27,6 +27,7 @@ export function DeliveryActions({ entry, delivery, onEdit, onDeleted }: Delivery
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const showError = (error: unknown): void => showToast(getErrorMessage(error));
   const retryAction = { label: "Try again", onPress: () => void retryEntry(entry.id).catch(showError) };
+  const deleteAction = { label: "Delete", onPress: () => setIsDialogOpen(true) };
 
   function deleteEntry(): void {
     setIsDialogOpen(false);
@@ -35,21 +36,21 @@ export function DeliveryActions({ entry, delivery, onEdit, onDeleted }: Delivery
 
   return (
     <View className="gap-2">
-      <Notice
-        tone={delivery.status === "failed" ? "danger" : "neutral"}
-        message={delivery.message}
-        action={entry.failure === "attempts_exhausted" ? retryAction : undefined}
-      />
-      <View className="flex-row gap-2">
-        <Button
-          label="Delete"
-          variant="secondary"
-          isDisabled={delivery.status === "sending"}
-          className="flex-1"
-          onPress={() => setIsDialogOpen(true)}
-        />
-        {entry.failure && onEdit && <Button label="Edit" className="flex-1" onPress={onEdit} />}
-      </View>
+      {delivery.status === "failed" ? (
+        <>
+          <Notice
+            tone="danger"
+            message={delivery.message}
+            action={entry.failure === "attempts_exhausted" ? retryAction : undefined}
+          />
+          <View className="flex-row gap-2">
+            <Button {...deleteAction} variant="secondary" className="flex-1" />
+            {onEdit && <Button label="Edit" className="flex-1" onPress={onEdit} />}
+          </View>
+        </>
+      ) : (
+        <Notice message={delivery.message} action={delivery.status === "queued" ? deleteAction : undefined} />
+      )}
       <Dialog
         isOpen={isDialogOpen && delivery.status !== "sending"}
         isDestructive

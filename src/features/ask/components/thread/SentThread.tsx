@@ -7,6 +7,7 @@ import { Text } from "../../../../components/Text";
 import { usePullToRefresh } from "../../../../components/usePullToRefresh";
 import { useReplies } from "../../api/threadQueries";
 import { describeDelivery, type OutboxSnapshot } from "../../core/describeDelivery";
+import { findFollowUpDelivery } from "../../core/threads";
 import type { Question } from "../../core/types";
 import { useMarkRepliesRead } from "../../hooks/readMarkers";
 import { StatusBadge } from "../StatusBadge";
@@ -68,7 +69,7 @@ export function SentThread({ question, outbox, refreshQuestion }: SentThreadProp
     <Screen
       title="Question"
       isScrollable={false}
-      actions={<StatusBadge status={isClosed ? "closed" : question.status} />}
+      actions={<StatusBadge status={findFollowUpDelivery(question.id, outbox)?.status ?? question.status} />}
       footer={
         isClosed ? (
           <ClosedThreadFooter />
