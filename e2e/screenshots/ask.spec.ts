@@ -1,0 +1,79 @@
+import {
+  askQuestion,
+  createPhoto,
+  fillQuestion,
+  getThreadRow,
+  pickPhoto,
+  sendFollowUp,
+  storeQuestion,
+  submitQuestion,
+} from "../support/askSteps";
+import { captureScreen } from "../support/captureScreen";
+import { expect, test } from "../support/fixtures";
+
+const SUBJECT = "Late on the close of 21";
+
+test("loading, failed and empty", async ({ page, api, signIn }) => {
+  await api.addFault({ pathPrefix: "/questions", kind: "hang" });
+  await signIn({ path: "/ask" });
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "ask-loading");
+  await expect(page.getByText("Couldn't load your questions")).toBeVisible();
+  await captureScreen(page, "ask-error");
+  await api.clearFaults();
+  await page.reload();
+  await expect(page.getByText("Stuck on something?")).toBeVisible();
+  await captureScreen(page, "ask-empty");
+});
+
+test("compose", async ({ page, signIn }) => {
+  await signIn({ plan: "four_way", path: "/ask/new?itemId=4way-block-21&videoTimeSec=3.47" });
+  await submitQuestion(page);
+  await captureScreen(page, "ask-compose-invalid");
+  await fillQuestion(page, SUBJECT);
+  await pickPhoto(page, await createPhoto());
+  await expect(page.getByRole("button", { name: "Remove photo" })).toBeVisible();
+  await captureScreen(page, "ask-compose");
+  await page.getByRole("button", { name: "Discard draft" }).click();
+  await captureScreen(page, "ask-discard-draft");
+  await page.getByRole("button", { name: "Keep writing" }).click();
+
+  await page.goto("/ask");
+  await expect(page.getByText("Continue your draft")).toBeVisible();
+  await captureScreen(page, "ask-draft");
+  await page.getByText("Continue your draft").click();
+  await submitQuestion(page);
+  await getThreadRow(page, SUBJECT, "Sent").click();
+  await expect(page.locator('img[alt="Your photo"]')).toBeVisible();
+  await captureScreen(page, "ask-thread-sent");
+});
+
+test("threads", async ({ page, api, signIn, setNetwork }) => {
+  const { userId } = await signIn();
+  await api.send("POST", `/users/${userId}/sample-threads`);
+  await page.goto("/ask");
+  await expect(page.getByText("Answered")).toBeVisible();
+  await captureScreen(page, "ask");
+
+  await page.getByText("Remembering longer sequences").click();
+  await captureScreen(page, "ask-thread-closed");
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByText("Answered").click();
+  await captureScreen(page, "ask-thread");
+  await setNetwork("offline");
+  await sendFollowUp(page, "That worked in the tunnel. Thank you!");
+  await captureScreen(page, "ask-follow-up-queued");
+});
+
+test("unsent questions", async ({ page, api, signIn }) => {
+  const { accessToken } = await signIn({ path: "/ask" });
+  await askQuestion(page, "Grip on the Donut", { photo: Buffer.from("not a picture") });
+  await expect(page.getByText("Not sent")).toBeVisible();
+  for (const number of [1, 2, 3, 4, 5]) await storeQuestion(api, accessToken, `Round ${number} debrief`);
+  await askQuestion(page, SUBJECT);
+  await expect(page.getByText(/This one goes/)).toBeVisible();
+  await captureScreen(page, "ask-unsent");
+
+  await page.getByText("Not sent").click();
+  await captureScreen(page, "ask-thread-failed");
+});
