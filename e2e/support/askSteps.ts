@@ -36,7 +36,7 @@ interface QuestionOptions {
 }
 
 export function createPhoto(): Promise<Buffer> {
-  return sharp("server/dev/clips/4way-block-21.jpg").resize(800).jpeg().toBuffer();
+  return sharp("assets/icon.png").resize(800, 600).jpeg().toBuffer();
 }
 
 export async function pickPhoto(page: Page, buffer: Buffer): Promise<void> {

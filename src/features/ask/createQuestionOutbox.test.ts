@@ -134,7 +134,8 @@ test("a question whose photo is gone fails without a request", async () => {
 test("a server that cannot be reached costs no attempts", async () => {
   const phone = createAskPhone();
   const { queueMessage, listEntries } = await launchOutbox(phone);
-  for (const route of ["POST /questions", "GET /health"]) phone.api.setHandler(route, () => Promise.reject(new Error()));
+  for (const route of ["POST /questions", "GET /health"])
+    phone.api.setHandler(route, () => Promise.reject(new Error()));
 
   await queueMessage(QUESTION_MESSAGE);
   await jest.advanceTimersByTimeAsync(HOUR_MS);

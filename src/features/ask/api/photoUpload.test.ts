@@ -1,13 +1,7 @@
 // Runs the phone's path: the real file store, React Native's FormData with Expo's patch, and Expo's multipart encoder.
 import { createFileStore } from "../../../adapters/createFileStore";
 import { MAX_ATTEMPT_COUNT } from "../core/outboxRules";
-import {
-  createAskPhone,
-  launchOutbox,
-  pickPhotoPath,
-  QUESTION_MESSAGE,
-  waitForIdle,
-} from "../testing/createAskPhone";
+import { createAskPhone, launchOutbox, pickPhotoPath, QUESTION_MESSAGE, waitForIdle } from "../testing/createAskPhone";
 import { bytesByUri, simulateAppUpdate } from "../testing/fakeExpoFileSystem";
 
 jest.mock("expo-file-system", () => jest.requireActual("../testing/fakeExpoFileSystem"));

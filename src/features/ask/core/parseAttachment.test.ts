@@ -3,10 +3,16 @@ import { parseAttachment } from "./parseAttachment";
 const NO_FIELDS = { itemId: null, videoTimeSec: null, discipline: null, formationCode: null };
 
 test.each([
-  [{ itemId: "21", videoTimeSec: "0" }, { itemId: "21", videoTimeSec: 0 }],
+  [
+    { itemId: "21", videoTimeSec: "0" },
+    { itemId: "21", videoTimeSec: 0 },
+  ],
   [{ itemId: "21", videoTimeSec: "90000" }, { itemId: "21" }],
   [{ itemId: "21", videoTimeSec: "soon", discipline: "4way" }, { itemId: "21" }],
-  [{ discipline: "8way", formationCode: "J", videoTimeSec: "3" }, { discipline: "8way", formationCode: "J" }],
+  [
+    { discipline: "8way", formationCode: "J", videoTimeSec: "3" },
+    { discipline: "8way", formationCode: "J" },
+  ],
 ])("reads %j as %j", (parameters, expected) => {
   expect(parseAttachment(parameters)).toEqual({ ...NO_FIELDS, ...expected });
 });

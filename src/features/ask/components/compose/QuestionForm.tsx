@@ -61,7 +61,12 @@ export function QuestionForm({ attachment, editedEntry }: QuestionFormProps): Re
       {draft.error !== undefined && <Notice tone="danger" message={getErrorMessage(draft.error)} />}
       <form.Subscribe selector={({ isSubmitting }) => isSubmitting}>
         {(isSubmitting) => (
-          <Button label="Send question" icon={Send} isLoading={isSubmitting || isQueued} onPress={() => void form.handleSubmit()} />
+          <Button
+            label="Send question"
+            icon={Send}
+            isLoading={isSubmitting || isQueued}
+            onPress={() => void form.handleSubmit()}
+          />
         )}
       </form.Subscribe>
     </>
