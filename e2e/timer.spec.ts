@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { createTestTimerSession } from "../src/features/timer/testing/createTestTimerSession";
 import { pressButton } from "./player/fixtures";
 import { expect, test } from "./support/fixtures";
@@ -10,7 +11,6 @@ import {
   readUnsavedTaps,
   storeSavedSessions,
 } from "./timer/timerPage";
-import type { Page } from "@playwright/test";
 
 async function timeOnePoint(page: Page) {
   await pressButton(page, "Start timer");

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { Text } from "../../../components/Text";
 import { formatCount } from "../../../core/formatCount";
@@ -36,10 +36,11 @@ export function MarkPad({ run, playback, setup }: MarkPadProps): ReactElement {
   const action = exitSec === null ? "Mark exit" : `Log ${nextStep ? getStepLabel(nextStep) : "point"}`;
   const status =
     exitSec === null ? "Step to the frame where the clock starts" : `${formatCount(loggedTaps.length, "point")} so far`;
+  const isShortScreen = useWindowDimensions().height < 700;
   const color = isGuarded ? "background" : "on-accent";
 
   return (
-    <TapArea accessibilityLabel={action} onTap={run.logMark} className="min-h-[68px] grow">
+    <TapArea accessibilityLabel={action} onTap={run.logMark} className={isShortScreen ? "h-[76px]" : "h-[140px]"}>
       <View
         className={`flex-1 items-center justify-center rounded-card px-2 ${isGuarded ? "bg-primary" : "bg-accent"}`}
       >

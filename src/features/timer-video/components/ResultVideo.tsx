@@ -8,7 +8,7 @@ import { getFrameIndex } from "../../player/core/frames";
 import type { Playback } from "../../player/services/createPlayback";
 import type { TimerSession } from "../../timer/core/TimerSession";
 import { TimedVideoSource, type VideoFailure } from "./TimedVideoSource";
-import { VideoFailureNotice } from "./VideoFailureNotice";
+import { VideoFailureMessage } from "./VideoFailureMessage";
 
 const MIN_HEIGHT = 184;
 
@@ -27,7 +27,7 @@ export function ResultVideo({ video, selection, onReplaceVideo }: ResultVideoPro
   const renderFailure = (failure: VideoFailure | undefined): ReactElement | undefined =>
     failure && (
       <View className="px-4 pt-4">
-        <VideoFailureNotice failure={failure} onPickClip={(uri) => onReplaceVideo({ kind: "phone", uri, exitSec })} />
+        <VideoFailureMessage failure={failure} onPickClip={(uri) => onReplaceVideo({ kind: "phone", uri, exitSec })} />
       </View>
     );
 

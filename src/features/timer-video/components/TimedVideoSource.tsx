@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { useStore } from "zustand";
 import { hasErrorCode } from "../../../api/ApiError";
 import type { ContentItem } from "../../../api/types";
-import { useCatalogueItem } from "../../catalogue/hooks/useCatalogueItem";
 import { useItemSource } from "../../player/hooks/useItemSource";
+import { usePlayableItem } from "../../player/hooks/usePlayableItem";
 import { usePlayback } from "../../player/hooks/usePlayback";
 import { usePlaybackSource } from "../../player/hooks/usePlaybackSource";
 import type { VideoSource } from "../../player/services/connectSource";
@@ -31,7 +31,7 @@ export function TimedVideoSource({ video, ...renderers }: Renderers & { video: T
 }
 
 function LibrarySource({ itemId, ...renderers }: Renderers & { itemId: string }): ReactNode {
-  const { item, isLoading, error, refresh } = useCatalogueItem(itemId);
+  const { item, isLoading, error, refresh } = usePlayableItem(itemId);
   const entitlement = useEntitlement();
   const canAccessItem = useCanAccessItem();
   const { renderFallback } = renderers;

@@ -23,10 +23,10 @@ interface VideoRunProps {
   request: VideoRequest;
   playback: Playback;
   /** Takes the place of the video and its controls. The marks made so far can still be finished. */
-  failureNotice: ReactNode;
+  failureMessage: ReactNode;
 }
 
-export function VideoRun({ request, playback, failureNotice }: VideoRunProps): ReactElement {
+export function VideoRun({ request, playback, failureMessage }: VideoRunProps): ReactElement {
   const scope = useUserScope();
   const [run] = useState(() => createVideoRunStore(scope, playback, request));
   useEffect(() => run.connect(), [run]);
@@ -63,12 +63,10 @@ export function VideoRun({ request, playback, failureNotice }: VideoRunProps): R
           />
         }
       />
-      {failureNotice ?? (
+      {failureMessage ?? (
         <>
-          <View className="grow-[3]">
-            <VideoSurface playback={playback} />
-          </View>
-          <View className="grow gap-2 px-4 pb-3 pt-1">
+          <VideoSurface playback={playback} />
+          <View className="gap-2 px-4 pb-3 pt-1">
             <View className="-mb-2">
               <VideoClock playback={playback} exitSec={exitSec} workingTimeSec={setup.workingTimeSec} />
               <ScrubBar playback={playback} />

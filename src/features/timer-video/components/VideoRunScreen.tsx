@@ -1,6 +1,5 @@
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { useUserService } from "../../../composition/UserScopeContext";
 import { PlayerFrame } from "../../player/components/PlayerFrame";
@@ -8,7 +7,7 @@ import { PlayerHeader } from "../../player/components/PlayerHeader";
 import { PlayerSkeleton } from "../../player/components/playerStates";
 import { createVideoRequestStore } from "../services/createVideoRequestStore";
 import { TimedVideoSource, type VideoFailure } from "./TimedVideoSource";
-import { VideoFailureNotice } from "./VideoFailureNotice";
+import { VideoFailureMessage } from "./VideoFailureMessage";
 import { VideoRun } from "./VideoRun";
 
 export function VideoRunScreen(): ReactElement {
@@ -17,12 +16,11 @@ export function VideoRunScreen(): ReactElement {
   if (!request) return <Redirect href="/timer/video" />;
 
   const renderFailure = (failure: VideoFailure): ReactElement => (
-    <View className="flex-1 justify-center p-4">
-      <VideoFailureNotice
-        failure={failure}
-        onPickClip={(uri) => requestStore.setState({ request: { ...request, video: { kind: "phone", uri } } })}
-      />
-    </View>
+    <VideoFailureMessage
+      isFullScreen
+      failure={failure}
+      onPickClip={(uri) => requestStore.setState({ request: { ...request, video: { kind: "phone", uri } } })}
+    />
   );
 
   return (
@@ -30,7 +28,7 @@ export function VideoRunScreen(): ReactElement {
       <TimedVideoSource
         video={request.video}
         renderPlayback={(playback, failure) => (
-          <VideoRun request={request} playback={playback} failureNotice={failure && renderFailure(failure)} />
+          <VideoRun request={request} playback={playback} failureMessage={failure && renderFailure(failure)} />
         )}
         renderFallback={(failure) =>
           failure ? (

@@ -36,11 +36,14 @@ export function formatTotal(session: TimerSession): string {
 }
 
 /** For example "19 in time · 1 bust". */
-export function formatTally({ taps, bustTapIndexes, omissionTapIndexes }: TimerSession): string {
+export function formatTally(
+  { taps, bustTapIndexes, omissionTapIndexes }: TimerSession,
+  separator: string = " · ",
+): string {
   const parts = [`${taps.length} in time`];
   if (bustTapIndexes.length > 0) parts.push(formatCount(bustTapIndexes.length, "bust"));
   if (omissionTapIndexes.length > 0) parts.push(formatCount(omissionTapIndexes.length, "omission"));
-  return parts.join(" · ");
+  return parts.join(separator);
 }
 
 /** The split of a block's second formation is the time of its inter. */

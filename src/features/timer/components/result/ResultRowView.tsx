@@ -68,7 +68,7 @@ export function ResultRowView({ row, longestSplitMs, isSelected, onPress, onEdit
           <PointCells row={row} longestSplitMs={longestSplitMs} />
         ) : (
           <Text variant="captionStrong" color="warning" className="flex-1">
-            {row.part === "second" ? "Inter omitted" : "Omitted"} · −{OMISSION_PENALTY}
+            {row.part === "second" ? "Inter omitted" : "Omitted"} (−{OMISSION_PENALTY})
           </Text>
         )}
       </Touchable>

@@ -37,7 +37,7 @@ export function ResultSummaryCard({ session, rows, filterCode }: ResultSummaryCa
             {calculateTotal(session)}
           </Text>
           <Text variant="caption" color="secondary">
-            {formatTally(session)}
+            {formatTally(session, "\n")}
           </Text>
         </View>
         {summary && (

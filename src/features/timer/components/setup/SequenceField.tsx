@@ -7,7 +7,8 @@ import { TextField } from "../../../../components/TextField";
 import { appendCode, deleteLastCode, parseSequenceText } from "../../core/sequenceText";
 import { StepDiagram } from "../StepDiagram";
 
-const DIAGRAM_SIZE = 52;
+const DIAGRAM_SIZE = 50;
+const STRIP_HEIGHT = 72;
 
 interface SequenceFieldProps {
   discipline: Discipline;
@@ -32,17 +33,19 @@ export function SequenceField({ discipline, title, text, error, onChange }: Sequ
         onChangeText={onChange}
       />
       {/* The strip keeps its height when empty, so that the keys do not move under the thumb. */}
-      <View className="justify-center" style={{ minHeight: DIAGRAM_SIZE }}>
+      <View className="justify-center" style={{ minHeight: STRIP_HEIGHT }}>
         {sequence.length === 0 ? (
-          <Text variant="caption" color="secondary">
-            Leave it empty to count points by number.
-          </Text>
+          <View className="grow justify-center rounded-control border border-dashed border-border px-4">
+            <Text variant="caption" color="secondary" className="text-center">
+              Leave it empty to count points by number.
+            </Text>
+          </View>
         ) : (
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: 12 }}>
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: 8 }}>
             {sequence.map((code, index) => (
-              <View key={index} className="flex-row items-center gap-1.5">
-                <Text variant="subheading">{code}</Text>
+              <View key={index} className="items-center justify-center gap-0.5" style={{ minWidth: DIAGRAM_SIZE }}>
                 <StepDiagram discipline={discipline} code={code} size={DIAGRAM_SIZE} />
+                <Text variant="label">{code}</Text>
               </View>
             ))}
           </ScrollView>

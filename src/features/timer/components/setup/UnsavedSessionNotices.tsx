@@ -19,7 +19,7 @@ export function UnsavedSessionNotices(): ReactElement {
         <Notice
           key={session.id}
           tone="warning"
-          message={`Not saved yet: ${getSetupTitle(session)}, ${formatCount(session.taps.length, "tap")}.`}
+          message={`Not saved yet: ${getSetupTitle(session)} (${formatCount(session.taps.length, "tap")})`}
           action={{ label: "Review", onPress: () => router.push(getResultHref(session.id)) }}
         />
       ))}

@@ -7,6 +7,7 @@ import type { TimerSession } from "../../timer/core/TimerSession";
 
 type Cell = string | number | boolean | null;
 
+const SESSIONS_PER_PART = 50;
 const SESSION_COLUMNS = ["result_id", "date", "title", "discipline", "venue", "counting_mode", "source"];
 const DIVE_COLUMNS = ["working_time_sec", "sequence", "total", "interrupted"];
 const ROW_COLUMNS = ["point", "formation", "part", "split_sec", "cumulative_sec", "status"];
@@ -42,9 +43,14 @@ function listSessionLines(session: TimerSession): Cell[][] {
   return rowCells.map((cells, index) => [...sessionCells, ...cells, index === 0 ? session.note : null]);
 }
 
-/** One line per point or omission. docs/timer.md lists the columns. */
-export function createResultsCsv(sessions: readonly TimerSession[]): string {
-  const fields = [...SESSION_COLUMNS, ...DIVE_COLUMNS, ...ROW_COLUMNS, "note"];
-  const data = sessions.flatMap(listSessionLines);
-  return BYTE_ORDER_MARK + unparse({ fields, data }, { escapeFormulae: FORMULA_PATTERN });
+/**
+ * Yields the file in parts, so that the caller can let the screen respond between them.
+ * It has one line per point or omission; docs/timer.md lists the columns.
+ */
+export function* generateResultsCsv(sessions: readonly TimerSession[]): Generator<string> {
+  yield BYTE_ORDER_MARK + unparse([[...SESSION_COLUMNS, ...DIVE_COLUMNS, ...ROW_COLUMNS, "note"]]);
+  for (let index = 0; index < sessions.length; index += SESSIONS_PER_PART) {
+    const lines = sessions.slice(index, index + SESSIONS_PER_PART).flatMap(listSessionLines);
+    yield `\r\n${unparse(lines, { escapeFormulae: FORMULA_PATTERN })}`;
+  }
 }

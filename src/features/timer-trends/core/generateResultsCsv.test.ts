@@ -2,10 +2,11 @@ import fc from "fast-check";
 import { parse } from "papaparse";
 import type { TimerSession } from "../../timer/core/TimerSession";
 import { createTestTimerSession } from "../../timer/testing/createTestTimerSession";
-import { createResultsCsv } from "./createResultsCsv";
+import { createTimerHistory } from "../../timer/testing/createTimerHistory";
+import { generateResultsCsv } from "./generateResultsCsv";
 
 function exportLines(overrides: Partial<TimerSession>) {
-  const text = createResultsCsv([createTestTimerSession(overrides)]);
+  const text = [...generateResultsCsv([createTestTimerSession(overrides)])].join("");
   return parse<Record<string, string>>(text, { header: true, delimiter: ",", newline: "\r\n" }).data;
 }
 
@@ -35,5 +36,13 @@ test("any note comes back whole and never starts a formula", () => {
       expect(lines[0]?.note).not.toMatch(/^\s*[=+\-@]/);
     }),
     { seed: 5, numRuns: 300 },
+  );
+});
+
+test("a long history has every result once", () => {
+  const sessions = createTimerHistory(120);
+  const lines = parse<Record<string, string>>([...generateResultsCsv(sessions)].join(""), { header: true }).data;
+  expect(lines.filter(({ point }) => point === "1").map((line) => line.result_id)).toEqual(
+    sessions.map(({ id }) => id),
   );
 });
