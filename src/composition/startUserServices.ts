@@ -2,6 +2,7 @@ import { createQuestionOutbox } from "../features/ask/createQuestionOutbox";
 import { createCatalogueStore } from "../features/catalogue/createCatalogueStore";
 import { createDownloadQueue } from "../features/downloads/createDownloadQueue";
 import { createEntitlementStore } from "../features/subscription/createEntitlementStore";
+import { createPurchaseQueue } from "../features/subscription/createPurchaseQueue";
 import { createPreferencesStore } from "../services/createPreferencesStore";
 import type { UserScope, UserServiceFactory } from "./createUserScope";
 
@@ -11,6 +12,7 @@ const BACKGROUND_SERVICES: UserServiceFactory<unknown>[] = [
   createCatalogueStore,
   createEntitlementStore,
   createDownloadQueue,
+  createPurchaseQueue,
   createQuestionOutbox,
 ];
 
