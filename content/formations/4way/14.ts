@@ -10,11 +10,12 @@ const bipole: ShapeSource<FourWaySlot> = {
 
 export const source: BlockSource<FourWaySlot> = {
   first: bipole,
+  // The offsets keep free hands clear of other subgroups, where they would look like grips.
   inter: [
-    { slots: ["P"], turn: 540 },
-    { slots: ["OC"], turn: -540 },
-    { slots: ["IC"], turn: -540 },
-    { slots: ["T"], turn: 540 },
+    { slots: ["P"], turn: 540, waypoints: [{ at: 0.5, offset: [0, -35] }] },
+    { slots: ["OC"], turn: -540, waypoints: [{ at: 0.5, offset: [-35, 0] }] },
+    { slots: ["IC"], turn: -540, waypoints: [{ at: 0.5, offset: [35, 0] }] },
+    { slots: ["T"], turn: 540, waypoints: [{ at: 0.5, offset: [0, 35] }] },
   ],
   second: reassignShape(bipole, { P: "IC", IC: "T", T: "OC", OC: "P" }),
 };

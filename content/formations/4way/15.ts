@@ -10,11 +10,12 @@ const caterpillar: ShapeSource<FourWaySlot> = {
 
 export const source: BlockSource<FourWaySlot> = {
   first: caterpillar,
+  // The offsets keep free hands clear of other subgroups, where they would look like grips.
   inter: [
-    { slots: ["P"], turn: 360 },
-    { slots: ["OC"], turn: 360 },
-    { slots: ["IC"], turn: -360 },
-    { slots: ["T"], turn: 360 },
+    { slots: ["P"], turn: 360, waypoints: [{ at: 0.5, offset: [-5, -35] }] },
+    { slots: ["OC"], turn: 360, waypoints: [{ at: 0.5, offset: [-40, 10] }] },
+    { slots: ["IC"], turn: -360, waypoints: [{ at: 0.5, offset: [40, -15] }] },
+    { slots: ["T"], turn: 360, waypoints: [{ at: 0.5, offset: [0, 55] }] },
   ],
   second: caterpillar,
 };

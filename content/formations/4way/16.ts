@@ -10,9 +10,10 @@ export const source: BlockSource<FourWaySlot> = {
     poses: { P: [0, -9, 270], OC: [0, -3, 90], IC: [0, 3, 270], T: [0, 9, 90] },
     grips: [...pieceGrips, ...takeCompressed("OC", "IC", "right")],
   },
+  // The offsets keep free hands clear of other subgroups, where they would look like grips.
   inter: [
-    { slots: ["P", "OC"], turn: 270 },
-    { slots: ["IC", "T"], turn: -270 },
+    { slots: ["P", "OC"], turn: 270, waypoints: [{ at: 0.5, offset: [0, -45] }] },
+    { slots: ["IC", "T"], turn: -270, waypoints: [{ at: 0.5, offset: [0, 45] }] },
   ],
   second: {
     name: "Box",

@@ -14,9 +14,10 @@ export const source: BlockSource<FourWaySlot> = {
     poses: { P: [1, -10, 90], OC: [-9, 3, 265], IC: [2, -3, 270], T: [4, 8, 335] },
     grips: [...pieceGrips, ...takeCompressed("P", "IC", "right")],
   },
+  // The offsets keep free hands clear of other subgroups, where they would look like grips.
   inter: [
-    { slots: ["P"], turn: 540 },
-    { slots: ["OC", "IC", "T"], turn: 180 },
+    { slots: ["P"], turn: 540, waypoints: [{ at: 0.5, offset: [25, -80] }] },
+    { slots: ["OC", "IC", "T"], turn: 180, waypoints: [{ at: 0.5, offset: [-15, 70] }] },
   ],
   second: {
     name: "Turf",

@@ -10,9 +10,10 @@ const opal: ShapeSource<FourWaySlot> = {
 
 export const source: BlockSource<FourWaySlot> = {
   first: opal,
+  // The offsets keep free hands clear of other subgroups, where they would look like grips.
   inter: [
-    { slots: ["P", "OC"], turn: -90, isPrinted: false },
-    { slots: ["IC", "T"], turn: -90, isPrinted: false },
+    { slots: ["P", "OC"], turn: -90, isPrinted: false, waypoints: [{ at: 0.5, offset: [-40, -105] }] },
+    { slots: ["IC", "T"], turn: -90, isPrinted: false, waypoints: [{ at: 0.5, offset: [40, 105] }] },
   ],
   second: reassignShape(opal, { P: "IC", OC: "T", IC: "P", T: "OC" }),
   nextSlots: { P: "OC", OC: "P", IC: "T", T: "IC" },

@@ -28,12 +28,13 @@ const buzzard: ShapeSource<EightWaySlot> = {
 
 export const source: BlockSource<EightWaySlot> = {
   first: buzzard,
+  // The offsets keep free hands clear of other subgroups, where they would look like grips.
   inter: [
     { slots: ["OF", "IF"], turn: -360 },
     { slots: ["OR", "IR"], turn: -360 },
     { slots: ["P"], turn: -360 },
-    { slots: ["OC"], turn: 360 },
-    { slots: ["IC"], turn: 360 },
+    { slots: ["OC"], turn: 360, waypoints: [{ at: 0.5, offset: [-40, 20] }] },
+    { slots: ["IC"], turn: 360, waypoints: [{ at: 0.5, offset: [40, -20] }] },
     { slots: ["T"], turn: 360 },
   ],
   second: buzzard,

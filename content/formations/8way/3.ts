@@ -24,15 +24,16 @@ export const source: BlockSource<EightWaySlot> = {
       ...takeCat("OR", "IR"),
     ],
   },
+  // The offsets keep free hands clear of other subgroups, where they would look like grips.
   inter: [
-    { slots: ["P"], turn: -20, isPrinted: false },
+    { slots: ["P"], turn: -20, isPrinted: false, waypoints: [{ at: 0.5, offset: [0, -40] }] },
     { slots: ["OF"], turn: 70, isPrinted: false },
     { slots: ["IF"], turn: -110, isPrinted: false },
     { slots: ["OC"], turn: -20, isPrinted: false },
     { slots: ["IC"], turn: -20, isPrinted: false },
     { slots: ["OR"], turn: -110, isPrinted: false },
     { slots: ["IR"], turn: 70, isPrinted: false },
-    { slots: ["T"], turn: -20, isPrinted: false },
+    { slots: ["T"], turn: -20, isPrinted: false, waypoints: [{ at: 0.5, offset: [0, 40] }] },
   ],
   second: {
     name: "Double Donuts",

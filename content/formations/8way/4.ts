@@ -23,11 +23,12 @@ export const source: BlockSource<EightWaySlot> = {
       ...takeCat("OC", "OR"),
     ],
   },
+  // The offsets keep free hands clear of other subgroups, where they would look like grips.
   inter: [
-    { slots: ["P", "OF"], turn: 75, isPrinted: false },
-    { slots: ["IF", "IC"], turn: 75, isPrinted: false },
-    { slots: ["OC", "OR"], turn: 75, isPrinted: false },
-    { slots: ["IR", "T"], turn: 75, isPrinted: false },
+    { slots: ["P", "OF"], turn: 75, isPrinted: false, waypoints: [{ at: 0.5, offset: [-10, -30] }] },
+    { slots: ["IF", "IC"], turn: 75, isPrinted: false, waypoints: [{ at: 0.5, offset: [30, -10] }] },
+    { slots: ["OC", "OR"], turn: 75, isPrinted: false, waypoints: [{ at: 0.5, offset: [-30, 10] }] },
+    { slots: ["IR", "T"], turn: 75, isPrinted: false, waypoints: [{ at: 0.5, offset: [10, 30] }] },
   ],
   // The out-facers are 15° off radial, so that each one's free foot clears the partner's helmet in the inter.
   second: {
