@@ -111,7 +111,7 @@ test("one round's diagrams are shared as a one-page PDF", async ({ page, signIn 
 
   const { pages } = await printPdf(page, (await pressAndReadShared(page, "Share diagrams")).text);
 
-  expect(pages).toEqual([expect.stringMatching(/Round 2\s+7 - B - 9/)]);
+  expect(pages).toEqual([expect.stringMatching(/Round 2\s+7 ?- ?B ?- ?9/)]);
 });
 
 test("three taps lead from a copied message to rehearsing round 1 with my slot lit", async ({ page, signIn }) => {

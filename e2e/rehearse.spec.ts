@@ -75,11 +75,11 @@ test("after a slot-switching block I fly the other slot until the block comes ro
   roundPage: page,
 }) => {
   await stepToPoint(page, 4);
-  await expect(page.getByText("You fly Outside Center")).toBeVisible();
+  await expect(page.getByText("In Outside Center's slot")).toBeVisible();
   await expect(page.getByRole("note")).toContainText(/Next: H · Bow.*You take Outside Center's left arm/);
 
   await stepToPoint(page, 8);
-  await expect(page.getByText("You fly Outside Center")).toHaveCount(0);
+  await expect(page.getByText("In Outside Center's slot")).toHaveCount(0);
 });
 
 test("my target score and the round survive a cold start offline", async ({ roundPage: page, setNetwork }) => {

@@ -31,7 +31,7 @@ function ViewToggle({ label, icon, isOn, isDisabled = false, onChange }: ViewTog
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      className={`h-14 w-16 items-center justify-center gap-0.5 rounded-control ${isOn ? "bg-accent-soft" : "bg-transparent"}`}
+      className={`h-[52px] w-16 items-center justify-center gap-0.5 rounded-control ${isOn ? "bg-accent-soft" : "bg-transparent"}`}
     >
       <Icon icon={icon} size={22} color={color} />
       <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.1}>
@@ -51,7 +51,7 @@ interface PlaybackControlsProps {
 export function PlaybackControls({ playback, view, hasSlot, onChangeView }: PlaybackControlsProps): ReactElement {
   const { isPlaying, play, pause, stepBack, stepForward } = playback;
   return (
-    <View className="flex-row items-center justify-between">
+    <View className="-mx-1 flex-row items-center justify-between">
       <ViewToggle
         label="My view"
         icon={LocateFixed}
@@ -63,7 +63,7 @@ export function PlaybackControls({ playback, view, hasSlot, onChangeView }: Play
       <IconButton
         icon={isPlaying ? Pause : Play}
         variant="primary"
-        size={56}
+        size={52}
         accessibilityLabel={isPlaying ? "Pause" : "Play"}
         onPress={isPlaying ? pause : play}
       />

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useKeepAwake } from "expo-keep-awake";
 import { useMemo, type ReactElement } from "react";
-import { ScrollView } from "react-native";
+import { View } from "react-native";
 import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import type { FormationModel } from "../../../core/formations/types";
 import { useDiagramOptions } from "../../formations/hooks/useDiagramOptions";
@@ -11,7 +11,6 @@ import type { RehearsalRound } from "../core/parseRehearsalParameters";
 import { useDivePlan } from "../hooks/useDivePlan";
 import { useRehearsalSettings } from "../hooks/useRehearsalSettings";
 import { RehearsalPlayer, type PlayerControls } from "./RehearsalPlayer";
-import { RoundActions } from "./RoundActions";
 
 interface RehearsalProps extends PlayerControls {
   round: RehearsalRound;
@@ -26,11 +25,13 @@ function KeepAwake(): null {
 
 function RehearsalSkeleton(): ReactElement {
   return (
-    <Skeleton>
-      <SkeletonBlock className="h-80" />
-      <SkeletonBlock className="h-24" />
-      <SkeletonBlock className="h-14" />
-    </Skeleton>
+    <View className="px-4 pt-3">
+      <Skeleton>
+        <SkeletonBlock className="h-64" />
+        <SkeletonBlock className="h-24" />
+        <SkeletonBlock className="h-14" />
+      </Skeleton>
+    </View>
   );
 }
 
@@ -48,20 +49,17 @@ export function Rehearsal({ round, formations, ...controls }: RehearsalProps): R
   );
 
   return (
-    <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingVertical: 12 }}>
+    <>
       {isFocused && <KeepAwake />}
       {timeline && !isLoading ? (
-        <>
-          <RehearsalPlayer
-            {...controls}
-            dive={{ timeline, discipline, codes, flyer: highlightedSlot }}
-            hasHapticBeat={settings.hasHapticBeat}
-          />
-          <RoundActions round={round} />
-        </>
+        <RehearsalPlayer
+          {...controls}
+          dive={{ timeline, discipline, codes, flyer: highlightedSlot }}
+          hasHapticBeat={settings.hasHapticBeat}
+        />
       ) : (
         <RehearsalSkeleton />
       )}
-    </ScrollView>
+    </>
   );
 }

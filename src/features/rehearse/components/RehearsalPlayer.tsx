@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
 import { getElement } from "../../../core/formations/getElement";
 import { getStepIndex } from "../../../core/formations/motion/getTimelineFrame";
@@ -22,6 +22,8 @@ export interface PlayerControls {
   view: RehearsalView;
   onChangeView: (view: RehearsalView) => void;
   onOpenSettings: () => void;
+  /** Shown under the playback controls. */
+  footer: ReactNode;
 }
 
 interface RehearsalPlayerProps extends PlayerControls {
@@ -36,6 +38,7 @@ export function RehearsalPlayer({
   hasHapticBeat,
   onChangeView,
   onOpenSettings,
+  footer,
 }: RehearsalPlayerProps): ReactElement {
   const { timeline, discipline, flyer } = dive;
   const playback = useRehearsalPlayback(timeline);
@@ -53,28 +56,31 @@ export function RehearsalPlayer({
   useHapticBeat(score, hasHapticBeat && playback.isPlaying);
 
   return (
-    <View className="grow gap-2">
-      <ThemeScope scheme="light" className="min-h-[272px] grow overflow-hidden rounded-card bg-plate">
-        <StageHeader dive={dive} step={step} score={score} onPressScore={onOpenSettings} />
-        {isCodesOnly ? (
-          <CodeDisplay dive={dive} step={step} />
-        ) : (
-          <>
-            <Stage timeline={timeline} timeMs={timeMs} discipline={discipline} flyer={flyer} isMyView={isMyView} />
-            <StageCaptions dive={dive} step={step} />
-          </>
-        )}
-      </ThemeScope>
-      {!isCodesOnly &&
-        (flyer === undefined ? (
-          <SlotPrompt discipline={discipline} />
-        ) : (
-          <CueCard dive={dive} flyer={flyer} score={score} />
-        ))}
-      <View>
+    <>
+      <ScrollView contentContainerStyle={{ flexGrow: 1, gap: 8, paddingHorizontal: 16, paddingTop: 12 }}>
+        <ThemeScope scheme="light" className="min-h-[200px] grow overflow-hidden rounded-card bg-plate">
+          <StageHeader dive={dive} step={step} score={score} onPressScore={onOpenSettings} />
+          {isCodesOnly ? (
+            <CodeDisplay dive={dive} step={step} />
+          ) : (
+            <>
+              <Stage timeline={timeline} timeMs={timeMs} discipline={discipline} flyer={flyer} isMyView={isMyView} />
+              <StageCaptions dive={dive} step={step} />
+            </>
+          )}
+        </ThemeScope>
+        {!isCodesOnly &&
+          (flyer === undefined ? (
+            <SlotPrompt discipline={discipline} />
+          ) : (
+            <CueCard dive={dive} flyer={flyer} score={score} />
+          ))}
+      </ScrollView>
+      <View className="px-4 pb-2">
         <RoundScrubber playback={playback} score={score} targetScore={targetScore} />
         <PlaybackControls playback={playback} view={view} hasSlot={flyer !== undefined} onChangeView={onChangeView} />
+        {footer && <View className="pb-1 pt-3">{footer}</View>}
       </View>
-    </View>
+    </>
   );
 }

@@ -4,6 +4,7 @@ import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
+import { IconButton } from "../../../components/IconButton";
 import { selectRound, type DrawRound } from "../../draw/core/drawHistory";
 import { getRoundLabel } from "../../draw/core/rounds";
 import { createRoundParameters } from "../../draw/drawRoutes";
@@ -17,7 +18,13 @@ function useNextRound({ source }: RehearsalRound): DrawRound | undefined {
   return { draw, roundIndex: source.roundIndex + 1 };
 }
 
-export function RoundActions({ round }: { round: RehearsalRound }): ReactElement {
+export function RoundActions({
+  round,
+  isCompact = false,
+}: {
+  round: RehearsalRound;
+  isCompact?: boolean;
+}): ReactElement {
   const { discipline, codes, title } = round;
   const nextRound = useNextRound(round);
   const { updateDraws } = useUpdateDraws();
@@ -25,25 +32,28 @@ export function RoundActions({ round }: { round: RehearsalRound }): ReactElement
     updateDraws((history) => selectRound(history, drawRound));
     router.setParams(createRoundParameters(drawRound));
   };
+  const openTimer = (): void =>
+    router.push({ pathname: "/timer", params: { discipline, codes: codes.join("-"), title } });
+
+  const actions = [{ label: "Time it", accessibilityLabel: "Time it", icon: Timer, onPress: openTimer }];
+  if (nextRound) {
+    const label = getRoundLabel(nextRound.draw, nextRound.roundIndex);
+    actions.push({
+      label,
+      accessibilityLabel: `Next: ${label}`,
+      icon: ArrowRight,
+      onPress: () => openRound(nextRound),
+    });
+  }
 
   return (
-    <View className="flex-row gap-2">
-      <Button
-        label="Time it"
-        icon={Timer}
-        variant="secondary"
-        className="flex-1"
-        onPress={() => router.push({ pathname: "/timer", params: { discipline, codes: codes.join("-"), title } })}
-      />
-      {nextRound && (
-        <Button
-          label={getRoundLabel(nextRound.draw, nextRound.roundIndex)}
-          accessibilityLabel={`Next: ${getRoundLabel(nextRound.draw, nextRound.roundIndex)}`}
-          icon={ArrowRight}
-          variant="secondary"
-          className="flex-1"
-          onPress={() => openRound(nextRound)}
-        />
+    <View className={isCompact ? "flex-row" : "flex-row gap-2"}>
+      {actions.map(({ label, ...action }) =>
+        isCompact ? (
+          <IconButton key={label} {...action} />
+        ) : (
+          <Button key={label} {...action} label={label} variant="secondary" className="flex-1" />
+        ),
       )}
     </View>
   );

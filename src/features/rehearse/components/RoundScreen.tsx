@@ -1,5 +1,6 @@
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useMemo, useState, type ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { EmptyState } from "../../../components/EmptyState";
 import { goBack } from "../../../components/goBack";
 import { IconButton } from "../../../components/IconButton";
@@ -10,7 +11,11 @@ import { findFormations } from "../../draw/core/rounds";
 import type { RehearsalRound } from "../core/parseRehearsalParameters";
 import type { RehearsalView } from "../core/RehearsalDive";
 import { Rehearsal } from "./Rehearsal";
+import { RoundActions } from "./RoundActions";
 import { SettingsSheet } from "./SettingsSheet";
+
+/** Below this height the round's actions move to the header, to leave room for the stage. */
+const MIN_FULL_LAYOUT_HEIGHT = 700;
 
 export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement {
   const { discipline, codes, title } = round;
@@ -19,6 +24,7 @@ export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement 
   const formations = useMemo(() => findFormations(sequence.split("-"), pool), [sequence, pool]);
   const [view, setView] = useState<RehearsalView>("team");
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const openSettings = (): void => setIsSettingsOpen(true);
 
   const missingCode = codes.find((code) => !formations.some((formation) => formation.code === code));
@@ -43,12 +49,10 @@ export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement 
       title={title}
       isScrollable={false}
       actions={
-        <IconButton
-          icon={SlidersHorizontal}
-          accessibilityLabel="Rehearsal settings"
-          className="-mr-2"
-          onPress={openSettings}
-        />
+        <View className="-mr-3 flex-row">
+          {isCompact && <RoundActions round={round} isCompact />}
+          <IconButton icon={SlidersHorizontal} accessibilityLabel="Rehearsal settings" onPress={openSettings} />
+        </View>
       }
     >
       <Rehearsal
@@ -58,6 +62,7 @@ export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement 
         view={view}
         onChangeView={setView}
         onOpenSettings={openSettings}
+        footer={!isCompact && <RoundActions round={round} />}
       />
       <SettingsSheet discipline={discipline} isOpen={isSettingsOpen} onClose={() => setIsSettingsOpen(false)} />
     </Screen>

@@ -17,7 +17,7 @@ export function StageCaptions({ dive, step }: { dive: RehearsalDive; step: Timel
         {getElement(timeline.motions, step.motionIndex).to.name}
       </Text>
       {hasSwitched && (
-        <Badge tone="warning" label={`You fly ${getSlot(discipline, step.flyerBySlot.indexOf(flyer)).name}`} />
+        <Badge tone="warning" label={`In ${getSlot(discipline, step.flyerBySlot.indexOf(flyer)).name}'s slot`} />
       )}
     </View>
   );
