@@ -26,6 +26,11 @@ test("a last day before the first is refused beside that field", async () => {
   expect(readFieldError(text, "endDate")).toBe("Choose a day on or after the first day.");
 });
 
+test("a missing first day does not mark the empty last day", async () => {
+  const { text } = await createConsoleClient().submitForm(PATH, { ...EVENT, startDate: "" });
+  expect([readFieldError(text, "startDate"), readFieldError(text, "endDate")]).toEqual(["Choose the first day.", undefined]);
+});
+
 test("a deleted event leaves the calendar", async () => {
   const { submitForm, getAsAthlete } = createConsoleClient();
   await submitForm(PATH, EVENT).expect(303);

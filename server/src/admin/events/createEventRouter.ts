@@ -37,7 +37,11 @@ export function createEventRouter(context: ServerContext): Router {
     const isNew = !findEvent(context, eventId);
     if (isNew) assertNewId(eventId);
     const form = parseForm(eventInputSchema, { ...body, endDate: body?.endDate || body?.startDate }, DATE_MESSAGES);
-    if (!form.data) return renderForm(response, "eventForm", { ...form, eventId, isNew });
+    if (!form.data) {
+      // An empty last day only repeats the first day, so it has no error of its own.
+      const errors = { ...form.errors, ...(!body?.endDate && { endDate: undefined }) };
+      return renderForm(response, "eventForm", { values: body ?? {}, errors, eventId, isNew });
+    }
 
     if (isNew) createEvent(context, form.data, eventId);
     else updateEvent(context, eventId, form.data);

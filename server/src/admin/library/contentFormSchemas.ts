@@ -40,13 +40,13 @@ function createArticleFormSchema(context: ServerContext): z.ZodType<FormContent>
 
 function createGalleryFormSchema(pictureKeySchema: z.ZodType<string>): z.ZodType<FormContent> {
   const pictures = z
-    .array(z.object({ mediaKey: pictureKeySchema, caption: z.string().trim().pipe(pictureSchema.shape.caption) }))
+    .array(z.object({ mediaKey: pictureKeySchema, caption: pictureSchema.shape.caption }))
     .min(1, "Add at least one picture.")
     .max(MAX_ROW_COUNTS.pictures, `Use at most ${MAX_ROW_COUNTS.pictures} pictures.`);
   return z.object({ pictures }).transform((form) => ({ gallery: form.pictures }));
 }
 
-const exitNameSchema = z.string().trim().pipe(exitChartSchema.shape.nextExits.element);
+const exitNameSchema = exitChartSchema.shape.nextExits.element;
 
 const chartFormSchema = z
   .object({
@@ -59,7 +59,7 @@ const chartFormSchema = z
     chart: {
       nextExits,
       enteringExits: chartRows.map(({ name }) => name),
-      cells: chartRows.map(({ cells }) => nextExits.map((_, columnIndex) => cells[columnIndex]?.trim() ?? "")),
+      cells: chartRows.map(({ cells }) => nextExits.map((_, columnIndex) => cells[columnIndex] ?? "")),
     },
   }));
 

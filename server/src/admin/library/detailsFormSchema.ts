@@ -27,7 +27,7 @@ const tagsSchema = createListSchema(/,/).refine(
 export const detailsFormSchema = itemValuesSchema
   .pick({ type: true, discipline: true, section: true, level: true, access: true })
   .extend({
-    title: z.string().trim().pipe(contentItemSchema.shape.title),
+    title: contentItemSchema.shape.title,
     formationCodes: formationCodesSchema,
     tags: tagsSchema,
   })

@@ -3,12 +3,13 @@ import type { ContinuityPlan } from "../../features/catalogue/bodySchemas";
 import type { ItemRecord } from "../../features/catalogue/itemRecord";
 import { contentItemSchema } from "../../features/catalogue/schemas";
 import { disciplineSchema, type Discipline } from "../../features/formations/schemas";
+import { createTextSchema } from "../../http/createTextSchema";
 import { SLOT_LETTERS_BY_DISCIPLINE } from "./slots";
 
 /** The most rows that each list of the form may have when it is saved. */
 export const MAX_ROW_COUNTS = { pictures: 100, steps: 12, chartRows: 40, nextExits: 40 };
 
-const textSchema = z.string().default("");
+const textSchema = createTextSchema(0, Infinity).default("");
 const slotCellsSchema = z.object({ grips: textSchema, partner: textSchema, turn: textSchema, key: textSchema });
 
 export const stepValuesSchema = z.object({
@@ -34,9 +35,9 @@ export const itemValuesSchema = z.object({
   body: textSchema,
   pictures: z.array(z.object({ mediaKey: textSchema, caption: textSchema })).default([]),
   steps: z.array(stepValuesSchema).max(MAX_ROW_COUNTS.steps).default([]),
-  nextExits: z.array(z.string()).max(MAX_ROW_COUNTS.nextExits).default([]),
+  nextExits: z.array(textSchema).max(MAX_ROW_COUNTS.nextExits).default([]),
   chartRows: z
-    .array(z.object({ name: textSchema, cells: z.array(z.string()).default([]) }))
+    .array(z.object({ name: textSchema, cells: z.array(textSchema).default([]) }))
     .max(MAX_ROW_COUNTS.chartRows)
     .default([]),
 });

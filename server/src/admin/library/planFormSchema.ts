@@ -7,10 +7,9 @@ const EMPTY_CELLS = { grips: "", partner: "", turn: "", key: "" };
 const PERCENT_MESSAGE = "Enter 0 to 100.";
 
 const stepFormSchema = z.object({
-  caption: z.string().trim().pipe(continuityStepSchema.shape.caption),
+  caption: continuityStepSchema.shape.caption,
   formationCode: z
     .string()
-    .trim()
     .toUpperCase()
     .refine((code) => code === "" || formationCodeSchema.safeParse(code).success, "Enter one code, such as 21."),
   technique: continuityStepSchema.shape.diagram.unwrap().shape.technique,

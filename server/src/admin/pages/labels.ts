@@ -3,7 +3,7 @@ export const LABELS = {
   discipline: { "4way": "4-way", "8way": "8-way" },
   section: { basics: "Basics", blocks: "Blocks", randoms: "Randoms", exits: "Exits", training: "Training" },
   level: { all: "All levels", beginner: "Beginner", advanced: "Advanced" },
-  access: { subscribers: "Subscribers", free: "Everyone (free)" },
+  access: { subscribers: "Subscribers", free: "Everyone" },
   itemType: {
     video: "Video",
     article: "Article",

@@ -1,7 +1,7 @@
 import type { z } from "zod";
 
 /** Messages by field path, such as `steps.0.caption`. */
-export type FieldErrors = Record<string, string>;
+export type FieldErrors = Partial<Record<string, string>>;
 
 export interface FormState {
   /** What the fields show: the stored record, or what was typed. */

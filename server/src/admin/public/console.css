@@ -407,6 +407,16 @@ main {
       outline-color: var(--danger);
     }
   }
+  select {
+    padding-right: 28px;
+    appearance: none;
+    background: var(--background) url("chevron.svg") no-repeat right 10px center / 16px;
+    text-overflow: ellipsis;
+  }
+  textarea[rows="1"] {
+    field-sizing: content;
+    resize: none;
+  }
   .code {
     font-size: 24px;
     font-variant-numeric: tabular-nums;
@@ -689,7 +699,8 @@ main {
   }
 }
 .grid {
-  width: 100%;
+  /* A table grows to its content anyway; stating a height lets each field fill its row. */
+  height: 1px;
   border-collapse: collapse;
   th,
   td {
@@ -715,22 +726,29 @@ main {
   .slot {
     margin: 6px 4px 0 0;
   }
-  .field :is(input, textarea) {
+  .field textarea {
     padding-inline: 8px;
     border-radius: 8px;
   }
-  textarea {
-    field-sizing: content;
-    resize: none;
-  }
-  th input {
+  th textarea {
     background: var(--input);
   }
-  &:not(.chart) {
-    min-width: 600px;
+  .field,
+  textarea {
+    flex: 1;
+    height: 100%;
+  }
+  &.chart .field {
+    width: 136px;
+  }
+  &.plan {
+    width: 100%;
     table-layout: fixed;
     thead th:first-child {
       width: 42px;
+    }
+    td .field {
+      min-width: 0;
     }
   }
 }
@@ -857,7 +875,44 @@ form:has([name="discipline"] [value="4way"]:checked) .eight-way-only:not(:has([a
   }
 }
 
+@media (width < 1100px) {
+  .columns > aside {
+    display: contents;
+  }
+  .question-context {
+    order: -1;
+  }
+}
+
 @media (width < 600px) {
+  .grid.plan {
+    thead {
+      display: none;
+    }
+    tr {
+      display: grid;
+      grid-template-columns: 40px 1fr 1fr;
+      padding-block: 6px;
+    }
+    th {
+      grid-row: span 2;
+      padding-top: 20px;
+    }
+    td {
+      display: flex;
+      flex-direction: column;
+      &::before {
+        content: attr(data-label);
+        color: var(--secondary);
+        font-size: 12px;
+      }
+    }
+    .field,
+    textarea {
+      flex: 1 0 auto;
+      height: auto;
+    }
+  }
   .row:has(> .badge) {
     display: grid;
     grid-template-columns: auto 1fr;
@@ -933,7 +988,7 @@ form:has([name="discipline"] [value="4way"]:checked) .eight-way-only:not(:has([a
   .account small {
     display: block;
   }
-  .grid .field :is(input, textarea) {
+  .grid .field textarea {
     font-size: 14px;
   }
 }

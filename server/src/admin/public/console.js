@@ -1,6 +1,6 @@
 // Behaviour that every console page shares. Forms work without it.
 
-const SCROLL_STORAGE_KEY = "scrollY";
+const SCROLL_STORAGE_KEY = "scrollPosition";
 
 function storeTimeZone() {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
@@ -15,23 +15,35 @@ function removeNoticeParameter() {
   history.replaceState(null, "", url);
 }
 
+/** A grid button reloads the page, which should come back where it was, or at the column that the button added. */
+function saveScrollPosition(submitter) {
+  const chart = document.querySelector(".scroller:has(.chart)");
+  const chartLeft = submitter.value.startsWith("add:nextExits") ? chart.scrollWidth : chart?.scrollLeft;
+  sessionStorage.setItem(SCROLL_STORAGE_KEY, JSON.stringify({ pageTop: scrollY, chartLeft }));
+}
+
 function restoreScrollPosition() {
-  const scrollY = sessionStorage.getItem(SCROLL_STORAGE_KEY);
+  const position = JSON.parse(sessionStorage.getItem(SCROLL_STORAGE_KEY));
+  if (!position) return;
   sessionStorage.removeItem(SCROLL_STORAGE_KEY);
-  if (scrollY !== null) scrollTo(0, Number(scrollY));
+  scrollTo({ top: position.pageTop });
+  document.querySelector(".scroller:has(.chart)")?.scrollTo({ left: position.chartLeft });
 }
 
 function confirmSubmission(form, submitter) {
   const dialog = document.querySelector("#confirmation");
-  dialog.querySelector("h2").textContent = form.dataset.question;
-  dialog.querySelector("p").textContent = form.dataset.consequence;
+  const { question, consequence } = form.dataset;
+  dialog.querySelector("h2").textContent = question;
+  dialog.querySelector("p").textContent = consequence;
   dialog.querySelector("[value=confirm]").textContent = submitter.ariaLabel ?? submitter.textContent;
   dialog.returnValue = "";
   dialog.onclose = () => {
     if (dialog.returnValue !== "confirm") return;
     // The job list may have been refreshed, and the form removed from the page, while the dialog was open.
     if (!form.isConnected) document.body.append(Object.assign(form, { hidden: true }));
-    form.submit();
+    delete form.dataset.question;
+    form.requestSubmit(submitter);
+    form.dataset.question = question;
   };
   dialog.showModal();
 }
@@ -49,7 +61,7 @@ function guardChanges(form) {
 
 document.addEventListener("submit", (event) => {
   const { target: form, submitter } = event;
-  if (submitter?.hasAttribute("data-keep-scroll")) sessionStorage.setItem(SCROLL_STORAGE_KEY, String(scrollY));
+  if (submitter?.hasAttribute("data-keep-scroll")) saveScrollPosition(submitter);
   if (!form.dataset.question) return;
   event.preventDefault();
   confirmSubmission(form, submitter);

@@ -1,3 +1,6 @@
+/** A weak link can stall without closing. A request that makes no progress for this long counts as lost. */
+const STALL_TIMEOUT_MS = 60_000;
+
 const MESSAGE_BY_STATUS = {
   0: "the connection was lost",
   401: "you have been signed out; sign in and try again",
@@ -19,18 +22,26 @@ export function sendRequest(method, url, body, { signal, onProgress } = {}) {
     signal?.throwIfAborted();
     const request = new XMLHttpRequest();
     const abortRequest = () => request.abort();
+    let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
     const isBlob = body instanceof Blob;
     request.open(method, url);
     request.responseType = "json";
     request.setRequestHeader("Content-Type", isBlob ? "application/octet-stream" : "application/json");
     request.setRequestHeader("X-CSRF-Token", document.querySelector("meta[name=csrf-token]").content);
     request.setRequestHeader("X-Requested-With", "XMLHttpRequest");
-    request.upload.onprogress = ({ loaded }) => onProgress?.(loaded);
+    request.upload.onprogress = ({ loaded }) => {
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+      onProgress?.(loaded);
+    };
     request.onloadend = () => {
+      clearTimeout(stallTimer);
       signal?.removeEventListener("abort", abortRequest);
       if (signal?.aborted) reject(signal.reason);
-      else if (request.status === 200) resolve(request.response);
-      else reject(new RequestError(request.status, request.response?.message));
+      else if (request.status !== 200) reject(new RequestError(request.status, request.response?.message));
+      // A reply that was cut short, or a Wi-Fi login page, has status 200 but no JSON.
+      else if (request.response === null) reject(new RequestError(0));
+      else resolve(request.response);
     };
     signal?.addEventListener("abort", abortRequest);
     request.send(isBlob ? body : JSON.stringify(body));

@@ -79,6 +79,18 @@ fileInput.addEventListener("change", () => {
   fileInput.value = "";
 });
 
+// Publishing, retrying or dismissing a job would reload the page, and so drop the files that it has yet to send.
+document.addEventListener("submit", async (event) => {
+  const { target: form, submitter } = event;
+  const isJobForm = form.getAttribute("action")?.startsWith("/admin/uploads/");
+  if (event.defaultPrevented || !isJobForm || transferList.children.length === 0) return;
+  event.preventDefault();
+  const body = new URLSearchParams(new FormData(form, submitter));
+  // After a failure the job stays in the list, with its button.
+  await fetch(form.action, { method: "POST", body }).catch(() => undefined);
+  await refreshJobList();
+});
+
 addEventListener("beforeunload", (event) => {
   if (transferList.querySelector("[data-pending]")) event.preventDefault();
 });
