@@ -28,7 +28,10 @@ test("a last day before the first is refused beside that field", async () => {
 
 test("a missing first day does not mark the empty last day", async () => {
   const { text } = await createConsoleClient().submitForm(PATH, { ...EVENT, startDate: "" });
-  expect([readFieldError(text, "startDate"), readFieldError(text, "endDate")]).toEqual(["Choose the first day.", undefined]);
+  expect([readFieldError(text, "startDate"), readFieldError(text, "endDate")]).toEqual([
+    "Choose the first day.",
+    undefined,
+  ]);
 });
 
 test("a deleted event leaves the calendar", async () => {
