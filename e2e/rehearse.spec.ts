@@ -76,7 +76,7 @@ test("after a slot-switching block I fly the other slot until the block comes ro
 }) => {
   await stepToPoint(page, 4);
   await expect(page.getByText("In Outside Center's slot")).toBeVisible();
-  await expect(page.getByRole("note")).toContainText(/Next: H · Bow.*You take Outside Center's left arm/);
+  await expect(page.getByRole("note")).toContainText(/Next: H · Bow.*Tail takes your/);
 
   await stepToPoint(page, 8);
   await expect(page.getByText("In Outside Center's slot")).toHaveCount(0);
