@@ -44,6 +44,19 @@ test("a 401 after the refresh signs the user out", async () => {
   expect(scope.sessionManager.store.getState().status).toBe("signed_out");
 });
 
+test("a new access token that expires while the app is suspended does not sign the user out", async () => {
+  const { phone, scope } = await signInWithStaleToken();
+  phone.api.setHandler("GET /me", () => createErrorResponse(401, "unauthorized"));
+  phone.api.setHandler("POST /auth/refresh", () => {
+    phone.advanceClock(60 * 60_000);
+    return createTestSession("user-1", "2027-03-01T12:15:00Z");
+  });
+
+  await expect(scope.api.GET("/me")).rejects.toMatchObject({ code: "unreachable" });
+
+  expect(scope.sessionManager.store.getState().status).toBe("signed_in");
+});
+
 test("a 403 causes no refresh", async () => {
   const { phone, scope, listPaths } = await signInWithStaleToken();
   phone.api.setHandler("GET /me", () => createErrorResponse(403, "subscription_required"));

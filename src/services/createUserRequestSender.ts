@@ -29,12 +29,16 @@ export function createUserRequestSender(
     return session.accessToken;
   }
 
+  function hasExpired(accessToken: string): boolean {
+    return getExpiryTimeMs(accessToken) <= getCurrentTime().getTime();
+  }
+
   function sendWithToken(request: ApiRequest, accessToken: string): Promise<string> {
     return sendPublicRequest({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
   }
 
   return async (request) => {
-    if (getExpiryTimeMs(getAccessToken()) <= getCurrentTime().getTime()) await sessionManager.refresh();
+    if (hasExpired(getAccessToken())) await sessionManager.refresh();
 
     const firstToken = getAccessToken();
     try {
@@ -48,7 +52,12 @@ export function createUserRequestSender(
     try {
       return await sendWithToken(request, secondToken);
     } catch (error) {
-      if (hasErrorCode(error, "unauthorized") && getAccessToken() === secondToken) await sessionManager.signOut();
+      if (!hasErrorCode(error, "unauthorized")) throw error;
+      // The system can suspend the app for longer than a token lasts. That is a timeout, not a refusal of the user.
+      if (hasExpired(secondToken)) {
+        throw new ApiError("unreachable", "The access token expired before the request arrived", { cause: error });
+      }
+      if (getAccessToken() === secondToken) await sessionManager.signOut();
       throw error;
     }
   };
