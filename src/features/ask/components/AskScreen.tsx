@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import SquarePen from "lucide-react-native/icons/square-pen";
 import type { ReactElement } from "react";
@@ -7,6 +6,7 @@ import type { CachedQuery } from "../../../api/useCachedQuery";
 import { EmptyState } from "../../../components/EmptyState";
 import { ErrorState } from "../../../components/ErrorState";
 import { IconButton } from "../../../components/IconButton";
+import { List } from "../../../components/List";
 import { TextRowsSkeleton } from "../../../components/QueryContent";
 import { Screen } from "../../../components/Screen";
 import { usePullToRefresh } from "../../../components/usePullToRefresh";
@@ -63,15 +63,13 @@ export function AskScreen(): ReactElement {
         <IconButton icon={SquarePen} variant="primary" accessibilityLabel="New question" onPress={openNewQuestion} />
       }
     >
-      <FlashList
+      <List
         data={listThreads(query.data ?? [], outbox, readMarkers)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ThreadRow thread={item} currentTime={outbox.currentTime} />}
         ListHeaderComponent={<ListNotices query={query} />}
         ListEmptyComponent={<EmptyList query={query} />}
         refreshControl={refreshControl}
-        // FlashList would otherwise keep a new top row out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16 }}
       />
     </Screen>

@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
+import { List } from "../../../components/List";
 import type { Download } from "../core/Download";
 import { listDownloadRows, type DownloadListRow } from "../core/listDownloadRows";
 import { DeleteDownloadsDialog } from "./DeleteDownloadsDialog";
@@ -17,7 +17,7 @@ export function DownloadList({ downloads }: { downloads: readonly Download[] }):
   const [downloadsToDelete, setDownloadsToDelete] = useState<Download[]>([]);
   return (
     <>
-      <FlashList
+      <List
         data={rows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
@@ -34,8 +34,6 @@ export function DownloadList({ downloads }: { downloads: readonly Download[] }):
             <DownloadNotices downloads={downloads} />
           </View>
         }
-        // FlashList would otherwise follow a finished download to its new group.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: 16 }}
       />
       <DeleteDownloadsDialog downloads={downloadsToDelete} onClose={() => setDownloadsToDelete([])} />

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 import type { ContentItem, Discipline } from "../../../api/types";
 import { Card } from "../../../components/Card";
 import { EmptyState } from "../../../components/EmptyState";
 import { ErrorState } from "../../../components/ErrorState";
+import { List } from "../../../components/List";
 import { Screen } from "../../../components/Screen";
 import { SkeletonList } from "../../../components/Skeleton";
 import { SwitchRow } from "../../../components/SwitchRow";
@@ -53,7 +53,7 @@ export function VideosScreen({ discipline, codes, title }: VideosScreenProps): R
       isScrollable={false}
       footer={listedVideos.length > 0 && <DownloadAllButton title={title} items={listedVideos} />}
     >
-      <FlashList
+      <List
         data={listedVideos}
         renderItem={renderRow}
         keyExtractor={({ id }) => id}
@@ -70,7 +70,6 @@ export function VideosScreen({ discipline, codes, title }: VideosScreenProps): R
           )
         }
         ListEmptyComponent={renderEmptyState()}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: 16 }}
       />
     </Screen>

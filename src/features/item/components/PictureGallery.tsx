@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import type { Schemas } from "../../../api/types";
+import { List } from "../../../components/List";
 import { createPicturePage } from "../../media/components/createPicturePage";
 import { MediaImage } from "../../media/components/MediaImage";
 import { PictureViewer } from "../../media/components/PictureViewer";
@@ -16,7 +16,7 @@ export function PictureGallery({ pictures, header }: PictureGalleryProps): React
   const [openIndex, setOpenIndex] = useState<number>();
   return (
     <>
-      <FlashList
+      <List
         data={pictures}
         ListHeaderComponent={header}
         contentContainerStyle={{ padding: 16, paddingBottom: 24 }}

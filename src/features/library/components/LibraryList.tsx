@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useMemo, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 import type { ContentItem } from "../../../api/types";
+import { List } from "../../../components/List";
 import { Text } from "../../../components/Text";
 import { usePullToRefresh } from "../../../components/usePullToRefresh";
 import { formatCount } from "../../../core/formatCount";
@@ -52,7 +53,7 @@ export function LibraryList({
   }, [scrollResetKey]);
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={rows}
       renderItem={renderRow}
@@ -61,8 +62,6 @@ export function LibraryList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       refreshControl={refreshControl}
-      // FlashList would otherwise follow the top row to its position among the new results.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { DisciplineToggle } from "../../../components/DisciplineToggle";
 import { Screen } from "../../../components/Screen";
@@ -20,12 +20,10 @@ export function LibraryScreen(link: LibraryLink): ReactElement {
   const [{ discipline }, savePreferences] = usePreferences();
   const { hasData } = useCatalogue();
   const { filters, onChange, onClear } = useLibraryFilters(link);
-  // Typing stays responsive while the new rows render.
-  const listFilters = useDeferredValue(filters);
-  const { items, isSectionEmpty } = useLibraryItems(discipline, listFilters);
-  const isFiltered = hasActiveFilters(listFilters);
-  const isWholeLibrary = !isFiltered && listFilters.section === null;
-  const hasToolCards = hasData && (isWholeLibrary || (!isFiltered && listFilters.section === "basics"));
+  const { items, isSectionEmpty } = useLibraryItems(discipline, filters);
+  const isFiltered = hasActiveFilters(filters);
+  const isWholeLibrary = !isFiltered && filters.section === null;
+  const hasToolCards = hasData && (isWholeLibrary || (!isFiltered && filters.section === "basics"));
 
   return (
     <Screen
@@ -45,7 +43,7 @@ export function LibraryScreen(link: LibraryLink): ReactElement {
       <LibraryList
         items={items}
         hasSectionHeadings={isWholeLibrary}
-        scrollResetKey={JSON.stringify([discipline, listFilters])}
+        scrollResetKey={JSON.stringify([discipline, filters])}
         header={
           <View className="gap-1.5 pt-2">
             {hasData && (isFiltered || !isSectionEmpty) && (
@@ -62,7 +60,7 @@ export function LibraryScreen(link: LibraryLink): ReactElement {
           <LibraryEmptyState
             discipline={discipline}
             isSectionEmpty={isSectionEmpty}
-            filters={listFilters}
+            filters={filters}
             onChange={onChange}
             onClear={onClear}
           />
