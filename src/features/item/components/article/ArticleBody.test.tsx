@@ -33,6 +33,19 @@ test("shows raw HTML as text", async () => {
   expect(screen.getByText("<script>alert(1)</script>")).toBeOnTheScreen();
 });
 
+test.each(["Stop &amp; grip", "**Stop &amp; grip**", "## Stop &#38; grip", "[Stop &amp; grip](https://example.com)"])(
+  "decodes the entity in %s",
+  async (body) => {
+    await renderArticle(body);
+    expect(screen.getByText("Stop & grip")).toBeOnTheScreen();
+  },
+);
+
+test("leaves an entity in a code block as typed", async () => {
+  await renderArticle("```\nStop &amp; grip\n```");
+  expect(screen.getByText("Stop &amp; grip")).toBeOnTheScreen();
+});
+
 test("opens a web link", async () => {
   await renderArticle("[Rules](https://example.com/rules)");
   fireEvent.press(screen.getByRole("link", { name: "Rules" }));

@@ -1,3 +1,4 @@
+import { decode } from "html-entities";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Renderer } from "react-native-marked";
@@ -5,6 +6,11 @@ import { ArticleImage } from "./ArticleImage";
 import { ArticleLink } from "./ArticleLink";
 import { ArticleTable } from "./ArticleTable";
 import { ArticleText, type TextFormat } from "./ArticleText";
+
+/** The parser leaves entities such as `&amp;` in its text. `strict` decodes only those that end in a semicolon. */
+function decodeEntities(children: ReactNode): ReactNode {
+  return typeof children === "string" ? decode(children, { scope: "strict" }) : children;
+}
 
 /** Draws Markdown with the design system's components. The library defines the method names. */
 export class ArticleRenderer extends Renderer {
@@ -24,13 +30,14 @@ export class ArticleRenderer extends Renderer {
     );
   }
 
-  override text = (children: ReactNode): ReactNode => this.renderSpan(children);
+  override text = (children: ReactNode): ReactNode => this.renderSpan(decodeEntities(children));
   override escape = (text: string): ReactNode => text;
   override br = (): ReactNode => "\n";
   override html = (text: ReactNode): ReactNode => this.renderSpan(typeof text === "string" ? text.trimEnd() : text);
-  override strong = (children: ReactNode): ReactNode => this.renderSpan(children, { isBold: true });
-  override em = (children: ReactNode): ReactNode => this.renderSpan(children, { isItalic: true });
-  override del = (children: ReactNode): ReactNode => this.renderSpan(children, { isStruckThrough: true });
+  override strong = (children: ReactNode): ReactNode => this.renderSpan(decodeEntities(children), { isBold: true });
+  override em = (children: ReactNode): ReactNode => this.renderSpan(decodeEntities(children), { isItalic: true });
+  override del = (children: ReactNode): ReactNode =>
+    this.renderSpan(decodeEntities(children), { isStruckThrough: true });
   override codespan = (text: string): ReactNode => this.renderSpan(text, { color: "secondary", isBold: true });
 
   override paragraph = (children: ReactNode[]): ReactNode => this.renderBlock(children, "gap-4");
@@ -47,7 +54,7 @@ export class ArticleRenderer extends Renderer {
       format={{ variant: depth <= 2 ? "heading" : "subheading" }}
       className="-mb-2 mt-2"
     >
-      {children}
+      {decodeEntities(children)}
     </ArticleText>
   );
 
@@ -66,7 +73,7 @@ export class ArticleRenderer extends Renderer {
 
   override link = (children: ReactNode, href: string): ReactNode => (
     <ArticleLink key={this.getKey()} href={href}>
-      {children}
+      {decodeEntities(children)}
     </ArticleLink>
   );
 
