@@ -22,7 +22,8 @@ export function Screen({ isScrollable = true, onRefresh, footer, children, ...he
 
   return (
     <View className="flex-1 bg-background">
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {/* The keyboard covers the home bar, so the footer's inset slides behind it. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={footer ? -bottomInset : 0} style={{ flex: 1 }}>
         <ScreenHeader {...header} />
         <OfflineBanner />
         {isScrollable ? (

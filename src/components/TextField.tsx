@@ -23,6 +23,7 @@ export function TextField({ label, error, hint, className = "", onBlur, ...props
       <TextInput
         accessibilityLabel={label}
         placeholderTextColor={colors.secondary}
+        maxFontSizeMultiplier={2}
         keyboardAppearance={scheme}
         textAlignVertical={props.multiline ? "top" : "center"}
         onFocus={() => setIsFocused(true)}

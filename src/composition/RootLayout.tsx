@@ -9,9 +9,9 @@ import { useStore } from "zustand";
 import { EmptyState } from "../components/EmptyState";
 import { ToastProvider } from "../components/Toast";
 import { useNativeColorScheme } from "../features/account/hooks/useNativeColorScheme";
-import { COLORS_BY_SCHEME } from "../theme/colors";
 import { FONT_ASSETS } from "../theme/fonts";
 import { ThemeScope } from "../theme/ThemeScope";
+import { NavigationTheme } from "./NavigationTheme";
 import { useServices } from "./ServicesContext";
 
 export function RootLayout(): ReactElement | null {
@@ -29,11 +29,10 @@ export function RootLayout(): ReactElement | null {
   if (!isReady) return null;
 
   const scheme = theme.value === "system" ? systemScheme : theme.value;
-  const contentStyle = { backgroundColor: COLORS_BY_SCHEME[scheme].background };
   return (
-    <GestureHandlerRootView style={[{ flex: 1 }, contentStyle]}>
+    <GestureHandlerRootView style={{ flex: 1 }}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <ThemeScope scheme={scheme}>
+      <ThemeScope scheme={scheme} className="flex-1 bg-background">
         <ToastProvider>
           {sessionStatus === "unreadable" ? (
             <EmptyState
@@ -42,14 +41,16 @@ export function RootLayout(): ReactElement | null {
               action={{ label: "Retry", onPress: () => void sessionManager.restore() }}
             />
           ) : (
-            <Stack screenOptions={{ headerShown: false, contentStyle, animation: "fade" }}>
-              <Stack.Protected guard={sessionStatus === "signed_in"}>
-                <Stack.Screen name="(app)" />
-              </Stack.Protected>
-              <Stack.Protected guard={sessionStatus === "signed_out"}>
-                <Stack.Screen name="welcome" />
-              </Stack.Protected>
-            </Stack>
+            <NavigationTheme>
+              <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
+                <Stack.Protected guard={sessionStatus === "signed_in"}>
+                  <Stack.Screen name="(app)" />
+                </Stack.Protected>
+                <Stack.Protected guard={sessionStatus === "signed_out"}>
+                  <Stack.Screen name="welcome" />
+                </Stack.Protected>
+              </Stack>
+            </NavigationTheme>
           )}
         </ToastProvider>
       </ThemeScope>

@@ -1,13 +1,11 @@
 import { Stack } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 import { useStore } from "zustand";
-import { useTheme } from "../theme/ThemeScope";
 import { useServices } from "./ServicesContext";
 import { startUserServices } from "./startUserServices";
 import { UserScopeProvider } from "./UserScopeContext";
 
 export function SignedInLayout(): ReactElement | null {
-  const { colors } = useTheme();
   const scope = useStore(useServices().userScopeStore);
   useEffect(() => {
     if (scope) startUserServices(scope);
@@ -16,7 +14,7 @@ export function SignedInLayout(): ReactElement | null {
 
   return (
     <UserScopeProvider scope={scope}>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      <Stack screenOptions={{ headerShown: false }} />
     </UserScopeProvider>
   );
 }

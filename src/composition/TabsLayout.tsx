@@ -35,6 +35,8 @@ export function TabsLayout(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
+        // The bar has a fixed height, which would clip an enlarged label on Android.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { fontFamily: "Inter_600SemiBold", fontWeight: "normal", fontSize: 11, lineHeight: 15 },
         tabBarBadgeStyle: {
