@@ -9,7 +9,6 @@ export type DataKey =
   | "flashCardProgress"
   | "draws"
   | `draws/${string}`
-  | "timerResults"
   | `timerResults/${string}`
   | "questionOutbox"
   | "questionDraft"

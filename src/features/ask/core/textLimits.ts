@@ -4,7 +4,7 @@ export const SUBJECT_LIMITS = { min: 3, max: 100 };
 export const BODY_LIMITS = { min: 10, max: 2000 };
 export const FOLLOW_UP_LIMITS = { min: 1, max: 2000 };
 
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return text.replace(/\r\n?/g, "\n").trim();
 }
 

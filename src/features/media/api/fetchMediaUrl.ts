@@ -7,7 +7,7 @@ export type MediaUrl = Schemas["SignedUrl"];
 /** A URL with less than this left could expire while it is being read. */
 const EXPIRY_MARGIN_MS = 10 * 60_000;
 
-export function isMediaUrlExpiring({ expiresAt }: MediaUrl, currentTime: Date): boolean {
+function isMediaUrlExpiring({ expiresAt }: MediaUrl, currentTime: Date): boolean {
   return Date.parse(expiresAt) - currentTime.getTime() < EXPIRY_MARGIN_MS;
 }
 
