@@ -56,9 +56,9 @@ test("a slot-switching block is marked", async () => {
 
 test("a screen reader's step pauses the inter a tenth further on", async () => {
   await renderFormation("3");
-  fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
   await act(() => jest.advanceTimersByTimeAsync(100));
-  expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text: "10%" });
+  expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: "10%" });
 });
 
 test("only the classes that draw the formation are listed", async () => {

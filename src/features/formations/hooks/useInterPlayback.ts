@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { useDerivedValue, useReducedMotion, type DerivedValue } from "react-native-reanimated";
+import { useDerivedValue, useReducedMotion } from "react-native-reanimated";
+import type { SeekablePlayback } from "../../../components/formations/AnimationScrubber";
 import { useLoopClock } from "../../../components/formations/useLoopClock";
 import { clamp } from "../../../core/formations/vectors";
 
@@ -7,15 +8,10 @@ const HOLD_DURATION_MS = 900;
 const INTER_DURATION_MS = 3200;
 const LOOP_DURATION_MS = INTER_DURATION_MS + 2 * HOLD_DURATION_MS;
 
-export interface InterPlayback {
-  /** From 0 to 1. */
-  progress: DerivedValue<number>;
+export interface InterPlayback extends SeekablePlayback {
   /** The progress at the latest pause, for screen readers; undefined while playing. */
   pausedProgress: number | undefined;
   play: () => void;
-  pause: () => void;
-  /** A worklet. It stops the clock, so `pause` must follow. */
-  seek: (progress: number) => void;
 }
 
 function getProgress(timeMs: number): number {

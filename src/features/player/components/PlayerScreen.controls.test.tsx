@@ -14,7 +14,7 @@ const renderPausedAt = (startSec: number) => renderPlayer(createPlayerPhone(), s
 
 /** Drags from the first frame to `frameIndex` on a bar with one point per frame. */
 async function scrubToFrame(frameIndex: number, finalState: State = State.END) {
-  fireEvent(screen.getByRole("slider"), "layout", { nativeEvent: { layout: { width: 179 + 2 * THUMB_RADIUS } } });
+  fireEvent(screen.getByRole("adjustable"), "layout", { nativeEvent: { layout: { width: 179 + 2 * THUMB_RADIUS } } });
   await advanceTime(0);
   const x = THUMB_RADIUS + frameIndex;
   act(() =>
@@ -147,9 +147,9 @@ describe("the scrub bar", () => {
 
   test("moves a twentieth of the video for a screen reader", async () => {
     await renderPausedAt(1);
-    fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+    fireEvent(screen.getByRole("adjustable"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
     await advanceTime(0);
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ now: 39, text: "0:01.30 of 0:06.00" });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ now: 39, text: "0:01.30 of 0:06.00" });
   });
 });
 

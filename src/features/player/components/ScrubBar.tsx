@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement } from "react";
-import { View, type AccessibilityActionEvent } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import { useStore } from "zustand";
+import { createSliderProps } from "../../../components/createSliderProps";
 import { formatPlaybackTime } from "../core/formatPlaybackTime";
 import type { Playback } from "../services/createPlayback";
 import { ScrubTrack, THUMB_RADIUS } from "./ScrubTrack";
 
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 const ACCESSIBILITY_STEP_COUNT = 20;
 
 function createScrubGesture(playback: Playback, barWidth: number): PanGesture {
@@ -38,24 +38,19 @@ export function ScrubBar({ playback }: { playback: Playback }): ReactElement {
     () => createScrubGesture(playback, barWidth).enabled(isEnabled),
     [playback, barWidth, isEnabled],
   );
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === "increment" ? 1 : -1;
-    playback.seekToFrame(frameIndex + direction * Math.ceil(frameCount / ACCESSIBILITY_STEP_COUNT));
-  }
+  const sliderProps = createSliderProps({
+    label: "Video position",
+    value: frameIndex,
+    maximum: Math.max(0, frameCount - 1),
+    valueText: `${formatPlaybackTime(frameIndex / frameRate)} of ${formatPlaybackTime(frameCount / frameRate)}`,
+    onStep: (direction) =>
+      playback.seekToFrame(frameIndex + direction * Math.ceil(frameCount / ACCESSIBILITY_STEP_COUNT)),
+  });
 
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
-        aria-label="Video position"
-        aria-valuemin={0}
-        aria-valuemax={Math.max(0, frameCount - 1)}
-        aria-valuenow={frameIndex}
-        aria-valuetext={`${formatPlaybackTime(frameIndex / frameRate)} of ${formatPlaybackTime(frameCount / frameRate)}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
+        {...sliderProps}
         onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
         style={{ height: 48, justifyContent: "center", paddingHorizontal: THUMB_RADIUS }}
       >
