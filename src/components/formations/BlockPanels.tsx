@@ -11,7 +11,7 @@ import { listFormationPanels } from "./listFormationPanels";
 const MAX_PANEL_HEIGHT = 220;
 const PANEL_HEIGHT_RATIO = 1.2;
 /** Keeps neighbouring diagrams from reading as one picture. */
-const PANEL_INSET = 4;
+const PANEL_INSET = 2;
 
 interface BlockPanelsProps extends Omit<DiagramOptions, "panel" | "progress"> {
   formation: FormationModel;

@@ -19,6 +19,8 @@ interface DiagramPlateProps extends DiagramSize {
 }
 
 const DEFAULT_BORDER_RADIUS = 12;
+/** In points. The margin in `bounds` scales with the diagram, and almost disappears on a small plate. */
+const PLATE_PADDING = 4;
 
 /** The light plate that every diagram is drawn on, in both themes. `children` are SVG elements in path units. */
 export function DiagramPlate({
@@ -36,9 +38,20 @@ export function DiagramPlate({
       role="img"
       aria-label={accessibilityLabel}
       aria-hidden={isDecorative}
-      style={{ width, height: size, borderRadius, backgroundColor: PLATE_COLOR, pointerEvents: "none" }}
+      style={{
+        width,
+        height: size,
+        padding: PLATE_PADDING,
+        borderRadius,
+        backgroundColor: PLATE_COLOR,
+        pointerEvents: "none",
+      }}
     >
-      <Svg width={width} height={size} viewBox={formatViewBox(bounds)}>
+      <Svg
+        width={Math.max(0, width - 2 * PLATE_PADDING)}
+        height={Math.max(0, size - 2 * PLATE_PADDING)}
+        viewBox={formatViewBox(bounds)}
+      >
         <G strokeLinecap="round" strokeLinejoin="round">
           {children}
         </G>

@@ -7,7 +7,6 @@ import { Text } from "../../../components/Text";
 
 const ANONYMOUS_CAPTIONS = { first: "Start", inter: "Inter", second: "Finish" };
 const CAPTION_HEIGHT = 26;
-const CELL_INSET = 4;
 const MIN_DIAGRAM_HEIGHT = 64;
 
 interface PanelGridProps {
@@ -33,7 +32,7 @@ export function PanelGrid({ formation, slot, width, height, isAnonymous = false 
             panel={panel}
             highlightedSlot={slot}
             accessibilityLabel={isAnonymous ? "Diagram" : undefined}
-            width={cellWidth - 2 * CELL_INSET}
+            width={cellWidth}
             size={diagramHeight}
           />
           {isBlock && (
