@@ -1,9 +1,9 @@
-import { Stack } from "expo-router";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Formation } from "../../../api/types";
 import { Button } from "../../../components/Button";
+import { DisableFullScreenBackSwipe } from "../../../components/DisableFullScreenBackSwipe";
 import { EmptyState } from "../../../components/EmptyState";
 import { goBack } from "../../../components/goBack";
 import { IconButton } from "../../../components/IconButton";
@@ -57,8 +57,7 @@ export function StudyScreen({ deck, cards }: { deck: Deck; cards: Formation[] })
   const knownCount = cardCount - queue.length;
   return (
     <Screen isScrollable={false} title={deck.title} actions={undoButton}>
-      {/* On iOS a swipe to the right anywhere on the screen would otherwise go back. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <DisableFullScreenBackSwipe />
       <View className="flex-row items-center gap-3 px-4 pt-2">
         <ProgressBar accessibilityLabel="Deck progress" progress={knownCount / cardCount} className="h-1.5 flex-1" />
         <Text variant="caption" color="secondary" isTabular>{`${knownCount + 1} of ${cardCount}`}</Text>

@@ -1,8 +1,9 @@
-import { router, Stack } from "expo-router";
+import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import type { ReactElement } from "react";
 import type { Discipline } from "../../../api/types";
+import { DisableFullScreenBackSwipe } from "../../../components/DisableFullScreenBackSwipe";
 import { IconButton } from "../../../components/IconButton";
 import { NotFoundScreen } from "../../../components/NotFoundScreen";
 import { Screen } from "../../../components/Screen";
@@ -54,8 +55,7 @@ export function FormationScreen({ discipline, code }: { discipline: Discipline; 
         </>
       }
     >
-      {/* On iOS a drag to the right on the scrubber would otherwise go back. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <DisableFullScreenBackSwipe />
       <FormationHeading formation={formation} />
       <FormationStudy formation={formation} />
       <FormationTimes discipline={discipline} code={code} />

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
+import { DisableFullScreenBackSwipe } from "../../../components/DisableFullScreenBackSwipe";
 import { ThemeScope } from "../../../theme/ThemeScope";
 import { PlayButton, StepButton } from "../../player/components/playbackButtons";
 import { VideoSurface } from "../../player/components/VideoSurface";
@@ -59,6 +60,7 @@ function SelectedFrame({ playback, exitSec, selection }: SelectedFrameProps): Re
 
   return (
     <ThemeScope scheme="dark" className="bg-black">
+      <DisableFullScreenBackSwipe />
       <View className="flex-row" style={{ height }}>
         <VideoSurface playback={playback} />
         <View className="items-center justify-evenly px-1.5">
