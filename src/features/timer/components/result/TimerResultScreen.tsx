@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { ErrorState } from "../../../../components/ErrorState";
 import { NotFoundScreen } from "../../../../components/NotFoundScreen";
 import { Screen } from "../../../../components/Screen";
@@ -8,7 +8,12 @@ import { TimerResult } from "./TimerResult";
 
 export function TimerResultScreen({ sessionId }: { sessionId: string }): ReactElement {
   const { session, isSaved, isLoading, error, reload } = useTimerSession(sessionId);
+  const [hasShownSession, setHasShownSession] = useState(false);
+  if (session && !hasShownSession) setHasShownSession(true);
+
   if (session) return <TimerResult key={session.id} session={session} isSaved={isSaved} />;
+  // The screen stays visible while it slides away after Delete or Discard.
+  if (hasShownSession) return <Screen title="Result">{null}</Screen>;
   if (isLoading) return <LoadingScreen title="Result" />;
   if (!error) return <NotFoundScreen message="This result has been deleted, or was timed on another phone." />;
   return (
