@@ -85,6 +85,9 @@ test("timer history", async ({ page, signIn }) => {
   await page.goto(`/timer/result/${clipSession.id}`);
   await expect(page.getByText("Choose clip")).toBeVisible();
   await captureScreen(page, "timer-result-clip-deleted");
+  await pressButton(page, "Delete result");
+  await captureScreen(page, "timer-result-delete");
+  await pressButton(page, "Cancel");
   await pressButton(page, "Time again");
   await expect(page.getByRole("button", { name: "Finish" })).toBeVisible();
   await expect(page.getByText("Choose clip")).toBeVisible();
@@ -116,4 +119,51 @@ test("timer on a video", async ({ page, signIn }) => {
   await pressButton(page, "Finish");
   await getPointRows(page).nth(1).click();
   await captureScreen(page, "timer-video-result");
+});
+
+test("timer loading", async ({ page, api, signIn }) => {
+  await api.addFault({ pathPrefix: "/catalogue", kind: "hang" });
+  await signIn({ path: "/timer/video?itemId=4way-block-21" });
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "timer-loading");
+});
+
+test("timer with only a locked library video's result", async ({ page, signIn }) => {
+  const { userId } = await signIn({ path: "/timer/history" });
+  const session = createTestTimerSession({ video: { kind: "library", itemId: "4way-block-21", exitSec: 0 } });
+  await storeSavedSessions(page, userId, [session]);
+  await page.reload();
+  await page.getByRole("radio", { name: "Trends" }).click();
+  await expect(page.getByText("No trends yet")).toBeVisible();
+  await captureScreen(page, "timer-trends-empty");
+
+  await page.goto(`/timer/result/${session.id}`);
+  await expect(page.getByText("See plans")).toBeVisible();
+  await captureScreen(page, "timer-result-locked");
+  await pressButton(page, "Time again");
+  await expect(page.getByText("This video is locked", { exact: true })).toBeVisible();
+  await captureScreen(page, "timer-video-locked");
+});
+
+test("timer on a video frozen at time", async ({ page, signIn }) => {
+  await signIn({ plan: "four_way", path: "/timer/video?itemId=4way-block-21" });
+  await page.getByRole("radio", { name: "Custom" }).click();
+  await page.getByLabel("Seconds").fill("5");
+  await pressButton(page, "Time this video");
+  await waitForPausedFrame(page);
+  await pressButton(page, "Mark exit");
+  await scrubTo(page, 0.7);
+  await page.getByRole("button", { name: /^Log / }).click();
+  await pressButton(page, "Play");
+  await expect(page.getByText("End of working time")).toBeVisible();
+  await captureScreen(page, "timer-video-time");
+});
+
+test("a formation's times", async ({ page, signIn }) => {
+  const { userId } = await signIn({ path: "/formation/4way/13" });
+  await storeSavedSessions(page, userId, createTimerHistory(48));
+  await page.reload();
+  await page.getByRole("slider").click();
+  await page.getByRole("heading", { name: "Your times" }).evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, "formation-times");
 });
