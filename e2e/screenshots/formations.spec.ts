@@ -63,7 +63,7 @@ for (const [screenName, path] of [
     await signIn({ path });
     await expect(page.getByRole("progressbar").first()).toBeVisible();
     await captureScreen(page, `${screenName}-loading`);
-    await expect(page.getByText("The dive pool didn't load")).toBeVisible();
+    await expect(page.getByText("Couldn't load the dive pool")).toBeVisible();
     await captureScreen(page, `${screenName}-error`);
   });
 }

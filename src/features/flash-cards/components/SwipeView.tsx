@@ -56,7 +56,8 @@ export function SwipeView({ onTap, onSwipe, children }: SwipeViewProps): ReactEl
   }));
 
   const completeSwipe = (grade: Grade): void => {
-    void selectionAsync();
+    // A phone without a haptic engine rejects the call.
+    selectionAsync().catch(() => undefined);
     onSwipe(grade);
   };
   const pan = Gesture.Pan()

@@ -1,4 +1,5 @@
 import type { Discipline, Formation } from "../../../api/types";
+import { parseCodesParameter } from "../../../core/codeSequence";
 import { parseDiscipline } from "../../../core/disciplines";
 
 export interface Deck {
@@ -31,7 +32,7 @@ export function parseDeckLink({ deckId, discipline, codes, title }: DeckLink): D
   return {
     title: typeof title === "string" && title.trim() !== "" ? title : "Flash cards",
     discipline: parsedDiscipline,
-    codes: codes.toUpperCase().split("-"),
+    codes: parseCodesParameter(codes),
   };
 }
 

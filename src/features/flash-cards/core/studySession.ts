@@ -1,7 +1,7 @@
 import type { Grade } from "./cardProgress";
 
 /** The number of other cards that are shown before a card graded `again` returns. */
-export const AGAIN_OFFSET = 3;
+const AGAIN_OFFSET = 3;
 
 export interface StudySession<Card> {
   /** The current card is first. The session ends when this is empty. */

@@ -33,5 +33,5 @@ test("a first launch without a connection says that the pool did not load", asyn
   const phone = createTestPhone();
   phone.setNetwork("offline");
   await renderScreen(<PoolScreen />, await phone.launchSignedIn());
-  expect(screen.getByText("The dive pool didn't load")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't load the dive pool")).toBeOnTheScreen();
 });

@@ -3,7 +3,8 @@ import type { Discipline } from "../../../api/types";
 import { OptionSheet } from "../../../components/OptionSheet";
 import { DISCIPLINE_LABELS } from "../../../core/disciplines";
 import { getSlots } from "../../../core/formations/slots";
-import { usePreferences } from "../../../services/usePreferences";
+import { useDiagramOptions } from "../hooks/useDiagramOptions";
+import { useSaveSlot } from "../hooks/useSaveSlot";
 
 interface SlotSheetProps {
   discipline: Discipline;
@@ -13,17 +14,16 @@ interface SlotSheetProps {
 
 /** Chooses and saves the user's slot in `discipline`. */
 export function SlotSheet({ discipline, ...sheet }: SlotSheetProps): ReactElement {
-  const [{ slotIndexByDiscipline }, savePreferences] = usePreferences();
+  const { highlightedSlot } = useDiagramOptions(discipline);
+  const saveSlot = useSaveSlot(discipline);
   const slotOptions = getSlots(discipline).map(({ name }, value) => ({ label: name, value }));
   return (
     <OptionSheet<number | undefined>
       {...sheet}
       title={`My ${DISCIPLINE_LABELS[discipline]} slot`}
       options={[...slotOptions, { label: "No slot", value: undefined }]}
-      value={slotIndexByDiscipline[discipline]}
-      onChange={(slotIndex) =>
-        savePreferences({ slotIndexByDiscipline: { ...slotIndexByDiscipline, [discipline]: slotIndex } })
-      }
+      value={highlightedSlot}
+      onChange={saveSlot}
     />
   );
 }

@@ -1,4 +1,4 @@
-export const DEFAULT_FRAME_RATE = 30;
+const DEFAULT_FRAME_RATE = 30;
 
 /** Android reports positions truncated to milliseconds and in single precision, so just before the frame shown. */
 const POSITION_TOLERANCE_SEC = 0.0015;

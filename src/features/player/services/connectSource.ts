@@ -6,7 +6,7 @@ import { suspendPlayer } from "./nativePlayer";
 export const STALL_TIMEOUT_MS = 20_000;
 
 /** A second failure within this time is shown instead of retried, so that a corrupt file does not reload without end. */
-export const RECOVERY_INTERVAL_MS = 60_000;
+const RECOVERY_INTERVAL_MS = 60_000;
 
 export interface VideoSource {
   uri: string;

@@ -4,7 +4,7 @@ import { getStep, getTapStepIndex, isBlockCode, listSequenceSteps } from "../../
 import type { TimerSession } from "../../timer/core/TimerSession";
 import { isSameGroup, isTrendSession, type TrendGroup } from "./trendGroups";
 
-export const MAX_CHART_POINT_COUNT = 30;
+const MAX_CHART_POINT_COUNT = 30;
 const SLOWEST_BLOCK_COUNT = 3;
 
 export interface FormationTrend {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { Notice } from "../../../components/Notice";
+import { formatSequence } from "../../../core/codeSequence";
 import { useCatalogueItem } from "../../catalogue/hooks/useCatalogueItem";
 import { LoadingScreen } from "../../timer/components/LoadingScreen";
 import { SetupForm } from "../../timer/components/setup/SetupForm";
-import { formatSequence } from "../../timer/core/labels";
 import type { TimerParameters } from "../../timer/core/timerParameters";
 import { useTimerSetup } from "../../timer/hooks/useTimerSetup";
 import { VideoChoiceButtons } from "./VideoChoiceButtons";

@@ -1,5 +1,6 @@
 import { format } from "date-fns/format";
-import { formatSeconds, formatSequence, formatTally, formatTotal, getStepLabel, listSetupFacts } from "./labels";
+import { formatSequence } from "../../../core/codeSequence";
+import { formatSeconds, formatTally, formatTotal, getStepLabel, listSetupFacts } from "./labels";
 import { listResultRows, type ResultRow } from "./listResultRows";
 import { summarizeSplits } from "./scoring";
 import type { TimerSession } from "./TimerSession";

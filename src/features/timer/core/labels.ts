@@ -1,3 +1,4 @@
+import { formatSequence } from "../../../core/codeSequence";
 import { DISCIPLINE_LABELS } from "../../../core/disciplines";
 import { formatCount } from "../../../core/formatCount";
 import type { ResultRow } from "./listResultRows";
@@ -10,10 +11,6 @@ export const VENUE_LABELS: Record<Venue, string> = { sky: "Sky", tunnel: "Tunnel
 /** `formatSeconds(1520)` is "1.52". */
 export function formatSeconds(durationMs: number): string {
   return (Math.round(durationMs / 10) / 100).toFixed(2);
-}
-
-export function formatSequence(sequence: readonly string[]): string {
-  return sequence.join("-");
 }
 
 export function getSetupTitle({ title, sequence }: TimerSetup): string {

@@ -1,4 +1,4 @@
-import { formatSequence } from "./labels";
+import { formatSequence } from "../../../core/codeSequence";
 import { parseSequenceText } from "./sequenceText";
 import { parseWorkingTimeSec, type TimerDefaults } from "./timerParameters";
 import { MAX_WORKING_TIME_SEC, MIN_WORKING_TIME_SEC, WORKING_TIMES_SEC, type TimerSetup } from "./TimerSession";

@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { formatSequence } from "../../../core/codeSequence";
 import { parseDiscipline } from "../../../core/disciplines";
-import { formatSequence } from "./labels";
 import { parseSequenceText } from "./sequenceText";
 import {
   COUNTING_MODES,
