@@ -6,6 +6,8 @@ import { startVideoWorker } from "../src/features/uploads/startVideoWorker";
 import { createApp } from "../src/http/createApp";
 import { startHttpServer } from "../src/http/startHttpServer";
 import type { Email } from "../src/ports/SendEmail";
+import { createFakeStore } from "./createFakeStore";
+import { createFakeStoreRouter } from "./createFakeStoreRouter";
 import { createTestControls } from "./createTestControls";
 import { openPersistentStorage, openTemporaryStorage } from "./openDevStorage";
 
@@ -36,6 +38,8 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     : openTemporaryStorage();
   const sentEmails: Email[] = [];
   let clockOffsetMs = 0;
+  const getCurrentTime = (): Date => new Date(Date.now() + clockOffsetMs);
+  const fakeStore = createFakeStore(storage.dataDirectory, getCurrentTime);
 
   const context: ServerContext = {
     ...storage,
@@ -45,7 +49,8 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
       sentEmails.push(email);
       onEmail?.(email);
     },
-    getCurrentTime: () => new Date(Date.now() + clockOffsetMs),
+    purchaseVerifier: fakeStore,
+    getCurrentTime,
     logger: pino({ level: "warn" }),
   };
 
@@ -54,7 +59,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   if (!dataDirectory) {
     app.use(createTestControls({ context, sentEmails, setClockOffset: (offsetMs) => (clockOffsetMs = offsetMs) }));
   }
-  app.use(createApp(context));
+  app.use(createFakeStoreRouter(fakeStore, context.logger), createApp(context));
 
   try {
     await seedData?.(context);
