@@ -145,13 +145,7 @@ test("a coach writes an article with a picture, and schedules it in their own ti
 
 test("saving each type unchanged leaves what athletes receive as it was", async ({ coachPage, api }) => {
   const { accessToken } = await api.send("POST", "/sessions", { email: "paid@example.com", plan: "four_way" });
-  const itemIds = [
-    "4way-block-21",
-    "4way-animation-stills",
-    "4way-block-6-plan",
-    "8way-block-10-plan",
-    "4way-exit-chart",
-  ];
+  const itemIds = ["4way-block-21", "4way-exit-mock-up", "4way-block-6-plan", "8way-block-10-plan", "4way-exit-chart"];
   const listItems = async () => {
     const response = await fetch(`${api.url}/catalogue`, { headers: { Authorization: `Bearer ${accessToken}` } });
     const { items } = await response.json();

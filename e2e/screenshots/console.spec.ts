@@ -75,7 +75,7 @@ test("library", async ({ coachPage }) => {
     ["item-new", "library/new/chart", 1300],
     ["item-video", "library/items/4way-block-21", 1400],
     ["item-article", "library/items/4way-first-donut", 1700],
-    ["item-gallery", "library/items/4way-animation-stills", 1700],
+    ["item-gallery", "library/items/4way-exit-mock-up", 1700],
     ["item-chart", "library/items/4way-exit-chart", 1700],
     ["item-plan", "library/items/4way-block-6-plan", 1300],
   ]);
