@@ -2,7 +2,7 @@ import { z } from "zod";
 import { competitionClassSchema, disciplineSchema, formationCodeSchema, formationSchema } from "../formations/schemas";
 import { continuityPlanSchema, exitChartSchema, pictureSchema } from "./bodySchemas";
 
-export const renditionSchema = z
+const renditionSchema = z
   .object({ quality: z.enum(["standard", "high"]), mediaKey: z.string(), sizeBytes: z.int() })
   .meta({ id: "Rendition" });
 
@@ -40,8 +40,8 @@ export const contentItemSchema = z
 export const catalogueResponseSchema = z
   .object({
     items: z.array(contentItemSchema).describe("The items added or changed since the cursor."),
-    formations: z.array(formationSchema).describe("The whole pool if it changed since the cursor, else empty."),
-    classes: z.array(competitionClassSchema).describe("All classes whenever `formations` is sent, else empty."),
+    formations: z.array(formationSchema).describe("All formations if the pool changed since the cursor, else empty."),
+    classes: z.array(competitionClassSchema).describe("All classes if the pool changed since the cursor, else empty."),
     deletedItemIds: z.array(z.string()),
     cursor: z.string(),
     isComplete: z.boolean().describe("True when the response holds everything and replaces the client's cache."),

@@ -28,6 +28,13 @@ test("replaces the dive pool when one is sent", () => {
   );
 });
 
+test("replaces the dive pool when the new one has only classes", () => {
+  const openClass = { id: "open", name: "Open", edition: "2028", minPoints: 5, formationCodes: [] };
+  const classes = [{ ...openClass, discipline: "4way" as const }];
+  const merged = mergeCatalogue(CATALOGUE, createCatalogueResponse({ isComplete: false, classes }));
+  expect(merged).toMatchObject({ formations: [], classes });
+});
+
 test("keeps the identity of its arrays when nothing changed", () => {
   const merged = mergeCatalogue(CATALOGUE, createCatalogueResponse({ isComplete: false }));
   expect(merged.items).toBe(CATALOGUE.items);

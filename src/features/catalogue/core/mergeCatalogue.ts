@@ -25,7 +25,8 @@ function mergeItems(items: ContentItem[], changes: CatalogueChanges): ContentIte
 
 /** Applies a `/catalogue` response. Unchanged arrays and items keep their identity, which spares renders and writes. */
 export function mergeCatalogue(catalogue: Catalogue, changes: CatalogueChanges): SyncedCatalogue {
-  const { formations, classes } = changes.isComplete || changes.formations.length > 0 ? changes : catalogue;
+  const hasNewPool = changes.formations.length > 0 || changes.classes.length > 0;
+  const { formations, classes } = changes.isComplete || hasNewPool ? changes : catalogue;
   const items = changes.isComplete ? changes.items : mergeItems(catalogue.items, changes);
   return { items, formations, classes, cursor: changes.cursor };
 }
