@@ -1,0 +1,25 @@
+import type { Random } from "./createRandom";
+import type { SimulatedPhone } from "./createSimulatedPhone";
+import type { RestartableServer } from "./startRestartableServer";
+
+export const ATHLETE_EMAIL = "athlete@example.com";
+
+/** What the app has told the athlete that it has done or saved. */
+export interface Acknowledgements {
+  isSignedIn: boolean;
+  downloadItemIds: Set<string>;
+  /** The width of the question's photo, or null, by the question's unique subject. */
+  photoWidthBySubject: Map<string, number | null>;
+  followUpBodies: string[];
+}
+
+export interface Simulation {
+  random: Random;
+  phone: SimulatedPhone;
+  server: RestartableServer;
+  acknowledged: Acknowledgements;
+  /** The faults that took effect. `path` is that of the request that was hit, if there was one. */
+  firedFaults: { kind: string; path?: string }[];
+  /** Makes the texts and ids of each step unique. */
+  stepIndex: number;
+}
