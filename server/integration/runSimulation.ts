@@ -70,7 +70,7 @@ function freePhoneDisk({ phone, firedFaults }: Simulation): void {
 /** Delivers every request, including those that the answers lead to, without a fault. */
 export async function deliverAllRequests(simulation: Simulation): Promise<void> {
   await waitUntilIdle(simulation);
-  for (let request; (request = simulation.phone.pendingRequests.shift()); ) {
+  for (let request; (request = simulation.phone.pendingRequests.shift());) {
     await deliverRequest(simulation, request);
     await waitUntilIdle(simulation);
   }

@@ -57,7 +57,8 @@ export function defineUserRoute<Params, Query, Body, Result = void>(
   };
 }
 
-function requireUser(context: ServerContext): RequestHandler {
+/** Puts the signed-in user in `response.locals.user`, or answers `unauthorized`. */
+export function requireUser(context: ServerContext): RequestHandler {
   return async (request, response, next) => {
     response.locals.user = await authenticateUser(context, request.headers.authorization);
     next();

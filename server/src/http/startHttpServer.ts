@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
-import { millisecondsInHour } from "date-fns/constants";
+import { millisecondsInMinute } from "date-fns/constants";
 
 export interface HttpServer {
   port: number;
@@ -20,8 +20,8 @@ export async function startHttpServer(
     {
       // Longer than a reverse proxy's usual 60 s, so that the proxy never reuses a connection that is closing.
       keepAliveTimeout: 75_000,
-      // Node's default of five minutes would cut off a video upload.
-      requestTimeout: 2 * millisecondsInHour,
+      // Node's default of five minutes would cut off a 50 MB picture or a video chunk on a slow link.
+      requestTimeout: 30 * millisecondsInMinute,
     },
     listener,
   );

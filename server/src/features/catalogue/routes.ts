@@ -1,9 +1,8 @@
 import type { RequestHandler } from "express";
 import { z } from "zod";
 import type { ServerContext } from "../../composition/ServerContext";
-import type { Route } from "../../http/defineRoute";
+import { requireUser, type Route } from "../../http/defineRoute";
 import { parseInput } from "../../http/parseInput";
-import { authenticateUser } from "../auth/accessTokens";
 import { getEntitlement } from "../entitlement/getEntitlement";
 import { getCatalogue } from "./getCatalogue";
 import { catalogueResponseSchema } from "./schemas";
@@ -16,9 +15,8 @@ const querySchema = z.object({
 /** Not built by `defineUserRoute`, which sends every response uncompressed. */
 function createCatalogueHandler(context: ServerContext): RequestHandler {
   return async (request, response) => {
-    const user = await authenticateUser(context, request.headers.authorization);
     const { since } = parseInput(querySchema, request.query, "query");
-    const isEntitled = getEntitlement(context, user.id).active;
+    const isEntitled = getEntitlement(context, response.locals.user.id).active;
     await sendCompressedJson(request, response, getCatalogue(context, { since, isEntitled }));
   };
 }
@@ -33,6 +31,6 @@ export const catalogueRoutes: Route[] = [
       response: catalogueResponseSchema,
     },
     requiresUser: true,
-    createHandlers: (context) => [createCatalogueHandler(context)],
+    createHandlers: (context) => [requireUser(context), createCatalogueHandler(context)],
   },
 ];

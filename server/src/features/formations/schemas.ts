@@ -33,10 +33,12 @@ export const competitionClassSchema = z
   .meta({ id: "CompetitionClass" });
 
 /** The content of `formations.json`. It cannot be empty, because a sync reports an unchanged pool as an empty one. */
-export const divePoolSchema = z.object({
-  formations: z.array(formationSchema),
-  classes: z.array(competitionClassSchema),
-}).refine(({ formations, classes }) => formations.length + classes.length > 0, "must have a formation or a class");
+export const divePoolSchema = z
+  .object({
+    formations: z.array(formationSchema),
+    classes: z.array(competitionClassSchema),
+  })
+  .refine(({ formations, classes }) => formations.length + classes.length > 0, "must have a formation or a class");
 
 export type Discipline = z.infer<typeof disciplineSchema>;
 export type Formation = z.infer<typeof formationSchema>;

@@ -1,4 +1,5 @@
 import { Router } from "express";
+import helmet from "helmet";
 import type { ServerContext } from "../../composition/ServerContext";
 import { ApplicationError } from "../../errors";
 import { MEDIA_DIRECTORY_NAME } from "./mediaFiles";
@@ -8,7 +9,8 @@ import { verifySignedUrl } from "./signedUrls";
 
 /** Serves the bytes behind signed URLs, and posters. Neither needs a token, since players and image views send none. */
 export function createFileRouter(context: ServerContext): Router {
-  const router = Router();
+  // The other security headers concern documents, and would slow every range down.
+  const router = Router().use(helmet.xContentTypeOptions(), helmet.xPoweredBy());
 
   router.get("/files/:directoryName/:fileName", async (request, response) => {
     verifySignedUrl(context, request.params, request.query);

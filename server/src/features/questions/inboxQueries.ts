@@ -4,7 +4,7 @@ import { createQuestionNotFoundError, QUESTION_COLUMNS } from "./questionQueries
 import { listReplies } from "./replyQueries";
 import { questionStatusSchema, type Question, type QuestionStatus, type Reply } from "./schemas";
 
-export const INBOX_PAGE_SIZE = 25;
+const INBOX_PAGE_SIZE = 25;
 
 /** A question as coaches see it. */
 export interface InboxQuestion extends Question {
