@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import type { Discipline } from "../../../api/types";
 import { Chip } from "../../../components/Chip";
+import { List } from "../../../components/List";
 import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { usePullToRefresh } from "../../../components/usePullToRefresh";
 import { getSlot } from "../../../core/formations/slots";
@@ -62,7 +62,7 @@ export function PoolList({ discipline }: { discipline: Discipline }): ReactEleme
 
   return (
     <>
-      <FlashList
+      <List
         data={rows}
         renderItem={({ item }) => <PoolRowView row={item} />}
         keyExtractor={(row) => row.key}
@@ -70,7 +70,6 @@ export function PoolList({ discipline }: { discipline: Discipline }): ReactEleme
         ListHeaderComponent={header}
         ListEmptyComponent={<PoolUnavailable skeleton={<GridSkeleton />} />}
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16 }}
       />
       <SlotSheet discipline={discipline} isOpen={isSlotSheetOpen} onClose={() => setIsSlotSheetOpen(false)} />

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { format } from "date-fns/format";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -6,6 +5,7 @@ import { useMemo, type ReactElement } from "react";
 import { View } from "react-native";
 import { TouchableCard } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
+import { List } from "../../../components/List";
 import { Text } from "../../../components/Text";
 import { DISCIPLINE_LABELS } from "../../../core/disciplines";
 import { formatTotal, getSetupTitle, VENUE_LABELS } from "../../timer/core/labels";
@@ -66,13 +66,11 @@ function renderEntry({ item }: { item: HistoryEntry }): ReactElement {
 export function HistoryList({ sessions }: { sessions: TimerSession[] }): ReactElement {
   const entries = useMemo(() => listHistoryEntries(sessions), [sessions]);
   return (
-    <FlashList
+    <List
       data={entries}
       renderItem={renderEntry}
       keyExtractor={(entry) => (entry.kind === "day" ? entry.day.toISOString() : entry.session.id)}
       getItemType={({ kind }) => kind}
-      // A result saved while the list is behind another screen must be visible on return.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
     />
   );
