@@ -77,3 +77,20 @@ test("unsent questions", async ({ page, api, signIn }) => {
   await page.getByText("Not sent").click();
   await captureScreen(page, "ask-thread-failed");
 });
+
+test("refused photos", async ({ page, signIn }) => {
+  await signIn({ path: "/ask/new" });
+  await pickPhoto(page, Buffer.concat([await createPhoto(), Buffer.alloc(16 * 1024 * 1024)]));
+  await page.getByText("That photo is over 15 MB").scrollIntoViewIfNeeded();
+  await captureScreen(page, "ask-photo-too-large");
+
+  // A browser has no photo permission, so its file input fails with the error code of the phone's picker.
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw Object.assign(new Error("Permission denied"), { code: "ERR_USER_REJECTED_PERMISSIONS" });
+    };
+  });
+  await page.getByRole("button", { name: "Add a photo" }).click();
+  await page.getByText("OnLevel can't open your photos").scrollIntoViewIfNeeded();
+  await captureScreen(page, "ask-photo-denied");
+});

@@ -132,3 +132,41 @@ test("saved, playing, replaced and expired", async ({ page, signIn, setNetwork }
   await expect(page.getByRole("button", { name: /Locked$/ })).toBeVisible();
   await captureScreen(page, "downloads-expired");
 });
+
+test("loading", async ({ page, signIn }) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    // AsyncStorage resolves with this value, so the read of the index never finishes.
+    Object.assign(Storage.prototype, {
+      getItem: (key: string) => (key.endsWith("/downloads") ? new Promise(() => {}) : getItem.call(localStorage, key)),
+    });
+  });
+  await signIn({ path: "/downloads" });
+  await expect(page.getByRole("progressbar", { name: "Loading" }).last()).toBeVisible();
+  await captureScreen(page, "downloads-loading");
+});
+
+test("withdrawn and waiting for Wi-Fi", async ({ page, signIn, setNetwork }) => {
+  await signIn({ plan: "four_way" });
+  await saveDownload(page, FREE_VIDEO_ID);
+  await editCatalogue(page, (items) => items.filter(({ id }) => id !== FREE_VIDEO_ID));
+  await page.goto("/downloads");
+  await expect(page.getByText("Withdrawn by the coaches")).toBeVisible();
+  await captureScreen(page, "downloads-withdrawn");
+
+  await pressButton(page, "Download settings");
+  await page.getByRole("switch", { name: "Download on Wi-Fi only" }).check();
+  await setNetwork("cellular");
+  await requestDownload(page, PAID_VIDEO_ID);
+  await expect(page.getByText("Waiting for Wi-Fi")).toBeVisible();
+  await page.goto("/downloads");
+  await expect(getDownloadRows(page)).toHaveCount(2);
+  await captureScreen(page, "downloads-waiting-for-wifi");
+});
+
+test("videos without a catalogue", async ({ page, signIn, api }) => {
+  await api.addFault({ pathPrefix: "/catalogue", kind: "drop" });
+  await signIn({ path: ROUND_PATH });
+  await expect(page.getByText("Couldn't load the videos")).toBeVisible();
+  await captureScreen(page, "videos-error");
+});

@@ -10,3 +10,10 @@ test("unknown link", async ({ page, signIn, setNetwork }) => {
   await expect(page.getByText("Offline – showing saved content")).toBeVisible();
   await captureScreen(page, "home-offline");
 });
+
+test("rendering error", async ({ page, signIn }) => {
+  await page.route("**/events", async (route) => route.fulfill({ response: await route.fetch(), json: { events: 0 } }));
+  await signIn();
+  await expect(page.getByRole("button", { name: "Reopen OnLevel" })).toBeVisible();
+  await captureScreen(page, "crash");
+});
