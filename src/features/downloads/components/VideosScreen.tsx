@@ -70,7 +70,7 @@ export function VideosScreen({ discipline, codes, title }: VideosScreenProps): R
           )
         }
         ListEmptyComponent={renderEmptyState()}
-        contentContainerStyle={{ padding: 16 }}
+        contentContainerStyle={{ flexGrow: 1, padding: 16 }}
       />
     </Screen>
   );
