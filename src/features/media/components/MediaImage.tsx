@@ -6,7 +6,7 @@ import { useTheme } from "../../../theme/ThemeScope";
 import { useMediaImage } from "../hooks/useMediaImage";
 import { ImageUnavailable } from "./ImageUnavailable";
 
-interface MediaImageProps {
+export interface MediaImageProps {
   mediaKey: string;
   accessibilityLabel: string;
   /** Called with the picture's width over its height. */

@@ -5,6 +5,7 @@ import { Button } from "../../../../components/Button";
 import { Screen } from "../../../../components/Screen";
 import { Text } from "../../../../components/Text";
 import { usePullToRefresh } from "../../../../components/usePullToRefresh";
+import { EnlargeableImage } from "../../../media/components/EnlargeableImage";
 import { useReplies } from "../../api/threadQueries";
 import { describeDelivery, type OutboxSnapshot } from "../../core/describeDelivery";
 import { findFollowUpDelivery } from "../../core/threads";
@@ -15,7 +16,6 @@ import { DeliveryActions } from "./DeliveryActions";
 import { FollowUpForm } from "./FollowUpForm";
 import { MessageBubble } from "./MessageBubble";
 import { RepliesStatus } from "./RepliesStatus";
-import { SentPhoto } from "./SentPhoto";
 import { ThreadHeading } from "./ThreadHeading";
 
 const GUTTER = 16;
@@ -88,7 +88,15 @@ export function SentThread({ question, outbox, refreshQuestion }: SentThreadProp
         <MessageBubble
           message={question}
           currentTime={outbox.currentTime}
-          photo={question.photoKey && <SentPhoto photoKey={question.photoKey} caption={question.subject} />}
+          photo={
+            question.photoKey && (
+              <EnlargeableImage
+                mediaKey={question.photoKey}
+                accessibilityLabel="Your photo"
+                caption={question.subject}
+              />
+            )
+          }
         />
         {replies.map(renderMessage)}
         <RepliesStatus question={question} query={query} hasUnsentFollowUp={unsentEntries.length > 0} />

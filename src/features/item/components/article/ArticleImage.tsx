@@ -1,7 +1,5 @@
 import { useContext, useState, type ReactElement } from "react";
-import { createPicturePage } from "../../../media/components/createPicturePage";
-import { MediaImage } from "../../../media/components/MediaImage";
-import { PictureViewer } from "../../../media/components/PictureViewer";
+import { EnlargeableImage } from "../../../media/components/EnlargeableImage";
 import { parseImageSource } from "../../core/parseImageSource";
 import { Figure, PictureFrame } from "../Figure";
 import { ArticleText, TextFormatContext } from "./ArticleText";
@@ -27,22 +25,14 @@ export function ArticleImage({ source, caption }: { source: string; caption: str
 
 function ArticlePicture({ mediaKey, caption }: { mediaKey: string; caption: string }): ReactElement {
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   return (
     <PictureFrame aspectRatio={aspectRatio}>
-      <MediaImage
+      <EnlargeableImage
         mediaKey={mediaKey}
+        caption={caption}
         accessibilityLabel={caption || "Picture"}
         onLoad={setAspectRatio}
-        onPress={() => setIsViewerOpen(true)}
       />
-      {isViewerOpen && (
-        <PictureViewer
-          pages={[createPicturePage(mediaKey, caption, aspectRatio)]}
-          initialIndex={0}
-          onClose={() => setIsViewerOpen(false)}
-        />
-      )}
     </PictureFrame>
   );
 }
