@@ -18,7 +18,9 @@ export function VideoClock({ playback, exitSec, workingTimeSec }: VideoClockProp
   const { frameIndex, frameRate, stopTimeSec } = useStore(playback.store);
   if (exitSec === null || stopTimeSec === null) return <TimeReadout playback={playback} showsFrameNumber={false} />;
 
-  const isAtTime = frameIndex >= getFrameIndex(stopTimeSec, frameRate);
+  const stopIndex = getFrameIndex(stopTimeSec, frameRate);
+  const isAtTime = frameIndex >= stopIndex;
+  const timeLabel = frameIndex === stopIndex ? "End of working time" : "After working time";
   const elapsedMs = ((frameIndex - getFrameIndex(exitSec, frameRate)) / frameRate) * 1000;
   return (
     <View className="flex-row items-baseline justify-between gap-3">
@@ -26,7 +28,7 @@ export function VideoClock({ playback, exitSec, workingTimeSec }: VideoClockProp
         {formatSeconds(elapsedMs)}
       </Text>
       <Text variant="caption" color={isAtTime ? "warning" : "secondary"} maxFontSizeMultiplier={1.3}>
-        {isAtTime ? "End of working time" : `of ${workingTimeSec} s from exit`}
+        {isAtTime ? timeLabel : `of ${workingTimeSec} s from exit`}
       </Text>
     </View>
   );

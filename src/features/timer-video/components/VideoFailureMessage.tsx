@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
 import VideoOff from "lucide-react-native/icons/video-off";
 import type { ReactElement } from "react";
 import { EmptyState } from "../../../components/EmptyState";
@@ -59,6 +60,7 @@ export function VideoFailureMessage({
   }
 
   const { title, message, action } = describeFailure(failure, () => void pickClip());
-  if (isFullScreen) return <EmptyState icon={VideoOff} title={title} message={message} action={action} />;
+  const icon = failure.reason === "locked" ? Lock : VideoOff;
+  if (isFullScreen) return <EmptyState icon={icon} title={title} message={message} action={action} />;
   return <Notice message={`${title}. ${message}`} action={action} />;
 }
