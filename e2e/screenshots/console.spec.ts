@@ -37,7 +37,7 @@ test("inbox", async ({ coachPage, api }) => {
   const questionId = await sendQuestion(api, accessToken, {
     subject: "Is this the right picture halfway through 21?",
     body: "We stop here in the walk, but in the air we are much further apart.\nWhich piece should wait?",
-    photo: new Blob([await readFile(join(CLIP_DIRECTORY, "block-21.jpg"))]),
+    photo: new Blob([await readFile(join(CLIP_DIRECTORY, "4way-block-21.jpg"))]),
     ...{ itemId: "4way-block-21", videoTimeSec: "2.4", discipline: "4way", formationCode: "21" },
   });
   await capturePaths(coachPage, [
@@ -84,7 +84,7 @@ test("library", async ({ coachPage }) => {
 });
 
 test("uploads", async ({ coachPage, api }) => {
-  const buffer = await readFile(join(CLIP_DIRECTORY, "block-21.mp4"));
+  const buffer = await readFile(join(CLIP_DIRECTORY, "4way-block-21.mp4"));
   const createFile = (name: string, content = buffer) => ({ name, mimeType: "video/mp4", buffer: content });
   await capturePaths(coachPage, [["uploads-empty", "uploads"]]);
   const fileInput = coachPage.getByLabel("Choose videos");

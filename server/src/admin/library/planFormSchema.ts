@@ -17,6 +17,11 @@ const stepFormSchema = z.object({
   slots: z.record(z.string(), continuityPlanSchema.shape.slots.element.shape.rows.element),
 });
 
+/** Rounded, because 65.1 / 100 is not exactly 0.651 and saving an unchanged plan must not change it. */
+function toFraction(percent: number): number {
+  return Number((percent / 100).toFixed(8));
+}
+
 /** The form has one grid of slots per step, and the record one table of steps per slot. */
 export function createPlanFormSchema(
   pictureKeySchema: z.ZodType<string>,
@@ -33,7 +38,7 @@ export function createPlanFormSchema(
       const planSteps = steps.map(({ caption, pictureKey, formationCode, technique, progressPercent }) => ({
         caption,
         pictureKey: pictureKey || null,
-        diagram: formationCode ? { formationCode, technique, progress: progressPercent / 100 } : null,
+        diagram: formationCode ? { formationCode, technique, progress: toFraction(progressPercent) } : null,
       }));
       return { continuityPlan: { steps: planSteps, slots: filledSlots.length > 0 ? filledSlots : slots } };
     });
