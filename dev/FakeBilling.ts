@@ -5,10 +5,6 @@ import type { Plan } from "../src/core/entitlement/plans";
 import type { BillingService, PlanOffer, PurchaseResult } from "../src/ports/BillingService";
 
 const ACCOUNT_ID_KEY = "dev/storeAccountId";
-const OFFERS: PlanOffer[] = [
-  { plan: "four_way", price: "$49.99" },
-  { plan: "eight_way", price: "$49.99" },
-];
 
 export type PaymentChoice = "pay" | "leave_pending" | "refuse" | "fail" | "cancel";
 export type StoreAction = "renew" | "expire" | "refund";
@@ -66,8 +62,7 @@ export function createFakeBilling({ apiUrl, fetch, keyValueStorage, createUuid }
   }
 
   return {
-    // A store answers only when it is reachable.
-    getPlans: () => listPurchases().then(() => OFFERS),
+    getPlans: async () => (await callStore<{ offers: PlanOffer[] }>("GET", "/offers")).offers,
     purchase,
     restore: async () => (await listPurchases()).filter(({ status }) => status === "active").map(({ proof }) => proof),
     getEntitlement: async () => {

@@ -6,12 +6,15 @@ import { createErrorHandler } from "../src/http/createErrorHandler";
 import { parseInput } from "../src/http/parseInput";
 import { storeActionSchema, type FakeStore } from "./createFakeStore";
 
+const OFFERS = planSchema.options.map((plan) => ({ plan, price: "$49.99" }));
+
 const accountSchema = z.object({ accountId: z.uuid() });
 const orderSchema = accountSchema.extend({ plan: planSchema, isPending: z.boolean().default(false) });
 
 /** Serves `/fake-store`, which the app's `FakeBilling` calls where a store adapter would call the store. */
 export function createFakeStoreRouter(store: FakeStore, logger: Logger): Router {
   const routes = Router()
+    .get("/offers", (_request, response) => void response.json({ offers: OFFERS }))
     .get("/purchases", (request, response) => {
       const { accountId } = parseInput(accountSchema, request.query, "query");
       response.set("Cache-Control", "no-store").json({ purchases: store.listPurchases(accountId) });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { createTestPhone } from "../../../testing/createTestPhone";
+import { createTestPhone, createTestSession } from "../../../testing/createTestPhone";
 import { renderScreen } from "../../../testing/renderScreen";
 import { AccountScreen } from "./AccountScreen";
 
@@ -11,7 +11,7 @@ async function openAccount() {
 }
 
 /** Presses the last match, which is the dialog's when one is open. */
-async function pressControl(role: "button" | "radio", name: string) {
+async function pressControl(role: "button" | "radio", name: string | RegExp) {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
@@ -59,4 +59,44 @@ test("a failed sign-out is shown in the dialog", async () => {
 
   expect(screen.getByText(/Couldn't sign you out/)).toBeOnTheScreen();
   expect(getSessionStatus()).toBe("signed_in");
+});
+
+test("saves a display name on the server and in the session", async () => {
+  const { phone } = await openAccount();
+  phone.api.setHandler("PATCH /me", ({ body }) => ({ ...createTestSession().user, ...(body as object) }));
+  await pressControl("button", /^Display name/);
+
+  fireEvent.changeText(screen.getByLabelText("Display name"), " Sam ");
+  await pressControl("button", "Save");
+
+  expect(screen.getByRole("button", { name: "Display name, Sam" })).toBeOnTheScreen();
+  expect((await phone.adapters.tokenStore.readSession())?.user.displayName).toBe("Sam");
+});
+
+test("keeps a typed display name when the save fails", async () => {
+  await openAccount();
+  await pressControl("button", /^Display name/);
+
+  fireEvent.changeText(screen.getByLabelText("Display name"), "Sam");
+  await pressControl("button", "Save");
+
+  expect(await screen.findByText(/Can't reach OnLevel/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("Sam")).toBeOnTheScreen();
+});
+
+test("opens the store's subscription page", async () => {
+  const { phone } = await openAccount();
+
+  await pressControl("button", "Manage subscription");
+
+  expect(phone.adapters.openSubscriptionSettings).toHaveBeenCalled();
+});
+
+test("says that the subscription continues before it deletes anything", async () => {
+  const { phone } = await openAccount();
+
+  await pressControl("button", "Delete account");
+
+  expect(screen.getByText(/does not cancel your subscription/)).toBeOnTheScreen();
+  expect(phone.api.requests.map(({ method }) => method)).not.toContain("DELETE");
 });

@@ -36,7 +36,7 @@ export function PaywallScreen({ itemId }: { itemId?: string }): ReactElement {
           The library is yours
         </Text>
         <Text color="secondary" className="text-center">
-          Your plan covers both 4-way and 8-way.
+          Your plan covers 4-way and 8-way.
         </Text>
       </View>
       <SubscriptionCard />

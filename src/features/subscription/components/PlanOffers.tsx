@@ -35,7 +35,7 @@ export function PlanOffers({ item }: { item: ContentItem | undefined }): ReactEl
         <Text variant="title" role="heading">
           Unlock the whole library
         </Text>
-        <Text color="secondary">Both plans unlock the same 4-way and 8-way content, so you need only one.</Text>
+        <Text color="secondary">Both plans unlock the same 4-way and 8-way content.</Text>
       </View>
       <View role="radiogroup" aria-label="Plan" className="gap-2">
         {PLANS.map((plan) => (
@@ -52,8 +52,7 @@ export function PlanOffers({ item }: { item: ContentItem | undefined }): ReactEl
       {isShortScreen && itemCard}
       <PlanBenefits />
       <Text variant="caption" color="secondary">
-        Charged to your store account. Renews automatically each year unless you cancel in the store at least 24 hours
-        before it ends.
+        Your store account is charged each year, unless you cancel at least 24 hours before the renewal.
       </Text>
     </Screen>
   );

@@ -22,28 +22,28 @@ interface PlanOptionProps {
 }
 
 export function PlanOption({ plan, price, isLoadingPrice, isSelected, onSelect }: PlanOptionProps): ReactElement {
-  const star = useFormations(DISCIPLINE_BY_PLAN[plan]).find(({ name }) => name === "Star");
-  const terms = price === undefined ? "Renews yearly" : `${price} a year`;
+  const star = useFormations(DISCIPLINE_BY_PLAN[plan]).find(({ geometry }) => geometry.first.name === "Star");
+  const priceText = price === undefined ? undefined : `${price} a year`;
   return (
     <Touchable
       role="radio"
-      accessibilityLabel={`${PLAN_LABELS[plan]}, ${terms}`}
+      accessibilityLabel={[PLAN_LABELS[plan], priceText].filter(Boolean).join(", ")}
       aria-checked={isSelected}
       onPress={onSelect}
       className={`flex-row items-center gap-3 rounded-card border p-2.5 pr-4 ${isSelected ? "border-accent bg-accent-soft" : "border-border bg-surface"}`}
     >
-      {star && <FormationDiagram formation={star} size={56} />}
-      <View className="min-h-14 flex-1 justify-center gap-0.5 pl-1">
+      {star && <FormationDiagram formation={star} size={60} />}
+      <View className="min-h-14 flex-1 justify-center pl-1">
         <Text variant="subheading">{PLAN_LABELS[plan]}</Text>
-        {isLoadingPrice ? (
+        {isLoadingPrice && (
           <Skeleton>
             <SkeletonBlock className="my-0.5 h-4 w-24" />
           </Skeleton>
-        ) : (
-          <Text variant="label" color="secondary">
-            {terms}
-          </Text>
         )}
+        {priceText && <Text variant="label">{priceText}</Text>}
+        <Text variant="caption" color="secondary">
+          Renews yearly
+        </Text>
       </View>
       <Icon icon={isSelected ? CircleCheck : Circle} size={24} color={isSelected ? "accent" : "control"} />
     </Touchable>

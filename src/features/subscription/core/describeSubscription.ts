@@ -35,5 +35,5 @@ export function describeSubscription(
     const detail = `Your renewal isn't confirmed yet. Everything stays unlocked until ${graceEnd}.`;
     return { title, detail, badge: { label: "Unconfirmed", tone: "warning" } };
   }
-  return { title, detail: `Everything is unlocked until ${expiryDate}.`, badge: { label: "Active", tone: "accent" } };
+  return { title, detail: `All content until ${expiryDate}.`, badge: { label: "Active", tone: "accent" } };
 }

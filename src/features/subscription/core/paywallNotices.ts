@@ -25,14 +25,14 @@ export const NOTICE_BY_STATUS: Record<PaywallStatus, PaywallNotice> = {
   prices_failed: { tone: "danger", message: "Couldn't get the prices from the store." },
   awaiting_payment: {
     tone: "warning",
-    message: "Your payment is pending. The library unlocks by itself once the store approves it.",
+    message: "Your payment is pending. The library unlocks once it is approved.",
   },
   paid: {
     tone: "accent",
     message: "Your purchase is saved on this phone. The library unlocks as soon as OnLevel can confirm it.",
   },
   cancelled: { tone: "neutral", message: "Purchase cancelled. You haven't been charged." },
-  refused: { tone: "danger", message: "The store declined the payment. Check your payment method and try again." },
+  refused: { tone: "danger", message: "The store declined the payment. Check your payment method." },
   store_failed: { tone: "danger", message: "The store didn't answer. Try again; you won't be charged twice." },
   nothing_to_restore: { tone: "neutral", message: "This store account has no active OnLevel subscription." },
 };
