@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { NotFoundScreen } from "../../src/components/NotFoundScreen";
+import { parseCodesParameter } from "../../src/core/codeSequence";
 import { parseDiscipline } from "../../src/core/disciplines";
 import { VideosScreen } from "../../src/features/downloads/components/VideosScreen";
 
@@ -9,10 +10,6 @@ export default function VideosRoute(): ReactElement {
   const discipline = parseDiscipline(params.discipline);
   if (!discipline || typeof params.codes !== "string") return <NotFoundScreen />;
   return (
-    <VideosScreen
-      discipline={discipline}
-      codes={params.codes.toUpperCase().split("-")}
-      title={params.title || "Videos"}
-    />
+    <VideosScreen discipline={discipline} codes={parseCodesParameter(params.codes)} title={params.title || "Videos"} />
   );
 }

@@ -10,6 +10,7 @@ import { ListRow } from "../../../components/ListRow";
 import { DISCIPLINE_LABELS } from "../../../core/disciplines";
 import { useCatalogueItem } from "../../catalogue/hooks/useCatalogueItem";
 import { useFormation } from "../../catalogue/hooks/useFormation";
+import { openFormation } from "../../formations/openFormation";
 import { FormationArtwork } from "../../formations/components/FormationArtwork";
 import { ItemThumbnail } from "../../library/components/ItemThumbnail";
 import { getTypeLabel } from "../../library/core/itemLabels";
@@ -43,7 +44,7 @@ function useAttachmentRow(attachment: Attachment): ComponentProps<typeof ListRow
       leading: <FormationArtwork discipline={discipline} code={formationCode} size={ARTWORK_SIZE} />,
       title: formation ? `${formationCode} · ${formation.name}` : formationCode,
       subtitle: `${DISCIPLINE_LABELS[discipline]} formation`,
-      onPress: () => router.push(`/formation/${discipline}/${formationCode}`),
+      onPress: () => openFormation({ discipline, code: formationCode }),
     };
   }
   if (!itemId) return undefined;
