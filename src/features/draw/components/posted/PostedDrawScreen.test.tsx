@@ -15,7 +15,13 @@ test("pastes the clipboard and rehearses round 1 in the discipline that the titl
   await pressButton("Paste from clipboard");
   await pressButton("Save and rehearse round 1");
 
-  const params = { discipline: "8way", codes: "A-13-K-5", title: "Round 1 · 8-way cup" };
+  const params = {
+    discipline: "8way",
+    codes: "A-13-K-5",
+    title: "Round 1 · 8-way cup",
+    drawId: expect.any(String),
+    roundIndex: "0",
+  };
   expect(router.push).toHaveBeenCalledWith({ pathname: "/rehearse", params });
 });
 
