@@ -20,7 +20,6 @@ export function useShareDrawPdf(draw: Draw): DrawPdfShare {
   const { isMirrored } = useDiagramOptions(draw.discipline);
   const showToast = useToast();
   const { mutate, isPending } = useMutation({
-    networkMode: "always",
     mutationFn: async (roundIndex: number | undefined) => {
       // The busy state must render before the diagrams are drawn.
       await waitForNextTask();

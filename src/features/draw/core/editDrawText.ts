@@ -1,3 +1,4 @@
+import { formatSequence } from "../../../core/codeSequence";
 import type { Token } from "./text/readTokens";
 
 /** The spaces keep the replacement apart from its neighbours in a text without separators, such as `A0K`. */
@@ -8,5 +9,5 @@ export function replaceToken(text: string, token: Token, replacement: string): s
 }
 
 export function appendRound(text: string, roundNumber: number, codes: readonly string[]): string {
-  return `${text.trimEnd()}\nR${roundNumber}: ${codes.join("-")}`.trimStart();
+  return `${text.trimEnd()}\nR${roundNumber}: ${formatSequence(codes)}`.trimStart();
 }

@@ -1,3 +1,4 @@
+import { formatSequence } from "../../../core/codeSequence";
 import type { Draw } from "./Draw";
 import { isTieBreakRound } from "./rounds";
 import { formatHeading } from "./text/heading";
@@ -7,7 +8,7 @@ export function formatDrawText(
   draw: Pick<Draw, "name" | "discipline" | "className" | "rounds" | "hasTieBreak">,
 ): string {
   const roundLines = draw.rounds.map(
-    (codes, index) => `${isTieBreakRound(draw, index) ? "TB" : `R${index + 1}`}: ${codes.join("-")}`,
+    (codes, index) => `${isTieBreakRound(draw, index) ? "TB" : `R${index + 1}`}: ${formatSequence(codes)}`,
   );
   return [formatHeading(draw), ...roundLines].join("\n");
 }

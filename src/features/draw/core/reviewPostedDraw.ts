@@ -8,7 +8,7 @@ import { getRoundLabel } from "./rounds";
 import type { Line } from "./text/readLines";
 import type { Token } from "./text/readTokens";
 
-export const MAX_POSTED_ROUND_COUNT = 30;
+const MAX_POSTED_ROUND_COUNT = 30;
 export const MAX_ROUND_LENGTH = 12;
 const MAX_QUOTED_LINE_COUNT = 3;
 

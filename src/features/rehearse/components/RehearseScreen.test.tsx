@@ -26,7 +26,7 @@ const FIRST_POINT_MS = 2200;
 const onRender = jest.fn();
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const getScore = () => screen.getByRole("slider", { name: "Position in the round" }).props["aria-valuenow"];
+const getScore = () => screen.getByRole("adjustable", { name: "Position in the round" }).props["aria-valuenow"];
 
 async function renderRehearsal(parameters: RehearsalParameters = {}, preferences: object = AS_POINT) {
   const { scope } = await launchWithPool({ preferences });

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
+import { formatSequence } from "../../../core/codeSequence";
 import { selectRound, type DrawRound } from "../../draw/core/drawHistory";
 import { getRoundLabel } from "../../draw/core/rounds";
 import { createRoundParameters } from "../../draw/drawRoutes";
@@ -33,7 +34,7 @@ export function RoundActions({
     router.setParams(createRoundParameters(drawRound));
   };
   const openTimer = (): void =>
-    router.push({ pathname: "/timer", params: { discipline, codes: codes.join("-"), title } });
+    router.push({ pathname: "/timer", params: { discipline, codes: formatSequence(codes), title } });
 
   const actions = [{ label: "Time it", accessibilityLabel: "Time it", icon: Timer, onPress: openTimer }];
   if (nextRound) {

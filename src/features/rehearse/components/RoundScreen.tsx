@@ -1,13 +1,15 @@
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useMemo, useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { DisableFullScreenBackSwipe } from "../../../components/DisableFullScreenBackSwipe";
 import { EmptyState } from "../../../components/EmptyState";
 import { goBack } from "../../../components/goBack";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
+import { formatSequence, parseCodesParameter } from "../../../core/codeSequence";
 import { useFormations } from "../../catalogue/hooks/useFormations";
-import { PoolUnavailable } from "../../draw/components/PoolUnavailable";
 import { findFormations } from "../../draw/core/rounds";
+import { PoolUnavailable } from "../../formations/components/PoolUnavailable";
 import type { RehearsalRound } from "../core/parseRehearsalParameters";
 import type { RehearsalView } from "../core/RehearsalDive";
 import { Rehearsal } from "./Rehearsal";
@@ -20,8 +22,8 @@ const MIN_FULL_LAYOUT_HEIGHT = 700;
 export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement {
   const { discipline, codes, title } = round;
   const pool = useFormations(discipline);
-  const sequence = codes.join("-");
-  const formations = useMemo(() => findFormations(sequence.split("-"), pool), [sequence, pool]);
+  const sequence = formatSequence(codes);
+  const formations = useMemo(() => findFormations(parseCodesParameter(sequence), pool), [sequence, pool]);
   const [view, setView] = useState<RehearsalView>("team");
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
@@ -55,6 +57,7 @@ export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement 
         </View>
       }
     >
+      <DisableFullScreenBackSwipe />
       <Rehearsal
         key={`${discipline} ${sequence} ${round.source?.roundIndex}`}
         round={round}

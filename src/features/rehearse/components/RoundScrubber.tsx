@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
+import { AnimationScrubber } from "../../../components/formations/AnimationScrubber";
 import { Text } from "../../../components/Text";
-import { InterScrubber } from "../../formations/components/InterScrubber";
 import { useReactValue } from "../hooks/useReactValue";
 import type { RehearsalPlayback } from "../hooks/useRehearsalPlayback";
-
-const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 interface RoundScrubberProps {
   playback: RehearsalPlayback;
@@ -33,24 +31,14 @@ function ElapsedTime({ playback: { progress, workingTimeMs } }: Pick<RoundScrubb
 export function RoundScrubber({ playback, score, targetScore }: RoundScrubberProps): ReactElement {
   return (
     <View className="-my-0.5 flex-row items-center gap-1">
-      <View
-        accessible
-        role="slider"
-        aria-label="Position in the round"
-        aria-valuemin={0}
-        aria-valuemax={targetScore}
-        aria-valuenow={score}
-        aria-valuetext={`Point ${score} of ${targetScore}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === "increment" ? playback.stepForward() : playback.stepBack()
-        }
-        className="flex-1"
-      >
-        <View aria-hidden className="flex-row">
-          <InterScrubber playback={{ ...playback, pausedProgress: undefined }} />
-        </View>
-      </View>
+      <AnimationScrubber
+        playback={playback}
+        label="Position in the round"
+        value={score}
+        maximum={targetScore}
+        valueText={`Point ${score} of ${targetScore}`}
+        onStep={(direction) => (direction === 1 ? playback.stepForward() : playback.stepBack())}
+      />
       <ElapsedTime playback={playback} />
     </View>
   );

@@ -6,11 +6,11 @@ import { SlotMarker } from "../../../components/formations/SlotMarker";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { getSlots } from "../../../core/formations/slots";
-import { usePreferences } from "../../../services/usePreferences";
+import { useSaveSlot } from "../../formations/hooks/useSaveSlot";
 
 /** Asks for the user's slot while the round keeps flying. */
 export function SlotPrompt({ discipline }: { discipline: Discipline }): ReactElement {
-  const [{ slotIndexByDiscipline }, savePreferences] = usePreferences();
+  const saveSlot = useSaveSlot(discipline);
   return (
     <Card className="px-1 pb-1.5 pt-2.5">
       <Text variant="label" className="px-2 pb-0.5">
@@ -21,9 +21,7 @@ export function SlotPrompt({ discipline }: { discipline: Discipline }): ReactEle
           <Touchable
             key={slot.name}
             accessibilityLabel={`I fly ${slot.name}`}
-            onPress={() =>
-              savePreferences({ slotIndexByDiscipline: { ...slotIndexByDiscipline, [discipline]: slotIndex } })
-            }
+            onPress={() => saveSlot(slotIndex)}
             className="h-11 w-1/4 items-center justify-center"
           >
             <SlotMarker slot={slot} size={38} />

@@ -1,4 +1,5 @@
 import type { Discipline } from "../../../api/types";
+import { formatSequence, parseCodesParameter } from "../../../core/codeSequence";
 import { parseDiscipline } from "../../../core/disciplines";
 import { BLOCK_CODES, RANDOM_CODES } from "../../../core/formationCodes";
 import { MAX_ROUND_LENGTH } from "../../draw/core/reviewPostedDraw";
@@ -24,10 +25,10 @@ function isFormationCode(code: string): boolean {
 /** Returns undefined unless the parameters name a discipline and 1 to 12 formation codes. */
 export function parseRehearsalParameters(parameters: RehearsalParameters): RehearsalRound | undefined {
   const discipline = parseDiscipline(parameters.discipline?.toString());
-  const codes = (parameters.codes?.toString() ?? "").toUpperCase().split("-", MAX_ROUND_LENGTH + 1);
+  const codes = parseCodesParameter(parameters.codes?.toString() ?? "");
   if (!discipline || codes.length > MAX_ROUND_LENGTH || !codes.every(isFormationCode)) return undefined;
 
-  const title = parameters.title?.toString().trim().slice(0, MAX_TITLE_LENGTH) || codes.join("-");
+  const title = parameters.title?.toString().trim().slice(0, MAX_TITLE_LENGTH) || formatSequence(codes);
   const drawId = parameters.drawId?.toString();
   const roundIndex = Number(parameters.roundIndex);
   const source = drawId && Number.isInteger(roundIndex) && roundIndex >= 0 ? { drawId, roundIndex } : undefined;

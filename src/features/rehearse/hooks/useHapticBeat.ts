@@ -1,12 +1,11 @@
-import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { useEffect, useRef } from "react";
+import { signalTap } from "../../timer/services/timerSignals";
 
 /** One beat each time `score` rises while `isEnabled`. */
 export function useHapticBeat(score: number, isEnabled: boolean): void {
   const previousScore = useRef(score);
   useEffect(() => {
-    // A phone without a haptic engine rejects the call, and the screen shows the point anyway.
-    if (isEnabled && score > previousScore.current) impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);
+    if (isEnabled && score > previousScore.current) signalTap();
     previousScore.current = score;
   }, [score, isEnabled]);
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { Easing, useDerivedValue, useReducedMotion, withTiming, type DerivedValue } from "react-native-reanimated";
+import type { SeekablePlayback } from "../../../components/formations/AnimationScrubber";
 import { useLoopClock } from "../../../components/formations/useLoopClock";
 import type { Timeline } from "../../../core/formations/motion/createTimeline";
 import { clamp } from "../../../core/formations/vectors";
@@ -7,7 +8,7 @@ import { FINAL_HOLD_MS, getNextPointTime, getPreviousPointTime } from "../core/p
 
 const STEP_FORWARD_DURATION_MS = 900;
 
-export interface RehearsalPlayback {
+export interface RehearsalPlayback extends SeekablePlayback {
   /** The position in the timeline. */
   timeMs: DerivedValue<number>;
   /** The fraction of the working time that has passed. */
@@ -15,9 +16,6 @@ export interface RehearsalPlayback {
   workingTimeMs: number;
   isPlaying: boolean;
   play: () => void;
-  pause: () => void;
-  /** A worklet that takes a `progress`. It stops the clock, so `pause` must follow. */
-  seek: (progress: number) => void;
   stepForward: () => void;
   stepBack: () => void;
 }

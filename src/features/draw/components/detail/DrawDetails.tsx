@@ -1,11 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
+import { List } from "../../../../components/List";
 import { Screen } from "../../../../components/Screen";
 import { useShareDrawPdf } from "../../../draw-export/hooks/useShareDrawPdf";
+import { PoolUnavailable } from "../../../formations/components/PoolUnavailable";
 import type { Draw } from "../../core/Draw";
 import { useDrawPool } from "../../hooks/useDrawPool";
 import { DrawMenu } from "../DrawMenu";
-import { PoolUnavailable } from "../PoolUnavailable";
 import { DrawFooter } from "./DrawFooter";
 import { DrawSummary } from "./DrawSummary";
 import { RoundCard } from "./RoundCard";
@@ -26,7 +26,7 @@ export function DrawDetails({ draw, isCurrent }: { draw: Draw; isCurrent: boolea
     >
       {pool ? (
         <>
-          <FlashList
+          <List
             data={rounds}
             keyExtractor={({ roundIndex }) => String(roundIndex)}
             renderItem={({ item }) => (

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Dialog } from "../../../../components/Dialog";
 import { Notice } from "../../../../components/Notice";
 import { useUserScope } from "../../../../composition/UserScopeContext";
+import { formatSequence } from "../../../../core/codeSequence";
 import { describeConflict } from "../../core/describeConflict";
 import { replaceRound } from "../../core/drawHistory";
 import { createDrawRules } from "../../core/drawPool";
@@ -28,7 +29,7 @@ export function RedrawRoundDialog({ round, pool, onClose }: RoundOverlayProps): 
     <Dialog
       isOpen
       title={`Redraw ${getRoundLabel(draw, roundIndex).toLowerCase()}?`}
-      message={`${draw.rounds[roundIndex]?.join("-")} will be replaced. The other rounds stay as they are.`}
+      message={`${formatSequence(draw.rounds[roundIndex] ?? [])} will be replaced. The other rounds stay as they are.`}
       confirmLabel={conflict === undefined ? "Redraw round" : "OK"}
       isConfirming={isSaving}
       onConfirm={conflict === undefined ? saveNewRound : onClose}

@@ -7,6 +7,7 @@ import type { Formation } from "../../../../api/types";
 import { Card } from "../../../../components/Card";
 import { IconButton } from "../../../../components/IconButton";
 import { Text } from "../../../../components/Text";
+import { formatSequence } from "../../../../core/codeSequence";
 import { formatCount } from "../../../../core/formatCount";
 import type { DrawRound } from "../../core/drawHistory";
 import { findFormations, getRoundLabel, sumPoints } from "../../core/rounds";
@@ -34,7 +35,7 @@ export function RoundCard({ round, formationPool, onOpenMenu }: RoundCardProps):
               {label}
             </Text>
             <Text variant="caption" color="secondary">
-              {formatCount(sumPoints(findFormations(codes, formationPool)), "point")} · {codes.join("-")}
+              {formatCount(sumPoints(findFormations(codes, formationPool)), "point")} · {formatSequence(codes)}
             </Text>
           </View>
           <IconButton

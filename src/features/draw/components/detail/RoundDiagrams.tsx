@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import type { Discipline, Formation } from "../../../../api/types";
@@ -7,6 +6,7 @@ import { Text } from "../../../../components/Text";
 import { Touchable } from "../../../../components/Touchable";
 import { isSlotSwitching } from "../../../formations/core/describeSlotSteps";
 import { useDiagramOptions } from "../../../formations/hooks/useDiagramOptions";
+import { openFormation } from "../../../formations/openFormation";
 import { packDiagramRows } from "../../core/packDiagramRows";
 import { useCardContentWidth } from "../../hooks/useCardContentWidth";
 import { FormationPlate } from "../FormationPlate";
@@ -50,7 +50,7 @@ export const RoundDiagrams = memo(function RoundDiagrams({
                 accessibilityLabel={[code, formation?.name, formation && isSlotSwitching(formation) && "slot switch"]
                   .filter(Boolean)
                   .join(", ")}
-                onPress={() => router.push(`/formation/${discipline}/${code}`)}
+                onPress={() => openFormation({ discipline, code })}
                 className="gap-1"
                 style={{ width: panelWidth * panelCount }}
               >

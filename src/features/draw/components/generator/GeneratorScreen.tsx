@@ -8,9 +8,11 @@ import { Notice } from "../../../../components/Notice";
 import { RowGroup } from "../../../../components/RowGroup";
 import { Screen } from "../../../../components/Screen";
 import { SectionHeader } from "../../../../components/SectionHeader";
+import { StepperRow } from "../../../../components/StepperRow";
 import { SwitchRow } from "../../../../components/SwitchRow";
 import { useUserScope, useUserService } from "../../../../composition/UserScopeContext";
 import { usePreferences } from "../../../../services/usePreferences";
+import { PoolUnavailable } from "../../../formations/components/PoolUnavailable";
 import { createPracticeDraw } from "../../core/createPracticeDraw";
 import { describeConflict } from "../../core/describeConflict";
 import { createDrawRules, getClass } from "../../core/drawPool";
@@ -18,10 +20,8 @@ import { createDrawDraftStore } from "../../createDrawDraftStore";
 import { useDrawPool } from "../../hooks/useDrawPool";
 import { useSaveDraw } from "../../hooks/useSaveDraw";
 import { ClassRow } from "../ClassRow";
-import { PoolUnavailable } from "../PoolUnavailable";
 import { ConstraintRows } from "./ConstraintRows";
 import { MAX_ROUND_COUNT } from "../../core/generateDraw";
-import { StepperRow } from "../StepperRow";
 
 export function GeneratorScreen(): ReactElement {
   const { getRandomInt } = useUserScope();

@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { EmptyState } from "../../../../components/EmptyState";
+import { List } from "../../../../components/List";
 import { Screen } from "../../../../components/Screen";
 import { useDraws } from "../../hooks/useDraws";
 import { DrawsUnavailable } from "../DrawsUnavailable";
@@ -22,13 +22,11 @@ export function DrawHistoryScreen(): ReactElement {
         />
       )}
       {draws.length > 0 && (
-        <FlashList
+        <List
           data={draws}
           extraData={currentDrawId}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <DrawRow draw={item} isCurrent={item.id === currentDrawId} />}
-          // FlashList would otherwise keep a new draw out of sight above the top row.
-          maintainVisibleContentPosition={{ disabled: true }}
           // The rename dialog is a descendant of this list, which would otherwise swallow the first tap on Save.
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ padding: 16, paddingBottom: 4 }}

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Discipline } from "../../../../api/types";
@@ -6,6 +5,7 @@ import { Text } from "../../../../components/Text";
 import { Touchable } from "../../../../components/Touchable";
 import { useFormations } from "../../../catalogue/hooks/useFormations";
 import { useDiagramOptions } from "../../../formations/hooks/useDiagramOptions";
+import { openFormation } from "../../../formations/openFormation";
 import { useCardContentWidth } from "../../hooks/useCardContentWidth";
 import { FormationPlate } from "../FormationPlate";
 
@@ -29,7 +29,7 @@ export function RoundStrip({ discipline, codes }: { discipline: Discipline; code
           <Touchable
             key={index}
             accessibilityLabel={formation ? `${code}, ${formation.name}` : code}
-            onPress={() => router.push(`/formation/${discipline}/${code}`)}
+            onPress={() => openFormation({ discipline, code })}
             className="items-center gap-1"
           >
             <FormationPlate code={code} formation={formation} width={width} height={PLATE_HEIGHT} options={options} />

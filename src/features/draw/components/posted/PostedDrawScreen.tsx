@@ -5,13 +5,13 @@ import { Button } from "../../../../components/Button";
 import { Card } from "../../../../components/Card";
 import { DisciplineToggle } from "../../../../components/DisciplineToggle";
 import { Screen } from "../../../../components/Screen";
+import { PoolUnavailable } from "../../../formations/components/PoolUnavailable";
 import type { NewDraw } from "../../core/Draw";
 import { replaceToken } from "../../core/editDrawText";
 import { createRoundHref } from "../../drawRoutes";
 import { usePostedDraw } from "../../hooks/usePostedDraw";
 import { useSaveDraw } from "../../hooks/useSaveDraw";
 import { ClassRow } from "../ClassRow";
-import { PoolUnavailable } from "../PoolUnavailable";
 import { DrawPreview } from "./DrawPreview";
 import { DrawTextInput } from "./DrawTextInput";
 

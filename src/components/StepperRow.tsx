@@ -2,9 +2,9 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { IconButton } from "../../../components/IconButton";
-import { ListRow } from "../../../components/ListRow";
-import { Text } from "../../../components/Text";
+import { IconButton } from "./IconButton";
+import { ListRow } from "./ListRow";
+import { Text } from "./Text";
 
 interface StepperRowProps {
   title: string;
