@@ -78,6 +78,8 @@ export function ItemThumbnail({
           style={StyleSheet.absoluteFill}
         />
       )}
+      {/* The dark half of a poster would otherwise merge with the dark background. */}
+      <View className="absolute inset-0 rounded-control border border-border" />
       {item.durationSec !== null && (
         <ThemeScope scheme="dark" className="absolute bottom-1 right-1 rounded-md bg-background px-1">
           <Text variant="overline" isTabular maxFontSizeMultiplier={1.2}>
