@@ -1,4 +1,4 @@
-import express, { type Express } from "express";
+import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
 import { createAdminRouter } from "../admin/createAdminRouter";
 import type { ServerContext } from "../composition/ServerContext";
@@ -8,26 +8,29 @@ import { apiRoutes } from "./apiRoutes";
 import { createErrorHandler } from "./createErrorHandler";
 import { createRequestLogger } from "./createRequestLogger";
 
+/** Android's HTTP client keeps a disk cache, which would outlive a sign-out. */
+const preventCaching: RequestHandler = (_request, response, next) => {
+  response.set("Cache-Control", "no-store");
+  next();
+};
+
 export function createApp(context: ServerContext): Express {
+  const setSecurityHeaders = helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } });
+  const apiMiddleware = [setSecurityHeaders, preventCaching, express.json({ limit: "64kb" })];
+
   const app = express();
   app.set("trust proxy", context.trustedProxyCount);
   app.set("etag", false);
   app.use(createRequestLogger(context.logger));
-  app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
-  app.use(createFileRouter(context));
-  app.use(createAdminRouter(context));
 
-  app.use((_request, response, next) => {
-    // Android's HTTP client keeps a disk cache, which would outlive a sign-out.
-    response.set("Cache-Control", "no-store");
-    next();
-  });
-  app.use(express.json({ limit: "64kb" }));
+  // The API comes first, because every router that a request passes through costs a turn of the event loop.
   for (const { contract, createHandlers } of apiRoutes) {
-    app[contract.method](contract.path.replace(/\{(\w+)\}/g, ":$1"), ...createHandlers(context));
+    app[contract.method](contract.path.replace(/\{(\w+)\}/g, ":$1"), ...apiMiddleware, ...createHandlers(context));
   }
+  app.use(createFileRouter(context));
+  app.use(setSecurityHeaders, createAdminRouter(context));
 
-  app.use((request) => {
+  app.use(preventCaching, (request) => {
     throw new ApplicationError("not_found", `No route matches ${request.method} ${request.path}`);
   });
   app.use(createErrorHandler(context.logger));
