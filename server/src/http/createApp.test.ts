@@ -35,10 +35,13 @@ describe("a bad request", () => {
   });
 });
 
-it.each(["/health", "/files/media/clip.mp4", "/admin/sign-in", "/unknown"])("forbids type sniffing at %s", async (path) => {
-  const { headers } = await request(createTestServer().app).get(path);
-  expect(headers["x-content-type-options"]).toBe("nosniff");
-});
+it.each(["/health", "/files/media/clip.mp4", "/admin/sign-in", "/unknown"])(
+  "forbids type sniffing at %s",
+  async (path) => {
+    const { headers } = await request(createTestServer().app).get(path);
+    expect(headers["x-content-type-options"]).toBe("nosniff");
+  },
+);
 
 it("hides the cause of an unexpected failure from the client", async () => {
   const { app, context } = createTestServer();

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_GALLERY_PICTURE_COUNT } from "../../features/import/sources/readGallerySource";
 import type { ContinuityPlan } from "../../features/catalogue/bodySchemas";
 import type { ItemRecord } from "../../features/catalogue/itemRecord";
 import { contentItemSchema } from "../../features/catalogue/schemas";
@@ -7,7 +8,7 @@ import { createTextSchema } from "../../http/createTextSchema";
 import { SLOT_LETTERS_BY_DISCIPLINE } from "./slots";
 
 /** The most rows that each list of the form may have when it is saved. */
-export const MAX_ROW_COUNTS = { pictures: 100, steps: 12, chartRows: 40, nextExits: 40 };
+export const MAX_ROW_COUNTS = { pictures: MAX_GALLERY_PICTURE_COUNT, steps: 12, chartRows: 40, nextExits: 40 };
 
 const textSchema = createTextSchema(0, Infinity).default("");
 const slotCellsSchema = z.object({ grips: textSchema, partner: textSchema, turn: textSchema, key: textSchema });

@@ -3,9 +3,9 @@ import { z } from "zod";
 import type { ServerContext } from "../../composition/ServerContext";
 import { createIpRateLimiter } from "../../http/createIpRateLimiter";
 import { definePublicRoute, defineUserRoute, type Route } from "../../http/defineRoute";
+import { isDeletedUserToken } from "../auth/accessTokens";
 import { findUserById } from "../auth/userQueries";
 import { deleteAccount } from "./deleteAccount";
-import { isDeletedUserToken } from "./isDeletedUserToken";
 
 const MAX_DELETION_CHECKS_PER_IP = 300;
 

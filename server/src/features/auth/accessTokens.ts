@@ -1,5 +1,5 @@
 import { webcrypto } from "node:crypto";
-import { jwtVerify, SignJWT } from "jose";
+import { compactVerify, decodeJwt, jwtVerify, SignJWT } from "jose";
 import type { ServerContext } from "../../composition/ServerContext";
 import { deriveKey } from "../../deriveKey";
 import { ApplicationError } from "../../errors";
@@ -7,6 +7,7 @@ import type { User } from "./schemas";
 import { findUserById } from "./userQueries";
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
+const SIGNING_ALGORITHM = "HS256";
 
 const signingKeysByContext = new WeakMap<ServerContext, webcrypto.CryptoKey>();
 
@@ -23,21 +24,34 @@ async function getSigningKey(context: ServerContext): Promise<webcrypto.CryptoKe
 
 export async function createAccessToken(context: ServerContext, userId: string): Promise<string> {
   return new SignJWT()
-    .setProtectedHeader({ alg: "HS256" })
+    .setProtectedHeader({ alg: SIGNING_ALGORITHM })
     .setSubject(userId)
     .setExpirationTime(new Date(context.getCurrentTime().getTime() + ACCESS_TOKEN_LIFETIME_MS))
     .sign(await getSigningKey(context));
 }
 
+function readBearerToken(authorization: string | undefined): string {
+  return authorization?.replace(/^Bearer /i, "") ?? "";
+}
+
 /** Reads the user on every call, so that a deleted user's tokens stop working at once. */
 export async function authenticateUser(context: ServerContext, authorization: string | undefined): Promise<User> {
-  const accessToken = authorization?.replace(/^Bearer /i, "") ?? "";
-  const verification = await jwtVerify(accessToken, await getSigningKey(context), {
-    algorithms: ["HS256"],
+  const verification = await jwtVerify(readBearerToken(authorization), await getSigningKey(context), {
+    algorithms: [SIGNING_ALGORITHM],
     currentDate: context.getCurrentTime(),
   }).catch(() => undefined);
 
   const user = verification?.payload.sub && findUserById(context, verification.payload.sub);
   if (!user) throw new ApplicationError("unauthorized", "Authorization must hold a valid, unexpired Bearer token");
   return user;
+}
+
+/** True for a token that this server signed for a user who no longer exists. Its expiry does not matter. */
+export async function isDeletedUserToken(context: ServerContext, authorization: string | undefined): Promise<boolean> {
+  const accessToken = readBearerToken(authorization);
+  const verification = await compactVerify(accessToken, await getSigningKey(context), {
+    algorithms: [SIGNING_ALGORITHM],
+  }).catch(() => undefined);
+  const userId = verification && decodeJwt(accessToken).sub;
+  return userId !== undefined && !findUserById(context, userId);
 }

@@ -10,7 +10,7 @@ import { resolveImportFile, type ImportPath } from "../resolveImportPath";
 import { withFileName } from "../withFileName";
 import type { ItemSource } from "./ItemSource";
 
-const MAX_GALLERY_PICTURE_COUNT = 100;
+export const MAX_GALLERY_PICTURE_COUNT = 100;
 const CAPTIONS_FILE_NAME = "captions.csv";
 /** HEIC cannot be decoded, but matching it gives an error instead of a gallery that silently lacks a photo. */
 const PICTURE_NAME_PATTERN = /^[^.].*\.(jpe?g|png|webp|gif|tiff?|hei[cf])$/i;
