@@ -97,7 +97,7 @@ test("a picture that failed loads on Retry", async ({ page, signIn, api }) => {
 
 test("a continuity plan keeps the chosen slot first after a restart", async ({ page, signIn }) => {
   await signIn({ path: "/item/4way-block-6-plan" });
-  await page.getByText("Choose my slot").click();
+  await page.getByRole("button", { name: "Choose my slot: Slots" }).click();
   await page.getByRole("radio", { name: "Tail" }).click();
   await expect(page.getByText("You", { exact: true })).toBeVisible();
 

@@ -75,7 +75,7 @@ test("pictures", async ({ page, signIn, setNetwork }) => {
 
 test("continuity plan", async ({ page, signIn }) => {
   await signIn({ path: "/item/4way-block-21-vertical-plan" });
-  await page.getByText("Choose my slot").click();
+  await page.getByRole("button", { name: "Choose my slot: Slots" }).click();
   await captureScreen(page, "item-plan-slot-sheet");
   await page.getByRole("radio", { name: "Outside Center" }).click();
   await captureScreen(page, "item-plan");

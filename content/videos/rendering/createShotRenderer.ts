@@ -1,8 +1,10 @@
+import { getElement } from "../../../src/core/formations/getElement";
 import { registerFonts } from "../../rasterizeSvg";
 import type { Panel, Scene, Shot } from "../scenes/Scene";
 import { BYTES_PER_PIXEL, PANEL_WIDTH, STAGE_SIZE, VIDEO_HEIGHT, VIDEO_WIDTH } from "./layout";
+import { listStageBounds } from "./listStageBounds";
 import { renderPanel } from "./renderPanel";
-import { getStageBounds, renderStage } from "./renderStage";
+import { renderStage } from "./renderStage";
 
 function joinSideBySide(panelPixels: Buffer, stagePixels: Buffer): Buffer {
   const [panelStride, stageStride] = [PANEL_WIDTH * BYTES_PER_PIXEL, STAGE_SIZE * BYTES_PER_PIXEL];
@@ -22,7 +24,7 @@ function isSameStage(first: Shot, second: Shot): boolean {
 /** Returns a function that gives a shot's RGBA pixels. Each panel, and each stage that recurs, is rasterized once. */
 export async function createShotRenderer(scene: Scene): Promise<(shot: Shot) => Promise<Buffer>> {
   await registerFonts();
-  const bounds = getStageBounds(scene);
+  const boundsByShot = listStageBounds(scene);
   const pixelsByPanel = new Map<Panel, Buffer>();
   const stagePixelsByFirstShot = new Map<Shot, Buffer>();
 
@@ -31,6 +33,7 @@ export async function createShotRenderer(scene: Scene): Promise<(shot: Shot) => 
     pixelsByPanel.set(shot.panel, panelPixels);
 
     const [firstShot = shot, ...laterShots] = scene.shots.filter((otherShot) => isSameStage(otherShot, shot));
+    const bounds = getElement(boundsByShot, scene.shots.indexOf(shot));
     const stagePixels = stagePixelsByFirstShot.get(firstShot) ?? (await renderStage(shot, scene.discipline, bounds));
     if (laterShots.length > 0) stagePixelsByFirstShot.set(firstShot, stagePixels);
     return joinSideBySide(panelPixels, stagePixels);

@@ -7,6 +7,7 @@ import { formatSpan, renderTextImage } from "./renderTextImage";
 const MARGIN = 36;
 const CONTENT_WIDTH = PANEL_WIDTH - 2 * MARGIN;
 const COLORS = { primary: "#ffffff", secondary: "#cbd5e1", inactive: "#7c8ba1", surface: "#334155" };
+const LONG_NAME_LENGTH = 38;
 const LABEL_HEIGHT = 46;
 const LABEL_PADDING = 20;
 const FOOTER_BASELINE = VIDEO_HEIGHT - MARGIN;
@@ -30,7 +31,11 @@ function getTitleLayout({ codes, activeIndex, name }: TitlePanel): PanelLayout {
     decoration: `<text x="${MARGIN}" y="172" ${font} xml:space="preserve">${codeSpans.join(" ")}</text>`,
     labelTop: 218,
     bodyTop: 296,
-    bodyMarkup: formatSpan(name, { fontSize: 38, color: COLORS.primary, weight: 700 }),
+    bodyMarkup: formatSpan(name, {
+      fontSize: name.length > LONG_NAME_LENGTH ? 32 : 38,
+      color: COLORS.primary,
+      weight: 700,
+    }),
   };
 }
 

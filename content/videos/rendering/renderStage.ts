@@ -1,20 +1,13 @@
-import { getBounds, getFrameCircles, type Bounds } from "../../../src/core/formations/drawing/bounds";
+import type { Bounds } from "../../../src/core/formations/drawing/bounds";
 import { PLATE_COLOR } from "../../../src/core/formations/drawing/colors";
 import { drawFrame } from "../../../src/core/formations/drawing/drawFrame";
 import { renderSvg } from "../../../src/core/formations/drawing/renderSvg";
 import type { Discipline } from "../../../src/core/formations/types";
 import { rasterizeSvg } from "../../rasterizeSvg";
-import type { Scene, Shot } from "../scenes/Scene";
+import type { Shot } from "../scenes/Scene";
 import { STAGE_SIZE } from "./layout";
 
 const CENTER_LINE_COLOR = "#cbd5e1";
-
-/** One square that contains every flyer of every shot, so that the camera never moves. */
-export function getStageBounds({ shots }: Scene): Bounds {
-  const { x, y, width, height } = getBounds(shots.flatMap(({ frame }) => getFrameCircles(frame)));
-  const size = Math.max(width, height);
-  return { x: x - (size - width) / 2, y: y - (size - height) / 2, width: size, height: size };
-}
 
 /** The flyers over the centre lines, which cross at the formation's origin. */
 export function renderStage({ frame, highlightedSlot }: Shot, discipline: Discipline, bounds: Bounds): Promise<Buffer> {

@@ -39,6 +39,8 @@ export interface Shot {
 export interface Scene {
   discipline: Discipline;
   shots: Shot[];
+  /** How many of the first shots show the flyers closing from an open start. The camera zooms in with them. */
+  approachShotCount: number;
 }
 
 export function toFrameCount(durationSec: number): number {

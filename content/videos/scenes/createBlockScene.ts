@@ -49,5 +49,6 @@ export function createBlockScene(block: BlockTechnique, highlightedSlot?: number
       return { frame, highlightedSlot, panel, frameCount };
     });
   });
-  return { discipline, shots: alignPosterShot([...playthrough, ...walkthrough], playthrough.length - 1) };
+  const shots = alignPosterShot([...playthrough, ...walkthrough], playthrough.length - 1);
+  return { discipline, shots, approachShotCount: 0 };
 }

@@ -36,5 +36,6 @@ export function createDiveScene(formations: readonly Formation[]): Scene {
     }),
   );
   const posterIndex = shotsByPoint.slice(0, Math.ceil(pointCount / 3)).flat().length - 1;
-  return { discipline, shots: alignPosterShot(shotsByPoint.flat(), posterIndex) };
+  const shots = alignPosterShot(shotsByPoint.flat(), posterIndex);
+  return { discipline, shots, approachShotCount: getElement(shotsByPoint, 0).length - 1 };
 }

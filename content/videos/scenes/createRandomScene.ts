@@ -34,5 +34,6 @@ export function createRandomScene({ discipline, code, name, geometry: { first } 
       frameCount: getReadingFrameCount(panel),
     };
   });
-  return { discipline, shots: alignPosterShot([...playthrough, ...walkthrough], playthrough.length - 1) };
+  const shots = alignPosterShot([...playthrough, ...walkthrough], playthrough.length - 1);
+  return { discipline, shots, approachShotCount: playthrough.length - 1 };
 }
