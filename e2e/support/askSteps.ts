@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { expect, type Locator, type Page } from "@playwright/test";
+import { writeFile } from "node:fs/promises";
+import { expect, test, type Locator, type Page } from "@playwright/test";
 import sharp from "sharp";
 import type { Schemas } from "../../src/api/types";
 import type { ApiControls } from "./createApiControls";
@@ -40,9 +41,12 @@ export function createPhoto(): Promise<Buffer> {
 }
 
 export async function pickPhoto(page: Page, buffer: Buffer): Promise<void> {
+  // A path reaches the browser at once, whereas Playwright sends a buffer as Base64 through the page.
+  const path = test.info().outputPath("photo.jpg");
+  await writeFile(path, buffer);
   const fileChooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Add a photo" }).click();
-  await (await fileChooser).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+  await (await fileChooser).setFiles(path);
 }
 
 export async function sendFollowUp(page: Page, body: string): Promise<void> {
