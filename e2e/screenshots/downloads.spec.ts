@@ -59,6 +59,13 @@ test("a round's videos, from the sheet to the queue", async ({ page, signIn }) =
   await signIn({ plan: "four_way" });
   await saveDownload(page, FREE_VIDEO_ID);
   await captureScreen(page, "video-downloaded");
+  // The in-memory server has no training dive, so the block's clip is listed a second time as one.
+  await editCatalogue(page, (items) => [
+    ...items,
+    ...items
+      .filter((item) => item.id === PAID_VIDEO_ID)
+      .map((item) => ({ ...item, id: "dive", section: "training" as const, title: "Training dive: 21-J-M" })),
+  ]);
   await page.goto(ROUND_PATH);
   await page.getByRole("switch", { name: "Include training dives" }).check();
   await captureScreen(page, "videos");
@@ -105,7 +112,7 @@ test("saved, playing, replaced and expired", async ({ page, signIn, setNetwork }
   await saveDownload(page, FREE_VIDEO_ID);
   await saveDownload(page, PAID_VIDEO_ID);
   await page.goto("/library");
-  await page.getByRole("button", { name: "Dive pool" }).waitFor();
+  await page.getByRole("button", { name: "Dive pool", exact: true }).waitFor();
   await captureScreen(page, "library-tools");
   await page.goto("/library?query=donut");
   await page.getByRole("button", { name: "Download all" }).waitFor();
