@@ -17,6 +17,7 @@ import { ThemeScope } from "../../../theme/ThemeScope";
 import { useFormation } from "../../catalogue/hooks/useFormation";
 import { useSavedPosterUri } from "../../downloads/hooks/useSavedPosterUri";
 import { getPosterUrl } from "../../media/api/getPosterUrl";
+import { getCoverFormationCode } from "../core/getCoverFormationCode";
 import { formatDuration, type ItemType } from "../core/itemLabels";
 
 const ICON_BY_TYPE: Record<ItemType, LucideIcon> = {
@@ -36,7 +37,7 @@ interface ItemThumbnailProps {
 }
 
 function FallbackArtwork({ item, width, height }: Required<ItemThumbnailProps>): ReactElement {
-  const formation = useFormation(item.discipline, item.formationCode);
+  const formation = useFormation(item.discipline, getCoverFormationCode(item));
   if (formation) return <FormationDiagram formation={formation} size={height} width={width} />;
   return (
     <ThemeScope scheme="light" className="flex-1 items-center justify-center">
