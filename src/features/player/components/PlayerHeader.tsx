@@ -21,12 +21,12 @@ export function PlayerHeader({ title, subtitle, actions }: PlayerHeaderProps): R
       <CloseButton />
       <View className="flex-1">
         {title && (
-          <Text variant="subheading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant="label" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
         )}
         {subtitle && (
-          <Text variant="caption" color="secondary" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}
