@@ -47,6 +47,8 @@ export function connectSource(
       expiresAtMs = Date.parse(expiresAt) > getCurrentTime().getTime() ? Date.parse(expiresAt) : Infinity;
       store.setState({ status: "loading" });
       await player.replaceAsync(uri);
+      // A player that starts the new source by itself can keep its first frame on screen after the restoring seek.
+      if (loadNumber === currentLoadNumber && store.getState().status === "loading") suspendPlayer(player);
     } catch (error) {
       if (loadNumber === currentLoadNumber) store.setState({ status: "error", error });
     }
