@@ -3,7 +3,6 @@ import { BROWSER_LAUNCH_OPTIONS } from "./e2e/support/browserLaunchOptions";
 
 export default defineConfig({
   workers: 2,
-  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",

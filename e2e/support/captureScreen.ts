@@ -2,6 +2,7 @@ import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import type { Page } from "@playwright/test";
 import sharp, { type OverlayOptions } from "sharp";
+import { auditAccessibility } from "./auditAccessibility";
 
 const OUTPUT_DIRECTORY = join(__dirname, "../../output/screenshots");
 const GAP = 16;
@@ -11,7 +12,10 @@ const PHONE_SIZES = [
   { width: 390, height: 844 },
 ];
 
-/** Saves the current screen at each size in both themes, side by side, as `output/screenshots/<name>.png`. */
+/**
+ * Saves the current screen at each size in both themes, side by side, as `output/screenshots/<name>.png`, and audits
+ * both themes at the last size.
+ */
 export async function captureScreen(page: Page, name: string, sizes = PHONE_SIZES): Promise<void> {
   const panels: OverlayOptions[] = [];
   let left = GAP;
@@ -22,6 +26,7 @@ export async function captureScreen(page: Page, name: string, sizes = PHONE_SIZE
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       panels.push({ input: await page.screenshot(), left, top: GAP });
       left += size.width + GAP;
+      if (size === sizes.at(-1)) await auditAccessibility(page, `${name} (${colorScheme})`);
     }
   }
 
