@@ -6,6 +6,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { STYLE_BY_TONE, type Tone } from "./tones";
 import { Touchable } from "./Touchable";
+import { useIosAnnouncement } from "./useIosAnnouncement";
 
 interface NoticeProps {
   message: string;
@@ -17,6 +18,7 @@ interface NoticeProps {
 export function Notice({ message, tone = "neutral", action }: NoticeProps): ReactElement {
   const { className, color } = STYLE_BY_TONE[tone];
   const isProblem = tone === "danger" || tone === "warning";
+  useIosAnnouncement(isProblem ? message : undefined);
   return (
     <View className={`min-h-11 flex-row items-center gap-2.5 rounded-control px-3 ${className}`}>
       <Icon icon={isProblem ? CircleAlert : Info} size={18} color={color} />

@@ -36,13 +36,19 @@ export function RefreshFailureNotice({ query }: { query: CachedQuery<unknown> })
 interface QueryContentProps<Data> {
   query: CachedQuery<Data>;
   errorTitle: string;
+  skeleton?: ReactElement;
   children: (data: Data) => ReactNode;
 }
 
 /** A screen's skeleton, error state or data. Saved data stays on screen when a refresh fails. */
-export function QueryContent<Data>({ query, errorTitle, children }: QueryContentProps<Data>): ReactElement {
+export function QueryContent<Data>({
+  query,
+  errorTitle,
+  skeleton = <TextRowsSkeleton />,
+  children,
+}: QueryContentProps<Data>): ReactElement {
   const { data, error, isLoading, isFetching, refetch } = query;
-  if (isLoading) return <TextRowsSkeleton />;
+  if (isLoading) return skeleton;
   if (data === undefined) {
     return <ErrorState title={errorTitle} error={error} isRetrying={isFetching} onRetry={() => void refetch()} />;
   }

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { useTheme } from "../theme/ThemeScope";
 import { Text } from "./Text";
+import { useIosAnnouncement } from "./useIosAnnouncement";
 
 interface TextFieldProps extends Omit<TextInputProps, "onFocus"> {
   label: string;
@@ -15,6 +16,7 @@ export function TextField({ label, error, hint, className = "", onBlur, ...props
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? "border-accent" : "border-control";
   const message = error ?? hint;
+  useIosAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text variant="captionStrong" color="secondary">
@@ -35,7 +37,12 @@ export function TextField({ label, error, hint, className = "", onBlur, ...props
         {...props}
       />
       {message !== undefined && (
-        <Text variant="caption" color={error ? "danger" : "secondary"} role={error ? "alert" : undefined}>
+        <Text
+          variant="caption"
+          color={error ? "danger" : "secondary"}
+          role={error ? "alert" : undefined}
+          aria-live={error ? "polite" : undefined}
+        >
           {message}
         </Text>
       )}
