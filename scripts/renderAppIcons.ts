@@ -17,6 +17,8 @@ const IMAGES = [
   { fileName: "icon.png", background: SKY, starSize: 940, isOpaque: true },
   // Android masks an adaptive icon to as little as the central 61% circle.
   { fileName: "adaptive-icon.png", background: SKY, starSize: 600, isOpaque: false },
+  // Android's themed icon takes only the alpha channel.
+  { fileName: "monochrome-icon.png", background: "", starSize: 600, isOpaque: false },
   { fileName: "splash-icon.png", background: PLATE, starSize: 820, isOpaque: false },
 ];
 
