@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { formatSequence } from "../../../core/codeSequence";
 import { parseDiscipline } from "../../../core/disciplines";
 import { parseSequenceText } from "./sequenceText";
@@ -19,10 +18,11 @@ export type TimerParameters = Partial<
 
 export type TimerDefaults = Pick<TimerSetup, "discipline" | "countingMode" | "venue">;
 
-const workingTimeSchema = z.coerce.number().int().min(MIN_WORKING_TIME_SEC).max(MAX_WORKING_TIME_SEC);
-
-export function parseWorkingTimeSec(text: unknown): number | undefined {
-  return workingTimeSchema.safeParse(text).data;
+/** Returns undefined unless `text` is a whole number of seconds within the limits. */
+export function parseWorkingTimeSec(text: string): number | undefined {
+  if (!/^\d+$/.test(text.trim())) return undefined;
+  const workingTimeSec = Number(text);
+  return workingTimeSec >= MIN_WORKING_TIME_SEC && workingTimeSec <= MAX_WORKING_TIME_SEC ? workingTimeSec : undefined;
 }
 
 /** An absent or invalid parameter takes its default. */
@@ -31,7 +31,8 @@ export function parseTimerParameters(parameters: TimerParameters, defaults: Time
   return {
     discipline,
     sequence: parseSequenceText(parameters.codes?.toString() ?? "").sequence,
-    workingTimeSec: parseWorkingTimeSec(parameters.workingTimeSec) ?? WORKING_TIMES_SEC[discipline].standard,
+    workingTimeSec:
+      parseWorkingTimeSec(parameters.workingTimeSec?.toString() ?? "") ?? WORKING_TIMES_SEC[discipline].standard,
     countingMode: COUNTING_MODES.find((mode) => mode === parameters.countingMode) ?? defaults.countingMode,
     venue: VENUES.find((venue) => venue === parameters.venue) ?? defaults.venue,
     title: (parameters.title?.toString() ?? "").slice(0, MAX_TITLE_LENGTH),
