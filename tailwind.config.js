@@ -9,8 +9,12 @@ module.exports = {
   content: ["./app/**/*.tsx", "./src/**/*.{ts,tsx}", "./dev/*.tsx"],
   presets: [require("nativewind/preset")],
   darkMode: "class",
-  // Each weight of Inter is its own font family, so `font-bold` selects a family and not a weight.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight of Inter is its own font family, so `font-bold` selects a family and not a weight.
+    fontWeight: false,
+    // A phone has no CSS reset, and this one would override `placeholderTextColor` in screenshots.
+    preflight: false,
+  },
   theme: {
     colors: { ...themeColors, black: "#000000", white: "#ffffff", transparent: "transparent" },
     extend: {

@@ -46,7 +46,7 @@ export function Button({
       onPress={() => !isLoading && onPress()}
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${style.className} ${className}`}
     >
-      {isLoading && <ActivityIndicator color={colors[style.color]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[style.color]} />}
       {icon && !isLoading && <Icon icon={icon} size={18} color={style.color} />}
       <Text variant="label" color={style.color} className="shrink text-center">
         {label}

@@ -27,7 +27,7 @@ export function OfflineBanner(): ReactElement | null {
       </Text>
       <View className="min-w-9 items-end">
         {isRetrying ? (
-          <ActivityIndicator size="small" color={colors.primary} />
+          <ActivityIndicator aria-label="Retrying" size="small" color={colors.primary} />
         ) : (
           <Text variant="captionStrong" className="underline">
             Retry
