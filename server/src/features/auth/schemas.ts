@@ -1,6 +1,12 @@
 import { z } from "zod";
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+/** A pattern, not `z.email()`, so that `openapi.json` publishes the rule for the app to be checked against. */
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, { abort: true })
+  .regex(z.regexes.email, "must be an email address");
 
 export const signInCodeSchema = z
   .string()

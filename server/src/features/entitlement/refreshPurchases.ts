@@ -2,7 +2,7 @@ import type { ServerContext } from "../../composition/ServerContext";
 import { listPurchases, updatePurchase, type StoredPurchase } from "./purchaseQueries";
 import { verifyProof } from "./verifyProof";
 
-export const MAX_REFRESH_WAIT_MS = 1_500;
+const MAX_REFRESH_WAIT_MS = 1_500;
 
 async function refreshPurchase(context: ServerContext, stored: StoredPurchase): Promise<void> {
   try {

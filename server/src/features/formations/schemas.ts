@@ -41,6 +41,5 @@ export const divePoolSchema = z
   .refine(({ formations, classes }) => formations.length + classes.length > 0, "must have a formation or a class");
 
 export type Discipline = z.infer<typeof disciplineSchema>;
-export type Formation = z.infer<typeof formationSchema>;
 export type CompetitionClass = z.infer<typeof competitionClassSchema>;
 export type DivePool = z.infer<typeof divePoolSchema>;
