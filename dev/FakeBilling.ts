@@ -35,10 +35,10 @@ export function createFakeBilling({ apiUrl, fetch, keyValueStorage, createUuid }
 
   async function callStore<Result>(method: string, path: string, body?: object): Promise<Result> {
     const request = { method, path: `/fake-store${path}`, headers: { "Content-Type": "application/json" } };
-    const text = await sendRequest({ ...request, body: JSON.stringify(body) }).catch((cause: unknown) => {
+    const result = await sendRequest({ ...request, body: JSON.stringify(body) }).catch((cause: unknown) => {
       throw new Error(`${method} ${path} failed in the fake store`, { cause });
     });
-    return JSON.parse(text) as Result;
+    return result as Result;
   }
 
   async function listPurchases(): Promise<FakePurchase[]> {

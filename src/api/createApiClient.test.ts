@@ -6,13 +6,13 @@ beforeAll(() => {
   Object.assign(globalThis, { Headers, Request, Response });
 });
 
-function createClient(responseText: string) {
-  const sendRequest = jest.fn().mockResolvedValue(responseText);
+function createClient(responseBody: unknown) {
+  const sendRequest = jest.fn().mockResolvedValue(responseBody);
   return { sendRequest, api: createApiClient("http://127.0.0.1:3000", sendRequest) };
 }
 
 test("a GET passes its encoded query and no body", async () => {
-  const { api, sendRequest } = createClient("{}");
+  const { api, sendRequest } = createClient({});
 
   await api.GET("/catalogue", { params: { query: { since: "a b&c" } } });
 
@@ -21,14 +21,20 @@ test("a GET passes its encoded query and no body", async () => {
 
 test("JSON with non-ASCII text passes both ways", async () => {
   const body = { displayName: "Zoë 🪂" };
-  const { api, sendRequest } = createClient(JSON.stringify(body));
+  const { api, sendRequest } = createClient(body);
 
   expect(await getResponseData(api.PATCH("/me", { body }))).toEqual(body);
   expect(sendRequest).toHaveBeenCalledWith(expect.objectContaining({ method: "PATCH", body: JSON.stringify(body) }));
 });
 
+test("the sender's parsed body is returned without a second parse", async () => {
+  const responseBody = { news: [] };
+
+  expect(await getResponseData(createClient(responseBody).api.GET("/news"))).toBe(responseBody);
+});
+
 test("an empty answer has no data", async () => {
-  const { api } = createClient("");
+  const { api } = createClient(undefined);
 
   const { data, response } = await api.POST("/auth/request-code", { body: { email: "sam@example.com" } });
 

@@ -4,6 +4,13 @@ import type { paths } from "./schema";
 
 export type ApiClient = Client<paths>;
 
+/** Hands openapi-fetch a body that `SendRequest` has parsed, so that it is not parsed again. */
+function createParsedResponse(body: unknown): Response {
+  if (body === undefined) return new Response(null, { status: 204 });
+  // openapi-fetch calls `json()` when `Content-Length` is any number above 0, and parses `text()` itself otherwise.
+  return Object.assign(new Response(null, { headers: { "Content-Length": "1" } }), { json: async () => body });
+}
+
 /** A typed client whose calls reject with `ApiError` on every failure. */
 export function createApiClient(apiUrl: string, sendRequest: SendRequest): ApiClient {
   return createClient<paths>({
@@ -11,13 +18,13 @@ export function createApiClient(apiUrl: string, sendRequest: SendRequest): ApiCl
     fetch: async (request) => {
       const { pathname, search } = new URL(request.url);
       const body = (await request.text()) || undefined;
-      const text = await sendRequest({
+      const responseBody = await sendRequest({
         method: request.method,
         path: pathname + search,
         headers: body ? { "Content-Type": "application/json" } : {},
         body,
       });
-      return text ? new Response(text) : new Response(null, { status: 204 });
+      return createParsedResponse(responseBody);
     },
   });
 }

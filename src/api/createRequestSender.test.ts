@@ -66,7 +66,7 @@ test("an API error carries its code, status and Retry-After, and counts as reach
   expect(reportReachability.mock.calls).toEqual([[true]]);
 });
 
-test("a 204 resolves with empty text and leaves no timer", async () => {
-  expect(await sendRequest(() => undefined).result).toBe("");
+test("a 204 resolves with no body and leaves no timer", async () => {
+  expect(await sendRequest(() => undefined).result).toBeUndefined();
   expect(jest.getTimerCount()).toBe(0);
 });

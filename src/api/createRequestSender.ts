@@ -15,8 +15,13 @@ export interface ApiRequest {
   timeoutMs?: number;
 }
 
-/** Resolves with the JSON text of a 2xx response, which is empty for 204. Rejects with `ApiError` otherwise. */
-export type SendRequest = (request: ApiRequest) => Promise<string>;
+/** Resolves with the parsed body of a 2xx response, or undefined for 204. Rejects with `ApiError` otherwise. */
+export type SendRequest = (request: ApiRequest) => Promise<unknown>;
+
+interface Answer {
+  response: Response;
+  body: unknown;
+}
 
 interface Dependencies {
   apiUrl: string;
@@ -24,29 +29,27 @@ interface Dependencies {
   reportReachability: (isReachable: boolean) => void;
 }
 
-function createResponseError({ status, headers }: Response, body: unknown): ApiError {
-  const { code = "internal_error", message = "" } = body as Partial<Schemas["ErrorResponse"]>;
+function createResponseError({ response: { status, headers }, body }: Answer): ApiError {
+  const { code = "internal_error", message = "" } = (body ?? {}) as Partial<Schemas["ErrorResponse"]>;
   return new ApiError(code, message, { status, retryAfterSec: Number(headers.get("Retry-After")) || undefined });
 }
 
 export function createRequestSender({ apiUrl, fetch, reportReachability }: Dependencies): SendRequest {
   /** Resolves with the API's answer, and rejects when there is none. */
-  async function fetchAnswer(request: ApiRequest): Promise<string | ApiError> {
+  async function fetchAnswer(request: ApiRequest): Promise<Answer> {
     const { path, timeoutMs = RESPONSE_TIMEOUT_MS, ...options } = request;
     const controller = new AbortController();
     let timeout = setTimeout(() => controller.abort(), timeoutMs);
     try {
       const response = await fetch(apiUrl + path, { ...options, signal: controller.signal });
       clearTimeout(timeout);
-      if (response.status === 204) return "";
+      if (response.status === 204) return { response, body: undefined };
       if (!response.headers.get("Content-Type")?.startsWith("application/json")) {
         throw new Error(`Response with status ${response.status} is not JSON`);
       }
       timeout = setTimeout(() => controller.abort(), BODY_TIMEOUT_MS);
-      const text = await response.text();
       // On Android, `text()` resolves with the part received before a dropped connection; only parsing detects that.
-      const body: unknown = JSON.parse(text);
-      return response.ok ? text : createResponseError(response, body);
+      return { response, body: JSON.parse(await response.text()) };
     } finally {
       clearTimeout(timeout);
     }
@@ -58,7 +61,7 @@ export function createRequestSender({ apiUrl, fetch, reportReachability }: Depen
       throw new ApiError("unreachable", `${request.method} request received no answer from the API`, { cause });
     });
     reportReachability(true);
-    if (answer instanceof ApiError) throw answer;
-    return answer;
+    if (!answer.response.ok) throw createResponseError(answer);
+    return answer.body;
   };
 }

@@ -33,7 +33,7 @@ export function createUserRequestSender(
     return getExpiryTimeMs(accessToken) <= getCurrentTime().getTime();
   }
 
-  function sendWithToken(request: ApiRequest, accessToken: string): Promise<string> {
+  function sendWithToken(request: ApiRequest, accessToken: string): Promise<unknown> {
     return sendPublicRequest({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
   }
 

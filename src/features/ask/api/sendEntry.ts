@@ -46,13 +46,13 @@ async function postEntry(scope: UserScope, entry: OutboxEntry): Promise<void> {
     void scope.queryClient.invalidateQueries({ queryKey: ["questions"] });
     return;
   }
-  const responseText = await scope.sendRequest({
+  const question = await scope.sendRequest({
     method: "POST",
     path: "/questions",
     body: await createQuestionForm(scope.fileStore, entry),
     timeoutMs: entry.photoPath ? PHOTO_UPLOAD_TIMEOUT_MS : undefined,
   });
-  await addToCachedList(scope, "questions", JSON.parse(responseText) as Question, "first");
+  await addToCachedList(scope, "questions", question as Question, "first");
 }
 
 async function classifyError(scope: UserScope, error: unknown): Promise<SendFailure> {
