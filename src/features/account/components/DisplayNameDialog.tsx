@@ -7,7 +7,7 @@ import { Dialog } from "../../../components/Dialog";
 import { Notice } from "../../../components/Notice";
 import { TextField } from "../../../components/TextField";
 import { useUserScope } from "../../../composition/UserScopeContext";
-import { displayNameSchema } from "../core/displayNameSchema";
+import { normalizeDisplayName, validateDisplayName } from "../core/displayNameRules";
 
 export function DisplayNameDialog({
   initialName,
@@ -24,7 +24,7 @@ export function DisplayNameDialog({
   });
   const form = useForm({
     defaultValues: { displayName: initialName },
-    onSubmit: ({ value }) => update.mutate(displayNameSchema.parse(value.displayName)),
+    onSubmit: ({ value }) => update.mutate(normalizeDisplayName(value.displayName)),
   });
   const submitName = (): void => void form.handleSubmit();
 
@@ -37,13 +37,13 @@ export function DisplayNameDialog({
       onConfirm={submitName}
       onClose={onClose}
     >
-      <form.Field name="displayName" validators={{ onChange: displayNameSchema }}>
+      <form.Field name="displayName" validators={{ onChange: ({ value }) => validateDisplayName(value) }}>
         {(field) => (
           <TextField
             label="Display name"
             hint="The coaches see it with your questions."
             value={field.state.value}
-            error={field.state.meta.errors[0]?.message}
+            error={field.state.meta.errors[0]}
             onChangeText={field.handleChange}
             onSubmitEditing={submitName}
             autoFocus

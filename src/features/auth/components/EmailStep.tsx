@@ -5,7 +5,7 @@ import { Button } from "../../../components/Button";
 import { TextField } from "../../../components/TextField";
 import { useServices } from "../../../composition/ServicesContext";
 import { requestSignInCode } from "../api/signInRequests";
-import { emailSchema } from "../core/emailSchema";
+import { normalizeEmail, validateEmail } from "../core/emailRules";
 import { useStepRequest } from "../hooks/useStepRequest";
 import { RequestFailureNotice } from "./RequestFailureNotice";
 import { StepLayout } from "./StepLayout";
@@ -23,7 +23,7 @@ export function EmailStep({ initialEmail, onCodeSent, onCancel }: EmailStepProps
     defaultValues: { email: initialEmail },
     validationLogic: revalidateLogic(),
     onSubmit: async ({ value }) => {
-      const email = emailSchema.parse(value.email);
+      const email = normalizeEmail(value.email);
       const outcome = await request.send(() => requestSignInCode(services, email));
       if (outcome.status === "succeeded") onCodeSent(email);
     },
@@ -37,12 +37,12 @@ export function EmailStep({ initialEmail, onCodeSent, onCancel }: EmailStepProps
       description="We'll send you a six-digit code. There's no password to remember."
       onCancel={onCancel}
     >
-      <form.Field name="email" validators={{ onDynamic: emailSchema }}>
+      <form.Field name="email" validators={{ onDynamic: ({ value }) => validateEmail(value) }}>
         {(field) => (
           <TextField
             label="Email address"
             value={field.state.value}
-            error={field.state.meta.errors[0]?.message}
+            error={field.state.meta.errors[0]}
             onChangeText={(text) => {
               request.clearError();
               field.handleChange(text);

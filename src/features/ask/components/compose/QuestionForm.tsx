@@ -9,7 +9,7 @@ import { Notice } from "../../../../components/Notice";
 import { Screen } from "../../../../components/Screen";
 import { Text } from "../../../../components/Text";
 import { useToast } from "../../../../components/Toast";
-import { BODY_LIMITS, bodySchema, SUBJECT_LIMITS, subjectSchema } from "../../core/textLimits";
+import { BODY_RULE, normalizeText, SUBJECT_RULE, validateText } from "../../core/textRules";
 import type { Attachment, QuestionDraft, QuestionEntry } from "../../core/types";
 import { useDraft } from "../../hooks/useDraft";
 import { EMPTY_DRAFT } from "../../services/saveDraft";
@@ -42,10 +42,9 @@ export function QuestionForm({ attachment, editedEntry }: QuestionFormProps): Re
     defaultValues,
     validationLogic: revalidateLogic(),
     listeners: { onChange: ({ formApi }) => draft.save(formApi.state.values) },
-    onSubmitInvalid: ({ value }) =>
-      (subjectSchema.safeParse(value.subject).success ? bodyRef : subjectRef).current?.focus(),
+    onSubmitInvalid: ({ value }) => (validateText(value.subject, SUBJECT_RULE) ? subjectRef : bodyRef).current?.focus(),
     onSubmit: async ({ value }) => {
-      const text = { subject: subjectSchema.parse(value.subject), body: bodySchema.parse(value.body) };
+      const text = { subject: normalizeText(value.subject), body: normalizeText(value.body) };
       if (!(await draft.send({ kind: "question", ...value, ...text }, editedEntry?.id))) return;
       setIsQueued(true);
       if (attachment && router.canGoBack()) {
@@ -83,15 +82,15 @@ export function QuestionForm({ attachment, editedEntry }: QuestionFormProps): Re
           state.value && <AttachmentCard attachment={state.value} onRemove={() => handleChange(null)} />
         }
       </form.Field>
-      <form.Field name="subject" validators={{ onDynamic: subjectSchema }}>
+      <form.Field name="subject" validators={{ onDynamic: ({ value }) => validateText(value, SUBJECT_RULE) }}>
         {({ state, handleChange }) => (
           <CountedTextField
             ref={subjectRef}
             label="Subject"
             placeholder="Block 21 inter"
-            limits={SUBJECT_LIMITS}
+            rule={SUBJECT_RULE}
             value={state.value}
-            error={state.meta.errors[0]?.message}
+            error={state.meta.errors[0]}
             onChangeText={handleChange}
             enterKeyHint="next"
             submitBehavior="submit"
@@ -99,16 +98,16 @@ export function QuestionForm({ attachment, editedEntry }: QuestionFormProps): Re
           />
         )}
       </form.Field>
-      <form.Field name="body" validators={{ onDynamic: bodySchema }}>
+      <form.Field name="body" validators={{ onDynamic: ({ value }) => validateText(value, BODY_RULE) }}>
         {({ state, handleChange }) => (
           <CountedTextField
             ref={bodyRef}
             multiline
             label="Question"
             placeholder="Your slot, what happens, and what you've tried"
-            limits={BODY_LIMITS}
+            rule={BODY_RULE}
             value={state.value}
-            error={state.meta.errors[0]?.message}
+            error={state.meta.errors[0]}
             onChangeText={handleChange}
             style={{ minHeight: 140, maxHeight: 220 }}
           />

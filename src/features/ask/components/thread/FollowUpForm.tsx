@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { getErrorMessage } from "../../../../api/getErrorMessage";
 import { IconButton } from "../../../../components/IconButton";
 import { Notice } from "../../../../components/Notice";
-import { countCharacters, FOLLOW_UP_LIMITS, followUpSchema } from "../../core/textLimits";
+import { countCharacters, FOLLOW_UP_RULE, normalizeText, validateText } from "../../core/textRules";
 import type { OutboxEntry } from "../../core/types";
 import { useDraft } from "../../hooks/useDraft";
 import { EMPTY_DRAFT } from "../../services/saveDraft";
@@ -25,7 +25,7 @@ export function FollowUpForm({ questionId, editedEntry }: FollowUpFormProps): Re
     defaultValues: { body: defaultBody },
     validationLogic: revalidateLogic(),
     onSubmit: async ({ value, formApi }) => {
-      const message = { kind: "followUp", questionId, body: followUpSchema.parse(value.body) } as const;
+      const message = { kind: "followUp", questionId, body: normalizeText(value.body) } as const;
       if (!(await draft.send(message, editedEntry?.id))) return;
       setDefaultBody("");
       formApi.reset({ body: "" });
@@ -37,15 +37,15 @@ export function FollowUpForm({ questionId, editedEntry }: FollowUpFormProps): Re
       {draft.error !== undefined && <Notice tone="danger" message={getErrorMessage(draft.error)} />}
       <View className="flex-row items-start gap-2">
         <View className="flex-1">
-          <form.Field name="body" validators={{ onDynamic: followUpSchema }}>
+          <form.Field name="body" validators={{ onDynamic: ({ value }) => validateText(value, FOLLOW_UP_RULE) }}>
             {({ state, handleChange }) => (
               <CountedTextField
                 multiline
                 label={editedEntry ? "Edit follow-up" : "Follow-up"}
                 placeholder="Write to the coaches"
-                limits={FOLLOW_UP_LIMITS}
+                rule={FOLLOW_UP_RULE}
                 value={state.value}
-                error={state.meta.errors[0]?.message}
+                error={state.meta.errors[0]}
                 onChangeText={(body) => {
                   handleChange(body);
                   draft.save({ ...EMPTY_DRAFT, body });
