@@ -38,6 +38,7 @@ export function OptionSheet<Value>({ options, value, onChange, ...sheet }: Optio
               <ListRow
                 title={option.label}
                 subtitle={option.description}
+                leading={option.leading}
                 trailing={option.value === value && <Icon icon={Check} color="accent" />}
               />
             </Touchable>

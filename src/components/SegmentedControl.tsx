@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -6,7 +6,9 @@ import { Touchable } from "./Touchable";
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** `description` and `leading` show in an `OptionSheet` only. */
   description?: string;
+  leading?: ReactNode;
 }
 
 interface SegmentedControlProps<Value> {
