@@ -1,4 +1,4 @@
-import type { Discipline, Formation } from "../../../api/types";
+import type { Formation } from "../../../api/types";
 import { listFormationPanels } from "../../../components/formations/listFormationPanels";
 import { formatCount } from "../../../core/formatCount";
 import { PLATE_COLOR } from "../../../core/formations/drawing/colors";
@@ -8,27 +8,18 @@ import type { DrawRound } from "../../draw/core/drawHistory";
 import { packDiagramRows } from "../../draw/core/packDiagramRows";
 import { findFormations, getRoundLabel, sumPoints } from "../../draw/core/rounds";
 import { isSlotSwitching } from "../../formations/core/describeSlotSteps";
+import { chooseGrid, type Grid } from "./chooseGrid";
 import { escapeHtml } from "./escapeHtml";
 import { CONTENT_WIDTH, renderFullWidthSvg, RULE_COLOR, SECONDARY_COLOR } from "./pageLayout";
 
 const GAP = 5;
 const HEADING_HEIGHT = 28;
+const CODES_X = 72;
 const CODE_HEIGHT = 14;
 const NAME_HEIGHT = 14;
 const NAME_FONT_SIZE = 8;
 /** The mean width of a character, as a fraction of the font size, in the widest fallback font. */
 const CHARACTER_WIDTH = 0.58;
-
-interface Grid {
-  panelsPerRow: number;
-  tileHeight: number;
-}
-
-/** Twelve blocks, the longest round that can be pasted, fit on the first page in this grid. */
-const COMPACT_GRID: Grid = { panelsPerRow: 6, tileHeight: 102 };
-/** For 8-way, whose flyers are told apart by their letters. */
-const LARGE_GRID: Grid = { panelsPerRow: 5, tileHeight: 132 };
-const MAX_LARGE_ROW_COUNT = 4;
 
 export interface PrintOptions {
   formationPool: readonly Formation[];
@@ -39,11 +30,6 @@ interface Tile {
   code: string;
   formation: Formation | undefined;
   panelCount: number;
-}
-
-function chooseGrid(discipline: Discipline, tiles: Tile[]): Grid {
-  const fitsPage = packDiagramRows(tiles, LARGE_GRID.panelsPerRow).length <= MAX_LARGE_ROW_COUNT;
-  return discipline === "8way" && fitsPage ? LARGE_GRID : COMPACT_GRID;
 }
 
 /** The distance from one panel to the next. */
@@ -96,7 +82,7 @@ export function renderRound({ draw, roundIndex }: DrawRound, { formationPool, is
   const heading =
     `<path d="M0 5H${CONTENT_WIDTH}" stroke="${RULE_COLOR}" stroke-width="0.6"/>` +
     `<text y="21" font-size="12" font-weight="700">${getRoundLabel(draw, roundIndex)}</text>` +
-    `<text x="${getPanelPitch(grid)}" y="21" font-size="12">${escapeHtml(codes.join(" - "))}</text>` +
+    `<text x="${CODES_X}" y="21" font-size="12">${escapeHtml(codes.join(" - "))}</text>` +
     `<text x="${CONTENT_WIDTH}" y="21" font-size="9" text-anchor="end" fill="${SECONDARY_COLOR}">${points}</text>`;
   return renderFullWidthSvg(HEADING_HEIGHT + rows.length * (grid.tileHeight + GAP), heading + rows.flat().join(""));
 }
