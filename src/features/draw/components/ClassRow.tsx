@@ -3,8 +3,7 @@ import type { CompetitionClass } from "../../../api/types";
 import { ListRow } from "../../../components/ListRow";
 import { OptionSheet } from "../../../components/OptionSheet";
 import { formatCount } from "../../../core/formatCount";
-import { BLOCK_CODES } from "../../../core/formationCodes";
-import { getClass, type DrawPool } from "../core/drawPool";
+import { countBlocks, getClass, listLegalTotals, type DrawPool } from "../core/drawPool";
 
 interface ClassRowProps {
   pool: DrawPool;
@@ -12,9 +11,10 @@ interface ClassRowProps {
   onChange: (classId: string) => void;
 }
 
-function describeClass({ minPoints, formationCodes }: CompetitionClass): string {
-  const blockCount = formationCodes.filter((code) => BLOCK_CODES.includes(code)).length;
-  return `${minPoints}–${minPoints + 1} points · ${blockCount === 0 ? "randoms only" : formatCount(blockCount, "block")}`;
+function describeClass(competitionClass: CompetitionClass): string {
+  const blockCount = countBlocks(competitionClass);
+  const blocks = blockCount === 0 ? "randoms only" : formatCount(blockCount, "block");
+  return `${listLegalTotals(competitionClass).join("–")} points · ${blocks}`;
 }
 
 export function ClassRow({ pool, classId, onChange }: ClassRowProps): ReactElement {

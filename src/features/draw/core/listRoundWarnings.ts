@@ -1,6 +1,7 @@
 import type { CompetitionClass } from "../../../api/types";
 import { formatCount } from "../../../core/formatCount";
 import type { PoolFormation } from "./Draw";
+import { listLegalTotals } from "./drawPool";
 import { findFormations, sumPoints } from "./rounds";
 
 export interface RoundWarning {
@@ -30,17 +31,28 @@ function describeCodeProblem(context: WarningContext, roundIndex: number, code: 
   return isPoolExhausted ? undefined : `${code} is also in round ${firstRoundIndex + 1}.`;
 }
 
+function describeLengthProblem(formations: PoolFormation[], competitionClass: CompetitionClass): string | undefined {
+  const { name, minPoints } = competitionClass;
+  const points = sumPoints(formations);
+  const legalTotals = listLegalTotals(competitionClass);
+  if (!legalTotals.includes(points)) {
+    return `This round has ${formatCount(points, "point")}. ${name} rounds have ${legalTotals.join(" or ")}.`;
+  }
+  // A round stops on reaching the minimum, so only a closing block takes it one point further.
+  const isCompleteEarlier = sumPoints(formations.slice(0, -1)) >= minPoints;
+  return isCompleteEarlier
+    ? `This round already has ${minPoints} points before ${formations.at(-1)?.code}.`
+    : undefined;
+}
+
 /** Lists how a round departs from the rules of its class. None of these prevents saving it. */
 export function listRoundWarnings(context: WarningContext, roundIndex: number): RoundWarning[] {
-  const { name, minPoints } = context.competitionClass;
   const codes = context.rounds[roundIndex] ?? [];
   const warnings = [...new Set(codes)].flatMap((code): RoundWarning[] => {
     const message = describeCodeProblem(context, roundIndex, code);
     return message === undefined ? [] : [{ code, message }];
   });
 
-  const points = sumPoints(findFormations(codes, context.formationPool));
-  if (points === minPoints || points === minPoints + 1) return warnings;
-  const message = `This round has ${formatCount(points, "point")}. ${name} rounds have ${minPoints} or ${minPoints + 1}.`;
-  return [...warnings, { message }];
+  const message = describeLengthProblem(findFormations(codes, context.formationPool), context.competitionClass);
+  return message === undefined ? warnings : [...warnings, { message }];
 }

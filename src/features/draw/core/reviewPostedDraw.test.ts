@@ -14,6 +14,8 @@ test.each([
   ["A 13 A 5", "open", "A is repeated in this round."],
   ["A 3", "beginner", "3 is not in the Beginner class."],
   ["A 13", "open", "This round has 3 points. Open rounds have 5 or 6."],
+  ["13 5 A B", "open", "This round already has 5 points before B."],
+  ["A B C D", "rookie", "This round has 4 points. Rookie rounds have 3."],
   ["R2 A 13 5", "open", "The text calls this round 2."],
   ["HJP", "rookie", "Joined letters were read as H, J, P."],
 ])("%j in class %s can be saved, with a warning", (text, classId, expected) => {
@@ -32,6 +34,7 @@ test("a repeat is legal once the class's pool is used up", () => {
 
 test.each([
   ["A B C;D E F;G H J", "rookie"],
+  ["A B C D;E F G H;J K L M", "intermediate"],
   ["A 13;D E F;21 7", "beginner"],
   ["A 13 5;D 3 7;21 E 9", "open"],
   ["Cup · 4-way · Beginner\nA B C", "beginner"],

@@ -37,7 +37,7 @@ export function EditRoundSheet({ round, pool, onClose }: RoundOverlayProps): Rea
           {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
           <View className="flex-row items-center gap-3">
             <Text variant="caption" color={warning ? "warning" : "secondary"} aria-live="polite" className="flex-1">
-              {warning?.message ?? `A legal ${competitionClass.name} round.`}
+              {warning?.message ?? `Legal in the ${competitionClass.name} class.`}
             </Text>
             <Button
               label="Save"
