@@ -27,6 +27,12 @@ test("a second draw of the same name gets a number", () => {
   expect(draws.map(({ name }) => name)).toEqual(["Spring league (2)", "Spring league"]);
 });
 
+test("the number does not push a name over the length limit", () => {
+  const name = "x".repeat(60);
+  const { draws } = addDraw({ draws: [createTestDraw({ name })] }, createTestDraw({ id: "draw-2", name }));
+  expect(draws[0]?.name).toBe(`${"x".repeat(56)} (2)`);
+});
+
 test("deleting the current draw makes the newest remaining one current", () => {
   const history = addDraw({ draws: [createTestDraw()] }, createTestDraw({ id: "draw-2" }));
   expect(getCurrentRound(deleteDraw(history, "draw-2"))).toMatchObject({ draw: { id: "draw-1" }, roundIndex: 0 });

@@ -1,4 +1,4 @@
-import type { Draw } from "./Draw";
+import { MAX_DRAW_NAME_LENGTH, type Draw } from "./Draw";
 
 export interface DrawHistory {
   /** Newest first. */
@@ -19,10 +19,21 @@ export function getCurrentRound({ draws, selection }: DrawHistory): DrawRound | 
   return draws[0] && { draw: draws[0], roundIndex: 0 };
 }
 
+export function getNextRound({ draw, roundIndex }: DrawRound): DrawRound | undefined {
+  return roundIndex + 1 < draw.rounds.length ? { draw, roundIndex: roundIndex + 1 } : undefined;
+}
+
 function createUniqueName(name: string, draws: Draw[]): string {
   const usedNames = new Set(draws.map((draw) => draw.name));
   let uniqueName = name;
-  for (let suffix = 2; usedNames.has(uniqueName); suffix += 1) uniqueName = `${name} (${suffix})`;
+  for (let suffix = 2; usedNames.has(uniqueName); suffix += 1) {
+    const suffixText = ` (${suffix})`;
+    uniqueName =
+      [...name]
+        .slice(0, MAX_DRAW_NAME_LENGTH - suffixText.length)
+        .join("")
+        .trimEnd() + suffixText;
+  }
   return uniqueName;
 }
 
