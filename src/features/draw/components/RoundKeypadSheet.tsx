@@ -4,8 +4,7 @@ import { CodeKeypad } from "../../../components/CodeKeypad";
 import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";
 import { formatCount } from "../../../core/formatCount";
-import type { PoolFormation } from "../core/Draw";
-import { MAX_ROUND_LENGTH } from "../core/reviewPostedDraw";
+import { MAX_ROUND_LENGTH, type PoolFormation } from "../core/Draw";
 import { findFormations, sumPoints } from "../core/rounds";
 
 interface RoundKeypadSheetProps {

@@ -2,6 +2,8 @@ import type { Discipline, Formation } from "../../../api/types";
 
 export const DEFAULT_CLASS_ID = "open";
 export const MAX_DRAW_NAME_LENGTH = 60;
+export const MAX_POSTED_ROUND_COUNT = 30;
+export const MAX_ROUND_LENGTH = 12;
 
 export type PoolFormation = Pick<Formation, "code" | "kind" | "pointValue">;
 

@@ -8,6 +8,14 @@ export function replaceToken(text: string, token: Token, replacement: string): s
   return before + replacement + after;
 }
 
+/** `tokens` must be in the order of the text. A space stays in each one's position, to keep its neighbours apart. */
+export function removeTokens(text: string, tokens: readonly Token[]): string {
+  return tokens.reduceRight(
+    (result, token) => `${result.slice(0, token.offset)} ${result.slice(token.offset + token.text.length)}`,
+    text,
+  );
+}
+
 export function appendRound(text: string, roundNumber: number, codes: readonly string[]): string {
   return `${text.trimEnd()}\nR${roundNumber}: ${formatSequence(codes)}`.trimStart();
 }

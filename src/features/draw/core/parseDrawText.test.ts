@@ -30,6 +30,8 @@ test.each([
   "*R1:* 21 B 7",
   "#1 21 B 7",
   "1️⃣ 21 B 7",
+  "1st round: 21 B 7",
+  "[10/01/27, 19:02] Captain: R1 21 B 7",
   "Round 1:\n21 B 7",
 ])("leaves the label out of %j", (text) =>
   expect(parseText(text)).toMatchObject({ rounds: [["21", "B", "7"]], errors: [] }),
@@ -39,19 +41,22 @@ test.each(["1 21 B 7", "1.21.B.7"])("reads the first number of %j as a block", (
   expect(parseText(text)).toMatchObject({ rounds: [["1", "21", "B", "7"]], hasBareNumberLabels: false });
 });
 
-test.each(["1 A 4\n2 B 5\n3 C 6", "１ A ４\n２ B ５\n３ C ６"])(
-  "reads the counting numbers of %j as labels",
-  (text) => {
-    expect(parseText(text)).toMatchObject({
-      rounds: [
-        ["A", "4"],
-        ["B", "5"],
-        ["C", "6"],
-      ],
-      hasBareNumberLabels: true,
-    });
-  },
-);
+test.each([
+  "1 A 4\n2 B 5\n3 C 6",
+  "１ A ４\n２ B ５\n３ C ６",
+  "01 A 4\n02 B 5\n03 C 6",
+  "1;A-4\n2;B-5\n3;C-6",
+  "1\nA 4\n2\nB 5\n3\nC 6",
+])("reads the counting numbers of %j as labels", (text) => {
+  expect(parseText(text)).toMatchObject({
+    rounds: [
+      ["A", "4"],
+      ["B", "5"],
+      ["C", "6"],
+    ],
+    hasBareNumberLabels: true,
+  });
+});
 
 test("reads leading numbers as blocks when they do not count from 1", () => {
   expect(parseText("1 A\n2 B\n4 C").rounds).toEqual([
@@ -61,18 +66,23 @@ test("reads leading numbers as blocks when they do not count from 1", () => {
   ]);
 });
 
-test.each(["A 1\nB 7", "A 1;B 7", "\n\nA 1\r\n\r\nB 7\n", "R1 A 1 R2 B 7", "A;1\nB;7"])(
-  "separates the rounds of %j",
-  (text) => {
-    expect(parseText(text)).toMatchObject({
-      rounds: [
-        ["A", "1"],
-        ["B", "7"],
-      ],
-      errors: [],
-    });
-  },
-);
+test.each([
+  "A 1\nB 7",
+  "A 1;B 7",
+  "\n\nA 1\r\n\r\nB 7\n",
+  "R1 A 1 R2 B 7",
+  "1) A 1 2) B 7",
+  "1. A 1 2. B 7",
+  "A;1\nB;7",
+])("separates the rounds of %j", (text) => {
+  expect(parseText(text)).toMatchObject({
+    rounds: [
+      ["A", "1"],
+      ["B", "7"],
+    ],
+    errors: [],
+  });
+});
 
 test.each([
   ["Spring league\nA 1", "Spring league"],
@@ -83,6 +93,27 @@ test.each([
 ])("names the draw after the title line of %j", (text, title) => {
   expect(parseText(text)).toMatchObject({ title, rounds: [["A", "1"]], errors: [] });
 });
+
+test.each(["Round\tDive", "Round\t1\t2", "Rd,F1,F2", "| Round | Dive |"])(
+  "the header row %j is no name and no round",
+  (header) => {
+    expect(parseText(`${header}\n1\tA\t4\n2\tB\t5`)).toMatchObject({
+      title: undefined,
+      rounds: [
+        ["A", "4"],
+        ["B", "5"],
+      ],
+      errors: [],
+    });
+  },
+);
+
+test.each(["Round\t1\t2\n\tE\tK\n\t14\tF", "R1\tR2\tR3\nE-14-3\tK-F-22-17\tO-7-5"])(
+  "refuses %j, which has a column per round",
+  (text) => {
+    expect(parseText(text).errors).toMatchObject([{ message: expect.stringContaining("a column for each round") }]);
+  },
+);
 
 test("takes the discipline from the title", () => {
   expect(parseText("Nationals 8-way\nA 1").discipline).toBe("8way");

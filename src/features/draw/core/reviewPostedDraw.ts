@@ -1,5 +1,5 @@
 import type { CompetitionClass } from "../../../api/types";
-import { NO_CONSTRAINTS, normalizeDrawName, type NewDraw } from "./Draw";
+import { MAX_POSTED_ROUND_COUNT, MAX_ROUND_LENGTH, NO_CONSTRAINTS, normalizeDrawName, type NewDraw } from "./Draw";
 import type { DrawPool } from "./drawPool";
 import { inferClass } from "./inferClass";
 import { listRoundWarnings, type RoundWarning } from "./listRoundWarnings";
@@ -8,8 +8,6 @@ import { getRoundLabel } from "./rounds";
 import type { Line } from "./text/readLines";
 import type { Token } from "./text/readTokens";
 
-const MAX_POSTED_ROUND_COUNT = 30;
-export const MAX_ROUND_LENGTH = 12;
 const MAX_QUOTED_LINE_COUNT = 3;
 
 export interface ReviewedRound {
@@ -25,6 +23,8 @@ export interface PostedDrawReview {
   rounds: ReviewedRound[];
   /** Why the text as a whole cannot be read. `rounds` is then empty. */
   textError?: string;
+  /** Asks what a column of numbers is. The draw cannot be saved until it is answered. */
+  columnError?: DrawTextError;
   /** How ambiguous parts of the text were read. */
   notes: string[];
 }
@@ -37,7 +37,7 @@ function findTextError({ errors, roundLines }: ParsedDraw): string | undefined {
   if (longRoundIndex >= 0) {
     return `Round ${longRoundIndex + 1} has more than ${MAX_ROUND_LENGTH} entries. Put each round on its own line.`;
   }
-  return errors.find(({ roundIndex }) => roundIndex === undefined)?.message;
+  return errors.find(({ roundIndex, column }) => roundIndex === undefined && !column)?.message;
 }
 
 function listNotes({ hasBareNumberLabels, skippedLines }: ParsedDraw): string[] {
@@ -66,6 +66,7 @@ export function reviewPostedDraw(
 ): PostedDrawReview {
   const { rounds, hasTieBreak } = parsed;
   const textError = findTextError(parsed);
+  const columnError = parsed.errors.find(({ column }) => column);
   const competitionClass = selectedClass ?? (textError ? pool.defaultClass : inferClass(parsed, pool));
   const { id: classId, name: className, discipline } = competitionClass;
   const name = normalizeDrawName(parsed.title ?? "") || "Posted draw";
@@ -73,7 +74,7 @@ export function reviewPostedDraw(
   const reviewRound = (line: Line, index: number): ReviewedRound => {
     const errors = parsed.errors.filter(({ roundIndex }) => roundIndex === index);
     const ruleWarnings = listRoundWarnings({ rounds, formationPool: pool.formations, competitionClass }, index);
-    const warnings = errors.length > 0 ? [] : [...listLineWarnings(line, index), ...ruleWarnings];
+    const warnings = errors.length > 0 || columnError ? [] : [...listLineWarnings(line, index), ...ruleWarnings];
     return { label: getRoundLabel(parsed, index), tokens: line.tokens, errors, warnings };
   };
 
@@ -82,6 +83,7 @@ export function reviewPostedDraw(
     canSave: rounds.length > 0 && parsed.errors.length === 0 && textError === undefined,
     rounds: textError ? [] : parsed.roundLines.map(reviewRound),
     textError,
+    columnError,
     notes: listNotes(parsed),
   };
 }

@@ -3,11 +3,12 @@ import { useStore } from "zustand";
 import type { Discipline, Formation } from "../../../api/types";
 import { useUserService } from "../../../composition/UserScopeContext";
 import { usePreferences } from "../../../services/usePreferences";
+import { CODE_POOL } from "../core/codePool";
 import type { DrawPool } from "../core/drawPool";
 import { parseDrawText } from "../core/parseDrawText";
 import { reviewPostedDraw, type PostedDrawReview } from "../core/reviewPostedDraw";
 import { createDrawDraftStore } from "../createDrawDraftStore";
-import { useGetDrawPool } from "./useDrawPool";
+import { useDrawPool } from "./useDrawPool";
 
 interface PostedDraw {
   text: string;
@@ -15,6 +16,8 @@ interface PostedDraw {
   discipline: Discipline;
   selectDiscipline: (discipline: Discipline) => void;
   selectClass: (classId: string) => void;
+  /** Answers `review.columnError`. The answer lasts until the text changes. */
+  confirmNumbersAreBlocks: () => void;
   /** Both are undefined until the catalogue holds the pool. */
   pool?: DrawPool<Formation>;
   review?: PostedDrawReview;
@@ -27,18 +30,24 @@ export function usePostedDraw(): PostedDraw {
   const preferredDiscipline = usePreferences()[0].discipline;
   const [selectedDiscipline, selectDiscipline] = useState<Discipline>();
   const [selectedClassId, selectClass] = useState<string>();
-  const getDrawPool = useGetDrawPool();
+  const [confirmedText, setConfirmedText] = useState<string>();
+  const areNumbersBlocks = confirmedText === text;
 
-  const preview = useMemo(() => {
-    // Both disciplines have the same codes, so either pool finds the heading.
-    const namedDiscipline = parseDrawText(text, getDrawPool(preferredDiscipline)?.formations ?? []).discipline;
-    const discipline = selectedDiscipline ?? namedDiscipline ?? preferredDiscipline;
-    const pool = getDrawPool(discipline);
-    if (!pool) return { discipline };
-    const selectedClass = pool.classes.find(({ id }) => id === selectedClassId);
-    return { discipline, pool, review: reviewPostedDraw(parseDrawText(text, pool.formations), pool, selectedClass) };
-  }, [text, getDrawPool, preferredDiscipline, selectedDiscipline, selectedClassId]);
+  // Both disciplines have the same codes, so the text is parsed before its discipline is known.
+  const parsed = useMemo(() => parseDrawText(text, CODE_POOL, { areNumbersBlocks }), [text, areNumbersBlocks]);
+  const discipline = selectedDiscipline ?? parsed.discipline ?? preferredDiscipline;
+  const pool = useDrawPool(discipline);
+  const selectedClass = pool?.classes.find(({ id }) => id === selectedClassId);
+  const review = useMemo(() => pool && reviewPostedDraw(parsed, pool, selectedClass), [parsed, pool, selectedClass]);
 
-  const setText = (postedText: string): void => draftStore.setState({ postedText });
-  return { text, setText, selectDiscipline, selectClass, ...preview };
+  return {
+    text,
+    setText: (postedText) => draftStore.setState({ postedText }),
+    discipline,
+    selectDiscipline,
+    selectClass,
+    confirmNumbersAreBlocks: () => setConfirmedText(text),
+    pool,
+    review,
+  };
 }

@@ -52,7 +52,7 @@ export async function renderDrawScreen(element: ReactElement, draws: Draw[] = []
   return { phone, scope };
 }
 
-export async function flushUpdates() {
+async function flushUpdates() {
   await act(() => jest.advanceTimersByTimeAsync(10));
 }
 

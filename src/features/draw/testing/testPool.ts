@@ -1,15 +1,10 @@
 import { COMPETITION_CLASSES } from "../../../../content/formations/classes";
 import type { Discipline } from "../../../api/types";
-import { BLOCK_CODES, RANDOM_CODES } from "../../../core/formationCodes";
-import type { PoolFormation } from "../core/Draw";
+import { CODE_POOL } from "../core/codePool";
 import { createDrawPool, type DrawPool } from "../core/drawPool";
 
 export { COMPETITION_CLASSES };
-
-export const FULL_POOL: PoolFormation[] = [
-  ...RANDOM_CODES.map((code) => ({ code, kind: "random" as const, pointValue: 1 })),
-  ...BLOCK_CODES.map((code) => ({ code, kind: "block" as const, pointValue: 2 })),
-];
+export const FULL_POOL = CODE_POOL;
 
 export function createTestPool(discipline: Discipline = "4way"): DrawPool {
   const classes = COMPETITION_CLASSES.filter((competitionClass) => competitionClass.discipline === discipline);

@@ -2,7 +2,7 @@ import type { Discipline } from "../../../api/types";
 import { formatSequence, parseCodesParameter } from "../../../core/codeSequence";
 import { parseDiscipline } from "../../../core/disciplines";
 import { BLOCK_CODES, RANDOM_CODES } from "../../../core/formationCodes";
-import { MAX_ROUND_LENGTH } from "../../draw/core/reviewPostedDraw";
+import { MAX_ROUND_LENGTH } from "../../draw/core/Draw";
 import { MAX_TITLE_LENGTH } from "../../timer/core/TimerSession";
 
 /** Route parameters, which can hold any text and can be repeated. */

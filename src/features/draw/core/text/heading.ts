@@ -10,8 +10,14 @@ export interface Heading {
 
 const SHARED_HEADING_PATTERN = /^(.+) · ([48])-way · (.+)$/;
 const DISCIPLINE_PATTERN = /\b([48])[- ]?way\b/i;
+const COLUMN_HEADER_PATTERN = /^\W*(?:round|rnd|rd|jump|dive)[ ".#]*(?:[\t,;|]|$)/i;
 /** Chat emphasis, and the quotes and empty cells of a spreadsheet row. */
 const DECORATION = `*_"#:,; \t\ufeff`;
+
+/** The first row of a table, such as `Round | Dive`. */
+export function isColumnHeader(lineText: string): boolean {
+  return COLUMN_HEADER_PATTERN.test(lineText);
+}
 
 export function formatHeading({
   name,
@@ -30,7 +36,8 @@ export function readSharedHeading(text: string): (Heading & { endOffset: number 
 }
 
 export function readHeading(lineTexts: string[]): Heading {
-  const characters = [...(lineTexts[0] ?? "")];
+  const [firstLine = ""] = lineTexts;
+  const characters = isColumnHeader(firstLine) ? [] : [...firstLine];
   const isContent = (character: string): boolean => !DECORATION.includes(character);
   const title = characters.slice(characters.findIndex(isContent), characters.findLastIndex(isContent) + 1).join("");
   const flyerCount = DISCIPLINE_PATTERN.exec(lineTexts.join("\n"))?.[1];

@@ -16,6 +16,12 @@ export function normalizeCode(text: string): string {
   return text.normalize("NFKC").toUpperCase();
 }
 
+/** NaN unless the token is a number. `07` is 7. */
+export function readNumber(token: Token | undefined): number {
+  const text = normalizeCode(token?.text ?? "");
+  return /^\d+$/.test(text) ? Number(text) : NaN;
+}
+
 export function isWord({ text, code }: Token): boolean {
   return code === undefined && /\p{L}{2}/u.test(text);
 }
