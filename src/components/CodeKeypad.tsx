@@ -10,10 +10,18 @@ const MIN_KEY_WIDTH = 44;
 const MAX_COLUMN_COUNT = 8;
 const SCREEN_GUTTERS = 32;
 
+const KEY_STYLES = {
+  plain: { faceClassName: "border border-border bg-input", color: "primary", textClassName: "no-underline" },
+  selected: { faceClassName: "bg-accent", color: "on-accent", textClassName: "no-underline" },
+  excluded: { faceClassName: "bg-danger-soft", color: "danger", textClassName: "line-through" },
+} as const;
+
 interface CodeKeypadProps {
   onPressCode: (code: string) => void;
   /** Shows these keys as selected, for toggling a set. */
   selectedCodes?: readonly string[];
+  /** Shows the selected keys struck out, for a set of codes to leave out. */
+  isExcluding?: boolean;
   /** Disables every other key. */
   enabledCodes?: readonly string[];
   /** Adds a backspace key, for entering a sequence. */
@@ -40,6 +48,7 @@ function Key({ columnCount, faceClassName, children, ...props }: KeyProps): Reac
 export function CodeKeypad({
   onPressCode,
   selectedCodes,
+  isExcluding = false,
   enabledCodes,
   onBackspace,
   hasRandoms = true,
@@ -48,9 +57,11 @@ export function CodeKeypad({
   const windowWidth = useWindowDimensions().width;
   const fittingColumnCount = Math.floor((measuredWidth ?? windowWidth - SCREEN_GUTTERS) / MIN_KEY_WIDTH);
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
+  const selectedStyle = isExcluding ? KEY_STYLES.excluded : KEY_STYLES.selected;
 
   const renderKey = (kindLabel: string, code: string): ReactElement => {
     const isSelected = selectedCodes?.includes(code);
+    const { faceClassName, color, textClassName } = isSelected ? selectedStyle : KEY_STYLES.plain;
     return (
       <Key
         key={code}
@@ -59,9 +70,9 @@ export function CodeKeypad({
         disabled={enabledCodes !== undefined && !enabledCodes.includes(code)}
         onPress={() => onPressCode(code)}
         columnCount={columnCount}
-        faceClassName={isSelected ? "bg-accent" : "border border-border bg-input"}
+        faceClassName={faceClassName}
       >
-        <Text variant="subheading" color={isSelected ? "on-accent" : "primary"} maxFontSizeMultiplier={1.4}>
+        <Text variant="subheading" color={color} className={textClassName} maxFontSizeMultiplier={1.4}>
           {code}
         </Text>
       </Key>

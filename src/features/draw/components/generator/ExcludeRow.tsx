@@ -49,6 +49,7 @@ export function ExcludeRow({ classCodes, value, onChange }: ExcludeRowProps): Re
           ))}
         </View>
         <CodeKeypad
+          isExcluding
           enabledCodes={classCodes}
           selectedCodes={excludedClassCodes}
           onPressCode={(code) => toggleCodes([code])}

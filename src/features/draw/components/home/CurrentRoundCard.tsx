@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import Play from "lucide-react-native/icons/play";
 import Timer from "lucide-react-native/icons/timer";
@@ -6,6 +7,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "../../../../components/Button";
 import { Card } from "../../../../components/Card";
+import { Icon } from "../../../../components/Icon";
 import { IconButton } from "../../../../components/IconButton";
 import { Text } from "../../../../components/Text";
 import { Touchable } from "../../../../components/Touchable";
@@ -29,9 +31,12 @@ export function CurrentRoundCard({ round }: { round: DrawRound }): ReactElement 
           <Text variant="overline" color="secondary" numberOfLines={1}>
             Current draw
           </Text>
-          <Text variant="subheading" numberOfLines={1}>
-            {draw.name}
-          </Text>
+          <View className="flex-row items-center gap-0.5">
+            <Text variant="subheading" numberOfLines={1} className="shrink">
+              {draw.name}
+            </Text>
+            <Icon icon={ChevronRight} size={18} color="secondary" />
+          </View>
         </Touchable>
         <IconButton
           icon={ClipboardPaste}
