@@ -27,6 +27,10 @@ test("paste", async ({ page, signIn }) => {
   await captureScreen(page, "draw-paste-empty");
   await page.getByRole("textbox").fill(FOUR_WAY_DRAW);
   await captureScreen(page, "draw-paste-preview");
+  await page.getByRole("textbox").fill("8-way cup\nB-G-22-P\t1\n6-K-18\t2\n19-N-4\t3");
+  await captureScreen(page, "draw-paste-number-column");
+  await pressButton(page, "Round numbers");
+  await captureScreen(page, "draw-paste-8way");
   await page.getByRole("textbox").fill("1 E 121 K\n2 A B A 7\n3 H J");
   await captureScreen(page, "draw-paste-problems");
   await pressButton(page, "Enter rounds with the keypad");

@@ -2,7 +2,6 @@ import { useIsFocused } from "expo-router";
 import { useKeepAwake } from "expo-keep-awake";
 import { useMemo, type ReactElement } from "react";
 import { View } from "react-native";
-import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import type { FormationModel } from "../../../core/formations/types";
 import { useDiagramOptions } from "../../formations/hooks/useDiagramOptions";
 import { WORKING_TIMES_SEC } from "../../timer/core/TimerSession";
@@ -11,6 +10,7 @@ import type { RehearsalRound } from "../core/parseRehearsalParameters";
 import { useDivePlan } from "../hooks/useDivePlan";
 import { useRehearsalSettings } from "../hooks/useRehearsalSettings";
 import { RehearsalPlayer, type PlayerControls } from "./RehearsalPlayer";
+import { RehearsalSkeleton } from "./RehearsalSkeleton";
 
 interface RehearsalProps extends PlayerControls {
   round: RehearsalRound;
@@ -21,18 +21,6 @@ interface RehearsalProps extends PlayerControls {
 function KeepAwake(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
-}
-
-function RehearsalSkeleton(): ReactElement {
-  return (
-    <View className="px-4 pt-3">
-      <Skeleton>
-        <SkeletonBlock className="h-64" />
-        <SkeletonBlock className="h-24" />
-        <SkeletonBlock className="h-14" />
-      </Skeleton>
-    </View>
-  );
 }
 
 export function Rehearsal({ round, formations, ...controls }: RehearsalProps): ReactElement {
@@ -58,7 +46,9 @@ export function Rehearsal({ round, formations, ...controls }: RehearsalProps): R
           hasHapticBeat={settings.hasHapticBeat}
         />
       ) : (
-        <RehearsalSkeleton />
+        <View className="p-4">
+          <RehearsalSkeleton />
+        </View>
       )}
     </>
   );

@@ -130,6 +130,18 @@ test("the next round of a draw opens in place and becomes the current one", asyn
   expect(scope.getService(createDrawHistoryStore).getState().value.selection?.roundIndex).toBe(1);
 });
 
+test("a draw's round is titled by its number, with the draw's name below", async () => {
+  await renderRehearsal({ drawId: "draw-1", roundIndex: "1", title: "Round 2 · Spring league" });
+  expect(screen.getByRole("heading", { name: "Round 2" })).toBeOnTheScreen();
+  expect(screen.getByText("Spring league")).toBeOnTheScreen();
+});
+
+test("a round with a withdrawn formation leads to its draw, where it can be edited", async () => {
+  await renderRehearsal({ codes: "M-Q", drawId: "draw-1", roundIndex: "0" });
+  await pressControl("Open the draw");
+  expect(router.dismissTo).toHaveBeenCalledWith("/draws/draw-1");
+});
+
 test("the last round offers no next one", async () => {
   await renderRehearsal({ drawId: "draw-1", roundIndex: "1" });
   expect(screen.queryByRole("button", { name: /^Next: / })).toBeNull();

@@ -6,28 +6,23 @@ import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
 import { formatSequence } from "../../../core/codeSequence";
-import { selectRound, type DrawRound } from "../../draw/core/drawHistory";
+import { getNextRound, selectRound, type DrawRound } from "../../draw/core/drawHistory";
 import { getRoundLabel } from "../../draw/core/rounds";
 import { createRoundParameters } from "../../draw/drawRoutes";
-import { useDraws } from "../../draw/hooks/useDraws";
 import { useUpdateDraws } from "../../draw/hooks/useUpdateDraws";
 import type { RehearsalRound } from "../core/parseRehearsalParameters";
+import { useSourceRound } from "../hooks/useSourceRound";
 
-function useNextRound({ source }: RehearsalRound): DrawRound | undefined {
-  const draw = useDraws().draws.find(({ id }) => id === source?.drawId);
-  if (!draw || !source || source.roundIndex + 1 >= draw.rounds.length) return undefined;
-  return { draw, roundIndex: source.roundIndex + 1 };
+interface RoundActionsProps {
+  round: RehearsalRound;
+  /** Shows icons without labels, for the header. */
+  isCompact?: boolean;
 }
 
-export function RoundActions({
-  round,
-  isCompact = false,
-}: {
-  round: RehearsalRound;
-  isCompact?: boolean;
-}): ReactElement {
+export function RoundActions({ round, isCompact = false }: RoundActionsProps): ReactElement {
   const { discipline, codes, title } = round;
-  const nextRound = useNextRound(round);
+  const sourceRound = useSourceRound(round);
+  const nextRound = sourceRound && getNextRound(sourceRound);
   const { updateDraws } = useUpdateDraws();
   const openRound = (drawRound: DrawRound): void => {
     updateDraws((history) => selectRound(history, drawRound));

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useMemo, useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -8,11 +9,13 @@ import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { formatSequence, parseCodesParameter } from "../../../core/codeSequence";
 import { useFormations } from "../../catalogue/hooks/useFormations";
-import { findFormations } from "../../draw/core/rounds";
+import { findFormations, getRoundLabel } from "../../draw/core/rounds";
 import { PoolUnavailable } from "../../formations/components/PoolUnavailable";
 import type { RehearsalRound } from "../core/parseRehearsalParameters";
 import type { RehearsalView } from "../core/RehearsalDive";
+import { useSourceRound } from "../hooks/useSourceRound";
 import { Rehearsal } from "./Rehearsal";
+import { RehearsalSkeleton } from "./RehearsalSkeleton";
 import { RoundActions } from "./RoundActions";
 import { SettingsSheet } from "./SettingsSheet";
 
@@ -20,7 +23,11 @@ import { SettingsSheet } from "./SettingsSheet";
 const MIN_FULL_LAYOUT_HEIGHT = 700;
 
 export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement {
-  const { discipline, codes, title } = round;
+  const { discipline, codes } = round;
+  const sourceRound = useSourceRound(round);
+  const header = sourceRound
+    ? { title: getRoundLabel(sourceRound.draw, sourceRound.roundIndex), subtitle: sourceRound.draw.name }
+    : { title: round.title };
   const pool = useFormations(discipline);
   const sequence = formatSequence(codes);
   const formations = useMemo(() => findFormations(parseCodesParameter(sequence), pool), [sequence, pool]);
@@ -32,14 +39,18 @@ export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement 
   const missingCode = codes.find((code) => !formations.some((formation) => formation.code === code));
   if (missingCode !== undefined) {
     return (
-      <Screen title={title}>
+      <Screen {...header}>
         {pool.length === 0 ? (
-          <PoolUnavailable />
+          <PoolUnavailable skeleton={<RehearsalSkeleton />} />
         ) : (
           <EmptyState
             title={`${missingCode} isn't in the dive pool`}
             message="The coaches have withdrawn this formation. Edit the round to rehearse it."
-            action={{ label: "Go back", onPress: goBack }}
+            action={
+              sourceRound
+                ? { label: "Open the draw", onPress: () => router.dismissTo(`/draws/${sourceRound.draw.id}`) }
+                : { label: "Go back", onPress: goBack }
+            }
           />
         )}
       </Screen>
@@ -48,7 +59,7 @@ export function RoundScreen({ round }: { round: RehearsalRound }): ReactElement 
 
   return (
     <Screen
-      title={title}
+      {...header}
       isScrollable={false}
       actions={
         <View className="-mr-3 flex-row">

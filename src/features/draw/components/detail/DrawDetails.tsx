@@ -6,6 +6,7 @@ import { PoolUnavailable } from "../../../formations/components/PoolUnavailable"
 import type { Draw } from "../../core/Draw";
 import { useDrawPool } from "../../hooks/useDrawPool";
 import { DrawMenu } from "../DrawMenu";
+import { DrawSkeleton } from "../skeletons";
 import { DrawFooter } from "./DrawFooter";
 import { DrawSummary } from "./DrawSummary";
 import { RoundCard } from "./RoundCard";
@@ -48,7 +49,7 @@ export function DrawDetails({ draw, isCurrent }: { draw: Draw; isCurrent: boolea
           />
         </>
       ) : (
-        <PoolUnavailable />
+        <PoolUnavailable skeleton={<DrawSkeleton />} />
       )}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { NotFoundScreen } from "../../../../components/NotFoundScreen";
 import { Screen } from "../../../../components/Screen";
 import { useDraws } from "../../hooks/useDraws";
 import { DrawsUnavailable } from "../DrawsUnavailable";
+import { DrawSkeleton } from "../skeletons";
 import { DrawDetails } from "./DrawDetails";
 
 export function DrawScreen({ drawId }: { drawId: string }): ReactElement {
@@ -19,5 +20,5 @@ export function DrawScreen({ drawId }: { drawId: string }): ReactElement {
 
   if (draw) return <DrawDetails draw={draw} isCurrent={currentRound?.draw.id === drawId} />;
   if (status === "ready" && !isDeleted) return <NotFoundScreen message="This draw isn't saved on this phone." />;
-  return <Screen title="Draw">{!isDeleted && <DrawsUnavailable />}</Screen>;
+  return <Screen title="Draw">{!isDeleted && <DrawsUnavailable skeleton={<DrawSkeleton />} />}</Screen>;
 }

@@ -16,12 +16,13 @@ import { PoolUnavailable } from "../../../formations/components/PoolUnavailable"
 import { createPracticeDraw } from "../../core/createPracticeDraw";
 import { describeConflict } from "../../core/describeConflict";
 import { createDrawRules, getClass } from "../../core/drawPool";
+import { MAX_ROUND_COUNT } from "../../core/generateDraw";
 import { createDrawDraftStore } from "../../createDrawDraftStore";
 import { useDrawPool } from "../../hooks/useDrawPool";
 import { useSaveDraw } from "../../hooks/useSaveDraw";
 import { ClassRow } from "../ClassRow";
+import { GeneratorSkeleton } from "../skeletons";
 import { ConstraintRows } from "./ConstraintRows";
-import { MAX_ROUND_COUNT } from "../../core/generateDraw";
 
 export function GeneratorScreen(): ReactElement {
   const { getRandomInt } = useUserScope();
@@ -93,7 +94,7 @@ export function GeneratorScreen(): ReactElement {
           </form.Field>
         </>
       ) : (
-        <PoolUnavailable />
+        <PoolUnavailable skeleton={<GeneratorSkeleton />} />
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
+import { createPreferencesStore } from "../../../../services/createPreferencesStore";
 import { renderScreen } from "../../../../testing/renderScreen";
 import { getSavedDraws, pressButton, renderDrawScreen } from "../../testing/renderDrawScreen";
 import { PostedDrawScreen } from "./PostedDrawScreen";
@@ -13,7 +14,7 @@ test("pastes the clipboard and rehearses round 1 in the discipline that the titl
   jest.mocked(getStringAsync).mockResolvedValue("8-way cup\nR1 A-13-K-5\nR2 21-B-7");
   await renderDrawScreen(<PostedDrawScreen />);
   await pressButton("Paste from clipboard");
-  await pressButton("Save and rehearse round 1");
+  await pressButton("Save and rehearse round 1 as Point");
 
   const params = {
     discipline: "8way",
@@ -23,6 +24,35 @@ test("pastes the clipboard and rehearses round 1 in the discipline that the titl
     roundIndex: "0",
   };
   expect(router.push).toHaveBeenCalledWith({ pathname: "/rehearse", params });
+});
+
+test("the slot that opens round 1 is saved as the user's", async () => {
+  const { scope } = await renderDrawScreen(<PostedDrawScreen />);
+  typeText("A 13 5");
+  await pressButton("Save and rehearse round 1 as Tail");
+  expect(scope.getService(createPreferencesStore).getState().value.slotIndexByDiscipline).toEqual({ "4way": 3 });
+});
+
+test("a user who has a slot is not asked for it again", async () => {
+  const { scope } = await renderDrawScreen(<PostedDrawScreen />);
+  typeText("A 13 5");
+  await pressButton("Save and rehearse round 1 as Tail");
+  typeText("B 7 9");
+  await pressButton("Save and rehearse round 1");
+  expect(getSavedDraws(scope)).toHaveLength(2);
+});
+
+test.each([
+  ["Round numbers", ["E", "14", "3"]],
+  ["Blocks", ["E", "14", "3", "1"]],
+])("a last column of 1, 2, 3 cannot be saved until the user answers: %s", async (answer, expected) => {
+  const { scope } = await renderDrawScreen(<PostedDrawScreen />);
+  typeText("E-14-3\t1\nK-F-22-17\t2\nO-7-5\t3");
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+
+  await pressButton(answer);
+  await pressButton("Save");
+  expect(getSavedDraws(scope)[0]?.rounds[0]).toEqual(expected);
 });
 
 test("keeps the typed text when the clipboard is empty or refused", async () => {
@@ -43,6 +73,12 @@ test("cannot save an unknown token until a suggestion replaces it", async () => 
   await pressButton("Replace 121 with 12 1");
   await pressButton("Save");
   expect(getSavedDraws(scope)[0]?.rounds).toEqual([["A", "12", "1"]]);
+});
+
+test("names the first round that needs fixing", async () => {
+  await renderDrawScreen(<PostedDrawScreen />);
+  typeText("A 13 5\nB 0 7\nC 23 9");
+  expect(screen.getByText("Fix round 2 and 1 other round to save")).toBeOnTheScreen();
 });
 
 test("enters rounds with the keypad", async () => {

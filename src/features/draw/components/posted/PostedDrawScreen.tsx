@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import Play from "lucide-react-native/icons/play";
 import type { ReactElement } from "react";
 import { Button } from "../../../../components/Button";
 import { Card } from "../../../../components/Card";
@@ -7,18 +6,22 @@ import { DisciplineToggle } from "../../../../components/DisciplineToggle";
 import { Screen } from "../../../../components/Screen";
 import { PoolUnavailable } from "../../../formations/components/PoolUnavailable";
 import type { NewDraw } from "../../core/Draw";
-import { replaceToken } from "../../core/editDrawText";
+import { removeTokens, replaceToken } from "../../core/editDrawText";
 import { createRoundHref } from "../../drawRoutes";
 import { usePostedDraw } from "../../hooks/usePostedDraw";
 import { useSaveDraw } from "../../hooks/useSaveDraw";
 import { ClassRow } from "../ClassRow";
+import { PostedDrawSkeleton } from "../skeletons";
+import { ColumnQuestion } from "./ColumnQuestion";
 import { DrawPreview } from "./DrawPreview";
 import { DrawTextInput } from "./DrawTextInput";
+import { RehearseFooter } from "./RehearseFooter";
 
 const TITLE = "Paste a draw";
 
 export function PostedDrawScreen(): ReactElement {
-  const { text, setText, discipline, selectDiscipline, selectClass, pool, review } = usePostedDraw();
+  const { text, setText, discipline, selectDiscipline, selectClass, confirmNumbersAreBlocks, pool, review } =
+    usePostedDraw();
   const { saveDraw, isSaving } = useSaveDraw();
   const disciplineToggle = <DisciplineToggle value={discipline} onChange={selectDiscipline} />;
 
@@ -26,7 +29,7 @@ export function PostedDrawScreen(): ReactElement {
     return (
       <Screen title={TITLE}>
         {disciplineToggle}
-        <PoolUnavailable />
+        <PoolUnavailable skeleton={<PostedDrawSkeleton />} />
       </Screen>
     );
   }
@@ -54,13 +57,21 @@ export function PostedDrawScreen(): ReactElement {
         />
       }
       footer={
-        <Button
-          label="Save and rehearse round 1"
-          icon={Play}
-          isDisabled={!review.canSave}
-          isLoading={isSaving}
-          onPress={() => saveAndOpen(review.draw, "rehearse")}
-        />
+        review.columnError?.column ? (
+          <ColumnQuestion
+            message={review.columnError.message}
+            column={review.columnError.column}
+            onRemoveColumn={({ tokens }) => setText(removeTokens(text, tokens))}
+            onKeepColumn={confirmNumbersAreBlocks}
+          />
+        ) : (
+          <RehearseFooter
+            discipline={discipline}
+            canSave={review.canSave}
+            isSaving={isSaving}
+            onRehearse={() => saveAndOpen(review.draw, "rehearse")}
+          />
+        )
       }
     >
       {disciplineToggle}

@@ -47,13 +47,14 @@ function ErrorAdvice({ error, onReplaceToken }: { error: DrawTextError; onReplac
   );
 }
 
-export function PreviewRound({
-  round,
-  onReplaceToken,
-}: {
+interface PreviewRoundProps {
   round: ReviewedRound;
+  /** The numbers that the preview is asking about. */
+  doubtfulTokens: Token[];
   onReplaceToken: ReplaceToken;
-}): ReactElement {
+}
+
+export function PreviewRound({ round, doubtfulTokens, onReplaceToken }: PreviewRoundProps): ReactElement {
   return (
     <View className="gap-1.5 px-4 py-2.5">
       <View className="flex-row items-center gap-2">
@@ -62,7 +63,11 @@ export function PreviewRound({
         </Text>
         <View className="flex-1 flex-row flex-wrap gap-1">
           {round.tokens.map((token) => (
-            <TokenBox key={token.offset} token={token} tone={getTokenTone(token, round)} />
+            <TokenBox
+              key={token.offset}
+              token={token}
+              tone={doubtfulTokens.includes(token) ? "warning" : getTokenTone(token, round)}
+            />
           ))}
         </View>
       </View>
