@@ -19,9 +19,10 @@ export function VideoDetails({ item }: { item: ContentItem }): ReactElement {
       <Touchable accessibilityLabel="Play" onPress={() => openPlayer(item.id)}>
         {/* Without a duration the thumbnail draws no badge over the poster; the heading shows it. */}
         <ItemThumbnail item={{ ...item, durationSec: null }} width={width} />
-        <ThemeScope scheme="dark" className="absolute inset-0 items-center justify-center">
-          <View className="h-14 w-14 items-center justify-center rounded-full border-2 border-white bg-background pl-0.5">
-            <Icon icon={Play} size={24} />
+        {/* In the corner, because the middle of a poster is its formation. */}
+        <ThemeScope scheme="dark" className="absolute bottom-2 left-2">
+          <View className="h-12 w-12 items-center justify-center rounded-full border-2 border-white bg-background pl-0.5">
+            <Icon icon={Play} size={22} />
           </View>
         </ThemeScope>
       </Touchable>
