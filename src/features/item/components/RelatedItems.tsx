@@ -4,20 +4,31 @@ import type { ContentItem } from "../../../api/types";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { useCatalogue } from "../../catalogue/hooks/useCatalogue";
 import { ItemRow } from "../../library/components/ItemRow";
+import { listFollowingItems } from "../core/listFollowingItems";
 import { listRelatedItems } from "../core/listRelatedItems";
 
-export function RelatedItems({ item }: { item: ContentItem }): ReactElement | null {
-  const { items } = useCatalogue();
-  const relatedItems = useMemo(() => listRelatedItems(item, items), [item, items]);
-  if (relatedItems.length === 0) return null;
+function TitledItemRows({ title, items }: { title: string; items: ContentItem[] }): ReactElement | null {
+  if (items.length === 0) return null;
   return (
     <View className="mt-2 gap-1.5">
-      <SectionHeader title="Related" />
+      <SectionHeader title={title} />
       <View>
-        {relatedItems.map((relatedItem) => (
-          <ItemRow key={relatedItem.id} item={relatedItem} />
+        {items.map((item) => (
+          <ItemRow key={item.id} item={item} />
         ))}
       </View>
     </View>
+  );
+}
+
+export function RelatedItems({ item }: { item: ContentItem }): ReactElement {
+  const { items } = useCatalogue();
+  const followingItems = useMemo(() => listFollowingItems(item, items), [item, items]);
+  const relatedItems = useMemo(() => listRelatedItems(item, items), [item, items]);
+  return (
+    <>
+      <TitledItemRows title="Up next" items={followingItems} />
+      <TitledItemRows title="Related" items={relatedItems.filter((other) => !followingItems.includes(other))} />
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ContentItem } from "../../../api/types";
+import { sortLibraryItems } from "../../library/core/sortLibraryItems";
 
 const MAX_RELATED_ITEM_COUNT = 6;
 
@@ -10,19 +11,16 @@ function calculateOverlap(codes: readonly string[], otherCodes: readonly string[
 
 /**
  * Lists items of the same discipline that share a formation with `item`, closest first, so that a block's own plan
- * precedes a dive that contains the block. An item without formations is related to the rest of its section.
+ * precedes a dive that contains the block. Ties keep the Library's order.
  */
 export function listRelatedItems(item: ContentItem, items: readonly ContentItem[]): ContentItem[] {
-  const calculateScore = (other: ContentItem): number =>
-    item.formationCodes.length > 0
-      ? calculateOverlap(item.formationCodes, other.formationCodes)
-      : Number(other.section === item.section);
-
-  return items
-    .filter((other) => other.id !== item.id && other.discipline === item.discipline)
-    .map((other) => ({ other, score: calculateScore(other) }))
-    .filter(({ score }) => score > 0)
-    .sort((left, right) => right.score - left.score)
+  const getOverlap = (other: ContentItem): number => calculateOverlap(item.formationCodes, other.formationCodes);
+  const relatedItems = items.filter(
+    (other) => other.id !== item.id && other.discipline === item.discipline && getOverlap(other) > 0,
+  );
+  return sortLibraryItems(relatedItems)
+    .map((other, index) => ({ other, index, overlap: getOverlap(other) }))
+    .sort((first, second) => second.overlap - first.overlap || first.index - second.index)
     .slice(0, MAX_RELATED_ITEM_COUNT)
     .map(({ other }) => other);
 }

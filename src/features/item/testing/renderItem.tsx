@@ -6,7 +6,7 @@ import { renderScreen } from "../../../testing/renderScreen";
 import { FREE_ENTITLEMENT, serveCatalogue, serveEntitlement } from "../../../testing/serveCatalogue";
 import { ItemScreen } from "../components/ItemScreen";
 
-export const TEST_FORMATIONS = [createTestFormation("M", "Star"), createTestFormation("6", "Stardian")];
+const TEST_FORMATIONS = [createTestFormation("M", "Star"), createTestFormation("6", "Stardian")];
 
 /** Opens `item` as a free user and returns the phone. */
 export async function renderItem(

@@ -8,18 +8,23 @@ const MAX_DAY_NUMBER = 999_999;
 const RANK_BY_LEVEL: Record<ItemLevel, number> = { beginner: 0, all: 1, advanced: 2 };
 const RANK_BY_TYPE: Record<ItemType, number> = { article: 0, video: 1, continuity_plan: 2, pictures: 3, chart: 4 };
 
+/** Fits a time in milliseconds. */
+const DIGIT_COUNT = 13;
+
 function padNumber(value: number | string): string {
-  return String(value).padStart(6, "0");
+  return String(value).padStart(DIGIT_COUNT, "0");
 }
 
 function getRanksWithinSection({ section, type, level, formationCodes, publishedAt }: ContentItem): number[] {
   if (section === "training") return [MAX_DAY_NUMBER - Math.floor(Date.parse(publishedAt) / DAY_MS)];
+  if (section === "basics" && type === "article") {
+    return [RANK_BY_TYPE[type], RANK_BY_LEVEL[level], Date.parse(publishedAt)];
+  }
   const [code] = formationCodes;
   const formationRank = code !== undefined && formationCodes.length === 1 ? getFormationCodeRank(code) : 0;
-  if (section !== "basics") return [formationRank, RANK_BY_TYPE[type], RANK_BY_LEVEL[level]];
-  return type === "article"
-    ? [RANK_BY_TYPE[type], RANK_BY_LEVEL[level], formationRank]
-    : [RANK_BY_TYPE[type], formationRank, RANK_BY_LEVEL[level]];
+  return section === "basics"
+    ? [RANK_BY_TYPE[type], formationRank, RANK_BY_LEVEL[level]]
+    : [formationRank, RANK_BY_TYPE[type], RANK_BY_LEVEL[level]];
 }
 
 /** Comparing prepared keys avoids `Intl.Collator`, which on Android crosses into Java for every comparison. */
@@ -29,8 +34,9 @@ function getSortKey(item: ContentItem): string {
 }
 
 /**
- * Sorts by section. Basics starts with its articles, easiest first, and Training with the latest day's dives.
- * The other sections follow the dive pool, after their general items. Ties go by title, with 2 before 10.
+ * Sorts by section. Basics starts with its articles, easiest first and then in order of publication, which makes them a
+ * course. Training starts with the latest day's dives. The other sections follow the dive pool, after their general
+ * items. Ties go by title, with 2 before 10.
  */
 export function sortLibraryItems(items: readonly ContentItem[]): ContentItem[] {
   return items
