@@ -34,6 +34,20 @@ test("puts the user's slot first", async () => {
   expect(getFirstTable().getByText("You")).toBeOnTheScreen();
 });
 
+test("collapses the other slots' tables until they are pressed", async () => {
+  await renderItem(createPlanItem(), { preferences: { slotIndexByDiscipline: { "4way": 2 } } });
+  expect(screen.queryByText("Grips of slot 3")).toBeNull();
+
+  fireEvent.press(screen.getByRole("button", { name: "T · Tail", expanded: false }));
+
+  expect(screen.getByText("Grips of slot 3")).toBeOnTheScreen();
+});
+
+test("expands every table when the plan has none for the user's slot", async () => {
+  await renderItem(createPlanItem([0, 1]), { preferences: { slotIndexByDiscipline: { "4way": 2 } } });
+  expect(screen.getAllByText(/^Grips of slot/)).toHaveLength(2);
+});
+
 test("keeps only the user's slot in full colour in the strip", async () => {
   await renderItem(createPlanItem(), { preferences: { slotIndexByDiscipline: { "4way": 2 } } });
   expect(countPathsWithColor(2)).toBeGreaterThan(0);

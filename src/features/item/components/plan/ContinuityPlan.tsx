@@ -20,6 +20,7 @@ export function ContinuityPlan({ plan, discipline }: ContinuityPlanProps): React
   const { highlightedSlot: userSlotIndex, isMirrored } = useDiagramOptions(discipline);
   const [isSlotSheetOpen, setIsSlotSheetOpen] = useState(false);
   const slots = getSlots(discipline);
+  const hasUserTable = plan.slots.some(({ slotIndex }) => slotIndex === userSlotIndex);
 
   return (
     <View className="gap-3">
@@ -37,7 +38,18 @@ export function ContinuityPlan({ plan, discipline }: ContinuityPlanProps): React
       {sortSlotPlans(plan.slots, userSlotIndex).map(({ slotIndex, rows }, index) => {
         const slot = slots[slotIndex];
         const isUserSlot = slotIndex === userSlotIndex;
-        return slot && <SlotTable key={index} slot={slot} isUserSlot={isUserSlot} steps={plan.steps} rows={rows} />;
+        return (
+          slot && (
+            <SlotTable
+              key={`${userSlotIndex}/${index}`}
+              slot={slot}
+              isUserSlot={isUserSlot}
+              isInitiallyExpanded={isUserSlot || !hasUserTable}
+              steps={plan.steps}
+              rows={rows}
+            />
+          )
+        );
       })}
       <SlotSheet discipline={discipline} isOpen={isSlotSheetOpen} onClose={() => setIsSlotSheetOpen(false)} />
     </View>
