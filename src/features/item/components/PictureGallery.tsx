@@ -5,6 +5,7 @@ import { List } from "../../../components/List";
 import { createPicturePage } from "../../media/components/createPicturePage";
 import { MediaImage } from "../../media/components/MediaImage";
 import { PictureViewer } from "../../media/components/PictureViewer";
+import { useCachePictures } from "../hooks/useCachePictures";
 import { Figure, PictureFrame } from "./Figure";
 
 interface PictureGalleryProps {
@@ -14,6 +15,7 @@ interface PictureGalleryProps {
 
 export function PictureGallery({ pictures, header }: PictureGalleryProps): ReactElement {
   const [openIndex, setOpenIndex] = useState<number>();
+  useCachePictures(pictures);
   return (
     <>
       <List
