@@ -99,13 +99,13 @@ test("a failing server leaves saved content in place, and Retry recovers", async
   await waitForSavedCatalogue(page);
   await api.addFault({ pathPrefix: "/catalogue", kind: "status", status: 500, code: "internal_error" });
   await page.reload();
-  await expect(page.getByText("Couldn't check for new content.")).toBeVisible();
+  await expect(page.getByText("Couldn't check for updates.")).toBeVisible();
   await expect(getItemRow(page, FREE_ARTICLE)).toBeVisible();
   await api.clearFaults();
 
   await page.getByRole("button", { name: "Retry" }).click();
 
-  await expect(page.getByText("Couldn't check for new content.")).toBeHidden();
+  await expect(page.getByText("Couldn't check for updates.")).toBeHidden();
 });
 
 test("an expired plan locks paid items and removes their text from the phone", async ({ page, signIn, api }) => {

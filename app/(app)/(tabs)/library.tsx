@@ -4,10 +4,12 @@ import { LibraryScreen } from "../../../src/features/library/components/LibraryS
 
 export default function LibraryRoute(): ReactElement {
   // A parameter that a link repeats arrives as an array.
-  const { query, formationCode, discipline } = useLocalSearchParams();
+  const { query, section, type, formationCode, discipline } = useLocalSearchParams();
   return (
     <LibraryScreen
       query={query?.toString()}
+      section={section?.toString()}
+      type={type?.toString()}
       formationCode={formationCode?.toString()}
       discipline={discipline?.toString()}
     />

@@ -1,17 +1,9 @@
 import type { ReactElement } from "react";
-import { hasErrorCode } from "../../../api/ApiError";
-import { Notice } from "../../../components/Notice";
-import { useCatalogue } from "../hooks/useCatalogue";
+import { RefreshFailureNotice } from "../../../components/QueryContent";
+import { useItemsQuery } from "../hooks/useItemsQuery";
 
-/** Shows above saved content when the latest sync failed, unless the offline banner already explains why. */
+/** Shows above the saved catalogue when the latest sync failed. */
 export function SyncFailureNotice(): ReactElement | null {
-  const { hasData, error, refresh } = useCatalogue();
-  if (!hasData || error === null || hasErrorCode(error, "unreachable")) return null;
-  return (
-    <Notice
-      tone="warning"
-      message="Couldn't check for new content."
-      action={{ label: "Retry", onPress: () => void refresh() }}
-    />
-  );
+  const query = useItemsQuery();
+  return query.data === undefined ? null : <RefreshFailureNotice query={query} />;
 }

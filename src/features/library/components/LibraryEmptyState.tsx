@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import type { Discipline } from "../../../api/types";
 import { EmptyState } from "../../../components/EmptyState";
 import { ErrorState } from "../../../components/ErrorState";
-import { SkeletonList } from "../../../components/Skeleton";
 import { DISCIPLINE_LABELS } from "../../../core/disciplines";
 import { useCatalogue } from "../../catalogue/hooks/useCatalogue";
 import type { ItemSection } from "../core/itemLabels";
 import { hasActiveFilters } from "../core/libraryFilters";
 import type { LibraryFilterControls } from "../hooks/useLibraryFilters";
 import { useRefreshLibrary } from "../hooks/useRefreshLibrary";
+import { LibrarySkeleton } from "./LibrarySkeleton";
 
 const CONTENT_NAME_BY_SECTION: Record<ItemSection, string> = {
   basics: "basics",
@@ -36,7 +36,7 @@ export function LibraryEmptyState({
   const refresh = useRefreshLibrary();
   const { section } = filters;
 
-  if (isLoading) return <SkeletonList rowCount={7} />;
+  if (isLoading) return <LibrarySkeleton />;
   if (!hasData) return <ErrorState title="The library didn't load" error={error} onRetry={() => void refresh()} />;
   if (hasActiveFilters(filters) && !(isSectionEmpty && section)) {
     return (

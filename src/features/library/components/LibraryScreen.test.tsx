@@ -11,7 +11,7 @@ import {
   serveCatalogue,
   serveEntitlement,
 } from "../../../testing/serveCatalogue";
-import type { LibraryLink } from "../hooks/useLibraryFilters";
+import type { LibraryLink } from "../core/libraryFilters";
 import { LibraryScreen } from "./LibraryScreen";
 
 const ITEMS = [
@@ -68,6 +68,21 @@ test("narrows to a section", async () => {
   expectTitles(["J · Donut"]);
 });
 
+test("opens the section that a link names", async () => {
+  await renderLibrary({ section: "basics" });
+  expectTitles(["The four slots"]);
+});
+
+test("filters by the type that a link names", async () => {
+  await renderLibrary({ type: "video" });
+  expectTitles(["J · Donut", "2 · Sidebody Donut"]);
+});
+
+test("ignores a link's unknown section and type", async () => {
+  await renderLibrary({ section: "all", type: "constructor" });
+  expectTitles(FOUR_WAY_TITLES);
+});
+
 test("searches every section, whichever was open", async () => {
   await renderLibrary();
   await pressControl("Basics");
@@ -111,6 +126,14 @@ test("opens the Paywall for a locked item", async () => {
   expect(router.push).toHaveBeenCalledWith("/paywall?itemId=blocks%2F2.mov");
 });
 
+test.each([
+  ["a free user", FREE_ENTITLEMENT, "Video · Free"],
+  ["a subscriber", ACTIVE_ENTITLEMENT, "Video · All levels"],
+])("describes a free video to %s", async (_, entitlement, expected) => {
+  await renderLibrary({ section: "randoms" }, entitlement);
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test("opens a paid item for a subscriber", async () => {
   await renderLibrary({}, ACTIVE_ENTITLEMENT);
   await pressControl(/^2 · Sidebody Donut,.*0:06$/);
@@ -123,7 +146,7 @@ test("keeps the list and offers Retry when the server fails", async () => {
 
   phone.enterForeground();
 
-  expect(await screen.findByText("Couldn't check for new content.")).toBeOnTheScreen();
+  expect(await screen.findByText("Couldn't check for updates.")).toBeOnTheScreen();
   expectTitles(FOUR_WAY_TITLES);
 });
 

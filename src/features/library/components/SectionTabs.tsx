@@ -1,8 +1,9 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { SECTION_LABELS, SECTIONS, type ItemSection } from "../core/itemLabels";
+import { useIsNarrowScreen } from "../hooks/useIsNarrowScreen";
 
 const TABS = [
   { section: null, label: "All" },
@@ -16,13 +17,13 @@ interface SectionTabsProps {
 
 export function SectionTabs({ value, onChange }: SectionTabsProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const windowWidth = useWindowDimensions().width;
+  const isNarrowScreen = useIsNarrowScreen();
   const isInSecondHalf = TABS.findIndex(({ section }) => section === value) >= TABS.length / 2;
-  // On a narrow screen the tabs overflow, and this keeps the selected one in view.
+  // With large text the tabs overflow, and this keeps the selected one in view.
   useEffect(() => {
     if (isInSecondHalf) scrollViewRef.current?.scrollToEnd();
     else scrollViewRef.current?.scrollTo({ x: 0 });
-  }, [isInSecondHalf, windowWidth]);
+  }, [isInSecondHalf]);
 
   return (
     <View role="tablist" aria-label="Sections" className="border-b border-border">
@@ -31,7 +32,12 @@ export function SectionTabs({ value, onChange }: SectionTabsProps): ReactElement
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, justifyContent: "space-between", paddingHorizontal: 8 }}
+        contentContainerStyle={{
+          flexGrow: 1,
+          justifyContent: "space-between",
+          paddingLeft: 2,
+          paddingRight: isNarrowScreen ? 4 : 12,
+        }}
       >
         {TABS.map(({ section, label }) => (
           <Touchable
@@ -40,10 +46,13 @@ export function SectionTabs({ value, onChange }: SectionTabsProps): ReactElement
             accessibilityLabel={label}
             aria-selected={section === value}
             onPress={() => onChange(section)}
-            className="min-h-11 min-w-11 px-1.5"
+            className="min-h-11 min-w-11 px-1"
           >
             <View className="grow items-center justify-center">
-              <Text variant="label" color={section === value ? "accent" : "secondary"}>
+              <Text
+                variant={isNarrowScreen ? "captionStrong" : "label"}
+                color={section === value ? "accent" : "secondary"}
+              >
                 {label}
               </Text>
             </View>

@@ -26,6 +26,7 @@ export const SECTION_LABELS: Record<ItemSection, string> = {
   training: "Training",
 };
 
+export const TYPES = Object.keys(TYPE_LABELS) as ItemType[];
 export const SECTIONS = Object.keys(SECTION_LABELS) as ItemSection[];
 
 /** A video tagged `animation` is labelled so, and never passes for footage. */

@@ -1,4 +1,4 @@
-import type { ItemLevel, ItemSection, ItemType } from "./itemLabels";
+import { SECTIONS, TYPES, type ItemLevel, type ItemSection, type ItemType } from "./itemLabels";
 
 export const MAX_QUERY_LENGTH = 100;
 
@@ -33,17 +33,23 @@ export function clearFilters({ section }: LibraryFilters): LibraryFilters {
   return { ...DEFAULT_FILTERS, section };
 }
 
-/** The filters for a link into the Library, whose parameters can hold any text. */
-export function getLinkedFilters({
-  query = "",
-  formationCode = "",
-}: {
+/** The route parameters of `/library`, which can hold any text. */
+export interface LibraryLink {
+  /** An empty one opens the search with the keyboard up. */
   query?: string;
+  /** Anything but a section's name, such as `all`, opens every section. */
+  section?: string;
+  type?: string;
   formationCode?: string;
-}): LibraryFilters {
+  discipline?: string;
+}
+
+export function getLinkedFilters({ query = "", section, type, formationCode = "" }: LibraryLink): LibraryFilters {
   return {
     ...DEFAULT_FILTERS,
     query: query.slice(0, MAX_QUERY_LENGTH),
+    section: SECTIONS.find((name) => name === section) ?? null,
+    type: TYPES.find((name) => name === type) ?? null,
     formationCode: /^[a-z\d]{1,2}$/i.test(formationCode) ? formationCode.toUpperCase() : null,
   };
 }

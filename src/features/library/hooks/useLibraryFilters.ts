@@ -2,14 +2,13 @@ import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { parseDiscipline } from "../../../core/disciplines";
 import { usePreferences } from "../../../services/usePreferences";
-import { changeFilters, clearFilters, getLinkedFilters, type LibraryFilters } from "../core/libraryFilters";
-
-/** The route parameters of `/library`. An empty `query` opens the search with the keyboard up. */
-export interface LibraryLink {
-  query?: string;
-  formationCode?: string;
-  discipline?: string;
-}
+import {
+  changeFilters,
+  clearFilters,
+  getLinkedFilters,
+  type LibraryFilters,
+  type LibraryLink,
+} from "../core/libraryFilters";
 
 export interface LibraryFilterControls {
   filters: LibraryFilters;
@@ -18,16 +17,18 @@ export interface LibraryFilterControls {
 }
 
 /** Holds the search, section and chips. A link replaces them all. */
-export function useLibraryFilters({ query, formationCode, discipline }: LibraryLink): LibraryFilterControls {
+export function useLibraryFilters(link: LibraryLink): LibraryFilterControls {
+  const { query, section, type, formationCode, discipline } = link;
   const [, savePreferences] = usePreferences();
-  const hasLink = query !== undefined || formationCode !== undefined || discipline !== undefined;
-  const linkKey = hasLink ? JSON.stringify([query, formationCode, discipline]) : null;
-  const [filters, setFilters] = useState(() => getLinkedFilters({ query, formationCode }));
+  const parameters = [query, section, type, formationCode, discipline];
+  const hasLink = parameters.some((value) => value !== undefined);
+  const linkKey = hasLink ? JSON.stringify(parameters) : null;
+  const [filters, setFilters] = useState(() => getLinkedFilters(link));
   const [appliedLinkKey, setAppliedLinkKey] = useState(linkKey);
 
   if (linkKey !== appliedLinkKey) {
     setAppliedLinkKey(linkKey);
-    if (hasLink) setFilters(getLinkedFilters({ query, formationCode }));
+    if (hasLink) setFilters(getLinkedFilters(link));
   }
 
   useEffect(() => {
@@ -35,7 +36,13 @@ export function useLibraryFilters({ query, formationCode, discipline }: LibraryL
     const linkedDiscipline = parseDiscipline(discipline);
     if (linkedDiscipline) savePreferences({ discipline: linkedDiscipline });
     // The tab stays mounted, so the same link would not be noticed a second time if its parameters remained.
-    router.setParams({ query: undefined, formationCode: undefined, discipline: undefined });
+    router.setParams({
+      query: undefined,
+      section: undefined,
+      type: undefined,
+      formationCode: undefined,
+      discipline: undefined,
+    });
   }, [linkKey, discipline, savePreferences]);
 
   return {

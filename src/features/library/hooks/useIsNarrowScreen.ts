@@ -1,0 +1,5 @@
+import { useWindowDimensions } from "react-native";
+
+export function useIsNarrowScreen(): boolean {
+  return useWindowDimensions().width < 360;
+}
