@@ -10,7 +10,7 @@ import { SegmentedControl } from "../../../components/SegmentedControl";
 import { useCurrentTime } from "../../../services/useCurrentTime";
 import { useEvents } from "../api/useEvents";
 import { groupEventsByMonth, isUpcoming, type CalendarEvent } from "../core/eventDates";
-import { EventRows } from "./EventRows";
+import { EventRows, EventRowsSkeleton } from "./EventRows";
 
 type Period = "upcoming" | "past";
 
@@ -55,7 +55,7 @@ export function CalendarScreen(): ReactElement {
   const query = useEvents();
   return (
     <Screen title="Calendar" onRefresh={query.refetch}>
-      <QueryContent query={query} errorTitle="Couldn't load the calendar">
+      <QueryContent query={query} errorTitle="Couldn't load the calendar" skeleton={<EventRowsSkeleton rowCount={4} />}>
         {(events) => <EventMonths events={events} />}
       </QueryContent>
     </Screen>

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Text } from "../../../components/Text";
 import { formatCalendarDate } from "../core/eventDates";
 
-/** Decorative: the text beside it gives the dates. */
+/** Decorative: the text beside it gives the dates. Highlight it while its event is in progress. */
 export function DateTile({ date, isHighlighted }: { date: string; isHighlighted: boolean }): ReactElement {
   return (
     <View

@@ -19,6 +19,7 @@ import {
   formatCountdown,
   formatDateRange,
   formatEventLength,
+  isInProgress,
   isUpcoming,
   type CalendarEvent,
 } from "../core/eventDates";
@@ -43,10 +44,10 @@ function EventDetails({ event }: { event: CalendarEvent }): ReactElement {
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <DateTile date={event.startDate} isHighlighted={isEventUpcoming} />
+        <DateTile date={event.startDate} isHighlighted={isInProgress(event, currentTime)} />
         <View className="flex-1 flex-row flex-wrap gap-2">
           <Badge label={formatCountdown(event, currentTime)} tone={isEventUpcoming ? "accent" : "neutral"} />
-          <Badge label={`Lasts ${formatEventLength(event)}`} tone="neutral" />
+          {!isOneDay && <Badge label={`Lasts ${formatEventLength(event)}`} tone="neutral" />}
         </View>
       </View>
       <Text variant="title" role="heading">

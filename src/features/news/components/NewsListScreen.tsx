@@ -6,14 +6,14 @@ import { QueryContent } from "../../../components/QueryContent";
 import { Screen } from "../../../components/Screen";
 import { useCurrentTime } from "../../../services/useCurrentTime";
 import { useNews } from "../api/useNews";
-import { NewsRows } from "./NewsRows";
+import { NewsRows, NewsRowsSkeleton } from "./NewsRows";
 
 export function NewsListScreen(): ReactElement {
   const query = useNews();
   const currentTime = useCurrentTime();
   return (
     <Screen title="News" onRefresh={query.refetch}>
-      <QueryContent query={query} errorTitle="Couldn't load the news">
+      <QueryContent query={query} errorTitle="Couldn't load the news" skeleton={<NewsRowsSkeleton rowCount={4} />}>
         {(news) =>
           news.length > 0 ? (
             <NewsRows news={news} currentTime={currentTime} />

@@ -1,6 +1,8 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { RowGroup } from "../../../components/RowGroup";
+import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
 import { formatRelativeDay } from "../../../core/formatRelativeDay";
@@ -37,5 +39,22 @@ export function NewsRows({ news, currentTime }: { news: NewsItem[]; currentTime:
         <NewsRow key={newsItem.id} newsItem={newsItem} currentTime={currentTime} />
       ))}
     </RowGroup>
+  );
+}
+
+export function NewsRowsSkeleton({ rowCount }: { rowCount: number }): ReactElement {
+  return (
+    <Skeleton>
+      <RowGroup>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <View key={index} className="gap-2 p-4">
+            <SkeletonBlock className="h-3 w-16" />
+            <SkeletonBlock className="h-4 w-2/3" />
+            <SkeletonBlock className="h-3 w-full" />
+            <SkeletonBlock className="h-3 w-1/2" />
+          </View>
+        ))}
+      </RowGroup>
+    </Skeleton>
   );
 }

@@ -1,5 +1,13 @@
 import { createTestEvent } from "../testing/fixtures";
-import { formatCountdown, formatDateRange, formatEventLength, groupEventsByMonth, isUpcoming } from "./eventDates";
+import {
+  formatCountdown,
+  formatDateRange,
+  formatEventDates,
+  formatEventLength,
+  groupEventsByMonth,
+  isInProgress,
+  isUpcoming,
+} from "./eventDates";
 
 // Jest cannot change its time zone; e2e/news.spec.ts runs these rules west and east of UTC.
 const CAMP = createTestEvent("2027-03-12", "2027-03-14");
@@ -15,6 +23,15 @@ test.each([
 
 test("counts the first and the last day", () => {
   expect(formatEventLength(CAMP)).toBe("3 days");
+});
+
+test("names the weekday of a one-day event", () => {
+  expect(formatEventDates(createTestEvent("2027-03-13"))).toBe("Saturday 13 March");
+});
+
+test("an event is in progress from its first day through its last", () => {
+  const days = [11, 12, 14, 15].filter((day) => isInProgress(CAMP, new Date(2027, 2, day, 12)));
+  expect(days).toEqual([12, 14]);
 });
 
 test("an event is upcoming until local midnight after its last day", () => {

@@ -19,6 +19,10 @@ export function isUpcoming({ endDate }: DateRange, currentTime: Date): boolean {
   return endDate >= format(currentTime, "yyyy-MM-dd");
 }
 
+export function isInProgress(event: DateRange, currentTime: Date): boolean {
+  return event.startDate <= format(currentTime, "yyyy-MM-dd") && isUpcoming(event, currentTime);
+}
+
 /** "12 March", "12–14 March", "30 Mar – 2 Apr" or "30 Dec 2027 – 2 Jan 2028". */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
   const [start, end] = [parseISO(startDate), parseISO(endDate)];
@@ -30,6 +34,12 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
 
 export function formatEventLength({ startDate, endDate }: DateRange): string {
   return formatCount(differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1, "day");
+}
+
+/** "Saturday 13 March" for one day, else "12–14 March · 3 days". */
+export function formatEventDates(event: DateRange): string {
+  if (event.startDate === event.endDate) return formatCalendarDate(event.startDate, "EEEE d MMMM");
+  return `${formatDateRange(event)} · ${formatEventLength(event)}`;
 }
 
 export function formatCountdown(event: DateRange, currentTime: Date): string {
