@@ -13,6 +13,17 @@ test("Acceptance check 1: a first sign-in shows Home with no downloads and no sa
   await expect(page.getByText("No saved draws")).toBeVisible();
 });
 
+test("a new user goes from Home to the first Basics article, and on to the second", async ({ page, signIn }) => {
+  await signIn();
+
+  await page.getByRole("button", { name: "Read the Basics" }).click();
+  await expect(page.getByRole("tab", { name: "Basics" })).toHaveAttribute("aria-selected", "true");
+  await page.getByRole("button", { name: "Getting started in 4-way" }).click();
+  await page.getByRole("button", { name: "The four slots" }).click();
+
+  await expect(page.getByRole("heading", { name: "Choosing a slot" })).toBeVisible();
+});
+
 test("a pasted draw takes the place of the first steps", async ({ page, signIn }) => {
   await signIn();
   await expect(page.getByText("Learn the pool")).toBeVisible();

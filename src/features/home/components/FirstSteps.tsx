@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import BookOpen from "lucide-react-native/icons/book-open";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import PersonStanding from "lucide-react-native/icons/person-standing";
 import { useState, type ReactElement } from "react";
@@ -9,7 +10,7 @@ import { usePreferences } from "../../../services/usePreferences";
 import { useDraws } from "../../draw/hooks/useDraws";
 import { SlotSheet } from "../../formations/components/SlotSheet";
 
-/** Follows the invitation to add a draw, and leaves Home with it. */
+/** The way in for a rookie who has no draw yet. It leaves Home with the first draw. */
 export function FirstSteps(): ReactElement | null {
   const { status, draws } = useDraws();
   const [{ discipline, slotIndexByDiscipline }] = usePreferences();
@@ -21,9 +22,15 @@ export function FirstSteps(): ReactElement | null {
     <>
       <RowGroup>
         <ListRow
+          icon={BookOpen}
+          title="New here? Read the Basics"
+          subtitle="Free articles and block plans"
+          onPress={() => router.navigate({ pathname: "/library", params: { section: "basics" } })}
+        />
+        <ListRow
           icon={PersonStanding}
           title={slot ? `My slot: ${slot.name}` : "Choose my slot"}
-          subtitle="Stand out in every diagram"
+          subtitle="Highlights you in the diagrams"
           onPress={() => setIsSlotSheetOpen(true)}
         />
         <ListRow

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { createTestItem } from "../../../testing/createTestItem";
 import { createTestPhone } from "../../../testing/createTestPhone";
 import { renderScreen } from "../../../testing/renderScreen";
@@ -56,4 +57,28 @@ test("a new user chooses a slot from Home", async () => {
   fireEvent.press(screen.getByRole("radio", { name: "Tail" }));
 
   expect(await screen.findByText("My slot: Tail")).toBeOnTheScreen();
+});
+
+test.each([
+  ["New here? Read the Basics", { pathname: "/library", params: { section: "basics" } }],
+  ["See all", { pathname: "/library", params: { section: "all" } }],
+  ["Calendar", "/calendar"],
+  ["All news", "/news"],
+])("%s opens %j", async (label, expected) => {
+  await renderHome();
+
+  fireEvent.press(screen.getByText(label));
+
+  expect(router.navigate).toHaveBeenCalledWith(expected);
+});
+
+test.each([
+  ["Winter league", "/news/news-1"],
+  ["Event 2027-03-10", "/events/Event%202027-03-10"],
+])("the entry %s opens its detail", async (title, expected) => {
+  await renderHome();
+
+  fireEvent.press(screen.getByText(title));
+
+  expect(router.push).toHaveBeenCalledWith(expected);
 });

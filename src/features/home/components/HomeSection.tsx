@@ -1,16 +1,17 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import type { CachedQuery } from "../../../api/useCachedQuery";
 import { Notice } from "../../../components/Notice";
-import { RefreshFailureNotice, TextRowsSkeleton } from "../../../components/QueryContent";
+import { RefreshFailureNotice } from "../../../components/QueryContent";
 import { SectionHeader } from "../../../components/SectionHeader";
 
 interface HomeSectionProps<Data> {
   title: string;
-  link: { label: string; path: string };
+  link: { label: string; href: Href };
   query: CachedQuery<Data>;
   errorMessage: string;
+  skeleton: ReactElement;
   children: (data: Data) => ReactNode;
 }
 
@@ -20,12 +21,13 @@ export function HomeSection<Data>({
   link,
   query,
   errorMessage,
+  skeleton,
   children,
 }: HomeSectionProps<Data>): ReactElement {
   return (
-    <View className="gap-3">
-      <SectionHeader title={title} action={{ label: link.label, onPress: () => router.push(link.path) }} />
-      {query.isLoading && <TextRowsSkeleton rowCount={1} />}
+    <View className="mt-1 gap-2.5">
+      <SectionHeader title={title} action={{ label: link.label, onPress: () => router.navigate(link.href) }} />
+      {query.isLoading && skeleton}
       {!query.isLoading && query.data === undefined && (
         <Notice
           tone="warning"

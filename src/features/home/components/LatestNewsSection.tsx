@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Notice } from "../../../components/Notice";
 import { useCurrentTime } from "../../../services/useCurrentTime";
 import { useNews } from "../../news/api/useNews";
-import { NewsRows } from "../../news/components/NewsRows";
+import { NewsRows, NewsRowsSkeleton } from "../../news/components/NewsRows";
 import { HomeSection } from "./HomeSection";
 
 const MAX_NEWS_COUNT = 3;
@@ -12,9 +12,10 @@ export function LatestNewsSection(): ReactElement {
   return (
     <HomeSection
       title="Latest news"
-      link={{ label: "All news", path: "/news" }}
+      link={{ label: "All news", href: "/news" }}
       query={useNews()}
       errorMessage="Couldn't load the news."
+      skeleton={<NewsRowsSkeleton rowCount={2} />}
     >
       {(news) =>
         news.length > 0 ? (

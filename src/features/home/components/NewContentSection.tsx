@@ -1,14 +1,12 @@
-import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import { getErrorMessage } from "../../../api/getErrorMessage";
+import type { ContentItem } from "../../../api/types";
 import { Notice } from "../../../components/Notice";
-import { SectionHeader } from "../../../components/SectionHeader";
 import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { usePreferences } from "../../../services/usePreferences";
-import { SyncFailureNotice } from "../../catalogue/components/SyncFailureNotice";
-import { useCatalogue } from "../../catalogue/hooks/useCatalogue";
+import { useItemsQuery } from "../../catalogue/hooks/useItemsQuery";
 import { selectNewestItems } from "../core/selectNewestItems";
+import { HomeSection } from "./HomeSection";
 import { NewItemCard } from "./NewItemCard";
 
 const MAX_ITEM_COUNT = 8;
@@ -29,28 +27,17 @@ function CardSkeletons(): ReactElement {
   );
 }
 
-function NewItemCards(): ReactElement {
-  const { items, isLoading, hasData, error, refresh } = useCatalogue();
+function NewItemCards({ items }: { items: ContentItem[] }): ReactElement {
   const [{ discipline }] = usePreferences();
   const newestItems = useMemo(() => selectNewestItems(items, discipline, MAX_ITEM_COUNT), [items, discipline]);
-
-  if (isLoading) return <CardSkeletons />;
-  if (!hasData) {
-    return (
-      <Notice
-        tone="warning"
-        message={getErrorMessage(error)}
-        action={{ label: "Retry", onPress: () => void refresh() }}
-      />
-    );
-  }
-  if (newestItems.length === 0)
+  if (newestItems.length === 0) {
     return <Notice message="New videos and articles appear here when the coaches publish them." />;
+  }
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      style={{ marginHorizontal: -16 }}
+      style={{ marginHorizontal: -16, flexGrow: 0 }}
       contentContainerStyle={{ gap: 12, paddingHorizontal: 16 }}
     >
       {newestItems.map((item) => (
@@ -62,13 +49,14 @@ function NewItemCards(): ReactElement {
 
 export function NewContentSection(): ReactElement {
   return (
-    <View className="gap-3">
-      <SectionHeader
-        title="New in the library"
-        action={{ label: "See all", onPress: () => router.navigate("/library") }}
-      />
-      <SyncFailureNotice />
-      <NewItemCards />
-    </View>
+    <HomeSection
+      title="New in the library"
+      link={{ label: "See all", href: { pathname: "/library", params: { section: "all" } } }}
+      query={useItemsQuery()}
+      errorMessage="Couldn't load the library."
+      skeleton={<CardSkeletons />}
+    >
+      {(items) => <NewItemCards items={items} />}
+    </HomeSection>
   );
 }

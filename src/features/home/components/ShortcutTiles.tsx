@@ -27,7 +27,7 @@ function Tile({ icon, title, summary, path }: TileProps): ReactElement {
       className="flex-1 gap-1 py-3 pl-3 pr-1.5"
     >
       <View className="flex-row items-center gap-1.5">
-        <Icon icon={icon} size={18} color="accent" />
+        <Icon icon={icon} size={16} color="accent" />
         <Text variant="label" className="shrink">
           {title}
         </Text>
@@ -48,7 +48,7 @@ export function ShortcutTiles(): ReactElement {
     ready: draws.length > 0 ? formatCount(draws.length, "draw") : "No draws yet",
   };
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row gap-2">
       <Tile icon={Download} title="Downloads" summary={describeDownloads(downloadSummary)} path="/downloads" />
       <Tile icon={Dices} title="Saved draws" summary={drawSummaryByStatus[status]} path="/draws" />
     </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Notice } from "../../../components/Notice";
 import { useCurrentTime } from "../../../services/useCurrentTime";
 import { useEvents } from "../../news/api/useEvents";
-import { EventRows } from "../../news/components/EventRows";
+import { EventRows, EventRowsSkeleton } from "../../news/components/EventRows";
 import { isUpcoming } from "../../news/core/eventDates";
 import { HomeSection } from "./HomeSection";
 
@@ -13,9 +13,10 @@ export function UpcomingEventsSection(): ReactElement {
   return (
     <HomeSection
       title="Coming up"
-      link={{ label: "Calendar", path: "/calendar" }}
+      link={{ label: "Calendar", href: "/calendar" }}
       query={useEvents()}
       errorMessage="Couldn't load the calendar."
+      skeleton={<EventRowsSkeleton rowCount={2} />}
     >
       {(events) => {
         const nextEvents = events.filter((event) => isUpcoming(event, currentTime)).slice(0, MAX_EVENT_COUNT);
