@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
-import type { Schemas } from "../../src/api/types";
 import { captureScreen } from "../support/captureScreen";
+import { editCatalogue } from "../support/editCatalogue";
 import { expect, test } from "../support/fixtures";
 
 const ILLUSTRATED_ARTICLE = `![Each flyer holds the leg of the flyer ahead.](formation:4way/J)
@@ -15,15 +15,6 @@ const ILLUSTRATED_ARTICLE = `![Each flyer holds the leg of the flyer ahead.](for
   - A nested item, with <b>raw HTML</b>
 
 ![The door from inside.](media:MEDIA_KEY)`;
-
-async function editCatalogue(page: Page, edit: (catalogue: Schemas["CatalogueResponse"]) => void) {
-  await page.route("**/catalogue*", async (route) => {
-    const response = await route.fetch();
-    const json = await response.json();
-    edit(json);
-    await route.fulfill({ response, json });
-  });
-}
 
 async function scrollToText(page: Page, text: string) {
   await page
@@ -48,14 +39,16 @@ for (const [name, itemId, text] of [
 test("illustrated article", async ({ page, signIn }) => {
   await editCatalogue(page, ({ items }) => {
     const mediaKey = items.find(({ id }) => id === "4way-exit-mock-up")?.pictures?.[0]?.mediaKey ?? "";
-    const article = items.find(({ id }) => id === "4way-first-donut");
-    if (article) article.body = ILLUSTRATED_ARTICLE.replace("MEDIA_KEY", mediaKey);
+    const body = ILLUSTRATED_ARTICLE.replace("MEDIA_KEY", mediaKey);
+    return items.map((item) => (item.id === "4way-first-donut" ? { ...item, body } : item));
   });
   await signIn({ path: "/item/4way-first-donut" });
   await expect(page.getByText("A block has three pictures")).toBeVisible();
   await captureScreen(page, "item-article-figures");
   await scrollToText(page, "A block has three pictures");
   await captureScreen(page, "item-article-block");
+  await scrollToText(page, "Up next");
+  await captureScreen(page, "item-article-end");
   await page.getByRole("button", { name: "Enlarge: diagram of 21, Inter" }).click();
   await captureScreen(page, "item-diagram-viewer");
 });
@@ -79,7 +72,7 @@ test("continuity plan", async ({ page, signIn }) => {
   await captureScreen(page, "item-plan-slot-sheet");
   await page.getByRole("radio", { name: "Outside Center" }).click();
   await captureScreen(page, "item-plan");
-  await scrollToText(page, "Change my slot");
+  await scrollToText(page, "P · Point");
   await captureScreen(page, "item-plan-tables");
 });
 

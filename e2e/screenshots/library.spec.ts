@@ -1,25 +1,22 @@
-import type { Page } from "@playwright/test";
+import { listVideos } from "../../content/videos/listVideos";
 import type { Schemas } from "../../src/api/types";
+import { createTestVideo } from "../../src/testing/createTestItem";
 import { captureScreen } from "../support/captureScreen";
+import { editCatalogue } from "../support/editCatalogue";
 import { expect, test } from "../support/fixtures";
 import { getItemRows, getSearchField, selectFilter, waitForSavedCatalogue } from "../support/libraryPage";
 
-async function omitItems(page: Page, isOmitted: (item: Schemas["ContentItem"]) => boolean): Promise<void> {
-  await page.route("**/catalogue", async (route) => {
-    const response = await route.fetch();
-    const catalogue: Schemas["CatalogueResponse"] = await response.json();
-    await route.fulfill({
-      response,
-      json: { ...catalogue, items: catalogue.items.filter((item) => !isOmitted(item)) },
-    });
-  });
+/** Lists all the starter library's videos without rendering them. They have no posters, so their formations show. */
+function listItemsWithAllVideos({ items, formations, classes }: Schemas["CatalogueResponse"]) {
+  const videos = listVideos({ formations, classes })
+    .filter(({ item }) => !items.some(({ id }) => id === item.id))
+    .map(({ item }) => createTestVideo(item));
+  return [...items, ...videos];
 }
 
 test("browsing, searching and filtering", async ({ page, signIn }) => {
-  await signIn();
+  await signIn({ path: "/library" });
   await expect(getItemRows(page).first()).toBeVisible();
-  await captureScreen(page, "home");
-  await page.getByRole("tab", { name: "Library" }).click();
   await captureScreen(page, "library");
   await page.getByRole("button", { name: "Filter by formation" }).click();
   await captureScreen(page, "library-formation-sheet");
@@ -34,9 +31,12 @@ test("browsing, searching and filtering", async ({ page, signIn }) => {
 });
 
 test("locked items", async ({ page, signIn }) => {
+  await editCatalogue(page, listItemsWithAllVideos);
   await signIn({ path: "/library" });
   await page.getByRole("tab", { name: "Blocks" }).click();
   await captureScreen(page, "library-locked");
+  await page.getByRole("tab", { name: "Randoms" }).click();
+  await captureScreen(page, "library-randoms");
   await page
     .getByRole("button", { name: /Animation.*Locked$/ })
     .first()
@@ -45,34 +45,35 @@ test("locked items", async ({ page, signIn }) => {
   await captureScreen(page, "paywall");
 });
 
+test("8-way", async ({ page, signIn }) => {
+  await signIn({ path: "/library?discipline=8way&section=basics" });
+  await expect(page.getByText("From 4-way to 8-way")).toBeVisible();
+  await captureScreen(page, "library-8way");
+});
+
 test("a section with nothing published", async ({ page, signIn }) => {
-  await omitItems(page, ({ section }) => section === "exits");
+  await editCatalogue(page, ({ items }) => items.filter(({ section }) => section !== "exits"));
   await signIn({ path: "/library" });
   await page.getByRole("tab", { name: "Exits" }).click();
   await expect(page.getByText("No 4-way exits")).toBeVisible();
   await captureScreen(page, "library-no-exits");
 });
 
-for (const [screenName, path] of [
-  ["home", "/"],
-  ["library", "/library"],
-]) {
-  test(`${screenName} before its first sync`, async ({ page, signIn, api }) => {
-    await api.addFault({ pathPrefix: "/catalogue", kind: "hang" });
-    await signIn({ path });
-    await expect(page.getByRole("progressbar").first()).toBeVisible();
-    await captureScreen(page, `${screenName}-loading`);
-    await expect(page.getByText(/Can't reach OnLevel/).first()).toBeVisible();
-    await captureScreen(page, `${screenName}-error`);
-  });
+test("before its first sync", async ({ page, signIn, api }) => {
+  await api.addFault({ pathPrefix: "/catalogue", kind: "hang" });
+  await signIn({ path: "/library" });
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "library-loading");
+  await expect(page.getByText("The library didn't load")).toBeVisible();
+  await captureScreen(page, "library-error");
+});
 
-  test(`${screenName} with an empty catalogue`, async ({ page, signIn }) => {
-    await omitItems(page, () => true);
-    await signIn({ path });
-    await waitForSavedCatalogue(page);
-    await captureScreen(page, `${screenName}-empty`);
-  });
-}
+test("with an empty catalogue", async ({ page, signIn }) => {
+  await editCatalogue(page, () => []);
+  await signIn({ path: "/library" });
+  await expect(page.getByText("No 4-way content")).toBeVisible();
+  await captureScreen(page, "library-empty");
+});
 
 test("saved content", async ({ page, signIn, api, setNetwork }) => {
   // A search hides the videos, so that the browser has no copy of the Blocks posters.
@@ -80,7 +81,7 @@ test("saved content", async ({ page, signIn, api, setNetwork }) => {
   await waitForSavedCatalogue(page);
   await api.addFault({ pathPrefix: "/catalogue", kind: "status", status: 500, code: "internal_error" });
   await page.goto("/library?query=slots");
-  await expect(page.getByText("Couldn't check for new content.")).toBeVisible();
+  await expect(page.getByText("Couldn't check for updates.")).toBeVisible();
   await captureScreen(page, "library-sync-failed");
   await api.clearFaults();
   await setNetwork("offline");

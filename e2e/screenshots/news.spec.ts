@@ -31,7 +31,14 @@ test("empty", async ({ page, signIn, clearNewsAndEvents }) => {
   await captureScreen(page, "news-empty");
 });
 
-test("loading and failed", async ({ page, api, signIn }) => {
+test("calendar loading", async ({ page, api, signIn }) => {
+  await api.addFault({ pathPrefix: "/events", kind: "hang" });
+  await signIn({ path: "/calendar" });
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "calendar-loading");
+});
+
+test("news loading and failed", async ({ page, api, signIn }) => {
   await api.addFault({ pathPrefix: "/news", kind: "hang" });
   await signIn({ path: "/news" });
   await expect(page.getByRole("progressbar")).toBeVisible();
