@@ -1,6 +1,7 @@
 import { getErrorMessage } from "../../../api/getErrorMessage";
 import { formatBytes } from "../../../core/formatBytes";
 import { selectRendition, type Download, type DownloadFailure, type DownloadQuality, type Rendition } from "./Download";
+import { IndexFullError } from "./IndexFullError";
 import { NotEnoughStorageError } from "./NotEnoughStorageError";
 
 export type WaitReason = "offline" | "wifi";
@@ -17,7 +18,7 @@ export const WAIT_MESSAGES: Record<WaitReason, string> = {
   wifi: "Downloads start by themselves when you're on Wi-Fi.",
 };
 
-const WAIT_LABELS: Record<WaitReason, string> = { offline: "Waiting for signal", wifi: "Waiting for Wi-Fi" };
+export const WAIT_LABELS: Record<WaitReason, string> = { offline: "Waiting for signal", wifi: "Waiting for Wi-Fi" };
 
 const FAILURE_LABELS: Record<DownloadFailure, string> = {
   connection: "Download failed",
@@ -31,7 +32,7 @@ const FAILURE_LABELS: Record<DownloadFailure, string> = {
 export function getDownloadNote(download: Download, waitReason: WaitReason | null, isLocked: boolean): string | null {
   if (download.failure) return FAILURE_LABELS[download.failure];
   if (download.publication === "withdrawn") return "Withdrawn by the coaches";
-  if (isLocked) return "Renew to unlock";
+  if (isLocked) return waitReason === "offline" ? "Connect to unlock" : "Renew to unlock";
   if (download.state === "queued") return waitReason ? WAIT_LABELS[waitReason] : "Queued";
   return download.publication === "replaced" ? "New version available" : null;
 }
@@ -47,6 +48,10 @@ export function describeProgress(writtenBytes: number, totalBytes: number): stri
 }
 
 export function getDownloadErrorMessage(error: unknown): string {
-  if (!(error instanceof NotEnoughStorageError)) return getErrorMessage(error);
-  return `Not enough storage. Free up ${formatBytes(error.shortfallBytes)} and try again.`;
+  if (error instanceof NotEnoughStorageError) {
+    return `Not enough storage. Free up ${formatBytes(error.shortfallBytes)} and try again.`;
+  }
+  if (error instanceof IndexFullError)
+    return "That's more videos than Downloads can hold. Delete some, or choose fewer.";
+  return getErrorMessage(error);
 }

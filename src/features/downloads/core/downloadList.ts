@@ -2,9 +2,13 @@ import type { ContentItem } from "../../../api/types";
 import { canAccessItem } from "../../../core/entitlement/canAccessItem";
 import { applyDownloadEvent, type DownloadEvent } from "./applyDownloadEvent";
 import { createVideoSnapshot, hasSameMedia, selectRendition, type Download, type DownloadQuality } from "./Download";
+import { IndexFullError } from "./IndexFullError";
 
 /** A download leaves at least this much of the phone's storage free. */
 export const RESERVED_BYTES = 100_000_000;
+
+/** A stored record holds 2 MB. The remainder is for the bytes that each entry gains when its transfer ends. */
+const MAX_INDEX_BYTES = 1_900_000;
 
 export function sumBytes(downloads: readonly Pick<Download, "bytes">[]): number {
   return downloads.reduce((totalBytes, { bytes }) => totalBytes + bytes, 0);
@@ -60,7 +64,7 @@ export function getVideoBytes({ renditions }: ContentItem, quality: DownloadQual
   return selectRendition(renditions, quality)?.sizeBytes ?? 0;
 }
 
-/** Appends the missing videos among `items`, in place of their failed downloads. */
+/** Appends the missing videos among `items`, in place of their failed downloads. Throws `IndexFullError`. */
 export function addDownloads(
   downloads: Download[],
   items: readonly ContentItem[],
@@ -70,7 +74,7 @@ export function addDownloads(
     itemId: item.id,
     // iOS plays a local file only if it has a real extension.
     localPath: `${createUuid()}.mp4`,
-    quality,
+    quality: selectRendition(item.renditions, quality)?.quality ?? quality,
     bytes: getVideoBytes(item, quality),
     state: "queued",
     failure: null,
@@ -81,5 +85,8 @@ export function addDownloads(
   }));
   if (added.length === 0) return downloads;
   const addedIds = new Set(added.map(({ itemId }) => itemId));
-  return [...downloads.filter(({ itemId, state }) => state === "done" || !addedIds.has(itemId)), ...added];
+  const extended = [...downloads.filter(({ itemId, state }) => state === "done" || !addedIds.has(itemId)), ...added];
+  const indexBytes = new TextEncoder().encode(JSON.stringify(extended)).length;
+  if (indexBytes > MAX_INDEX_BYTES) throw new IndexFullError(indexBytes, MAX_INDEX_BYTES);
+  return extended;
 }
