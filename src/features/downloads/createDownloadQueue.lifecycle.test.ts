@@ -140,6 +140,37 @@ it("holds a paid video while the subscription is inactive, and resumes after ren
   expect(phone.listStates()).toEqual(["block done", "star done"]);
 });
 
+it("queues a video that the server refused again after renewal", async () => {
+  const phone = createDownloadPhone();
+  const queue = await phone.startApp();
+  serveEntitlement(phone.api, FREE_ENTITLEMENT);
+  phone.api.setHandler("GET /media/block-standard.mp4", () => createErrorResponse(403, "subscription_required"));
+  await queue.add([PAID_BLOCK]);
+  await advanceTime();
+  expect(phone.listStates()).toEqual(["block failed subscription"]);
+
+  serveEntitlement(phone.api, ACTIVE_ENTITLEMENT);
+  phone.publishItems([PAID_BLOCK]);
+  phone.enterForeground();
+  await advanceTime();
+
+  expect(phone.listStates()).toEqual(["block done"]);
+});
+
+it("keeps a saved file when the preferred quality is published later", async () => {
+  const standardOnly = { ...STAR, renditions: STAR.renditions.slice(0, 1) };
+  const phone = createDownloadPhone([standardOnly]);
+  const queue = await phone.startApp();
+  await phone.setPreferences({ downloadQuality: "high" });
+  await queue.add([standardOnly]);
+  await advanceTime();
+
+  phone.publishItems([STAR]);
+  await phone.startApp();
+
+  expect(await phone.getQueue().findLocalUri("star")).toMatch(/\.mp4$/);
+});
+
 describe("a replaced video", () => {
   async function replaceSavedVideo() {
     const phone = createDownloadPhone();
@@ -167,6 +198,16 @@ describe("a replaced video", () => {
     phone.faults.set("star-2.mp4", { interruption: "drop" });
     await startDownloads(phone, [NEW_STAR]);
     expect([phone.listStates(), phone.listFileSizes()]).toEqual([["star done", "star failed connection"], [1_000_000]]);
+  });
+
+  it("whose old file answered 404 downloads once a sync brings the new version", async () => {
+    const phone = createDownloadPhone();
+    phone.api.setHandler("GET /media/star-standard.mp4", () => createErrorResponse(404, "not_found"));
+    await startDownloads(phone, [STAR]);
+    phone.publishItems([NEW_STAR]);
+    await phone.startApp();
+    await advanceTime();
+    expect([phone.listStates(), phone.listFileSizes()]).toEqual([["star done"], [3_000_000]]);
   });
 
   it("that was only queued downloads as the new version", async () => {
@@ -199,5 +240,16 @@ describe("a withdrawn video", () => {
     await phone.startApp();
     await advanceTime();
     expect([phone.listStates(), phone.listFileSizes()]).toEqual([["star failed unavailable"], []]);
+  });
+
+  it("that was still queued downloads when it is published again", async () => {
+    const phone = createDownloadPhone();
+    await startDownloads(phone, [STAR], 0);
+    phone.publishItems([]);
+    await phone.startApp();
+    phone.publishItems([STAR]);
+    await phone.startApp();
+    await advanceTime();
+    expect(phone.listStates()).toEqual(["star done"]);
   });
 });

@@ -3,6 +3,7 @@ import type { ContentItem } from "../../api/types";
 import type { UserScope } from "../../composition/createUserScope";
 import { createPreferencesStore } from "../../services/createPreferencesStore";
 import { createCatalogueStore } from "../catalogue/createCatalogueStore";
+import { createEntitlementStore } from "../subscription/createEntitlementStore";
 import type { Download } from "./core/Download";
 import {
   addDownloads,
@@ -16,7 +17,7 @@ import { createDownloadIndex, type DownloadIndex } from "./services/createDownlo
 import { deleteFiles, getDownloadPath, hasCompleteFile, listDownloadFileNames } from "./services/downloadFiles";
 import { startDownloadWorker, type TransferState } from "./services/startDownloadWorker";
 
-/** `add` and `retry` queue all or nothing, and reject with `NotEnoughStorageError` or `StorageError`. */
+/** `add` and `retry` queue all or nothing, and reject with `NotEnoughStorageError`, `IndexFullError` or `StorageError`. */
 export interface DownloadQueue extends Pick<DownloadIndex, "store" | "load"> {
   transferStore: StoreApi<TransferState>;
   /** Queues the videos among `items` that are neither saved nor queued, in the preferred quality. */
@@ -64,6 +65,11 @@ export function createDownloadQueue(scope: UserScope): DownloadQueue {
 
   scope.onDispose(catalogueStore.subscribe(applyCatalogue));
   scope.onDispose(scope.connectivity.subscribeToReconnect(() => applyInBackground(() => ({ type: "reconnected" }))));
+  scope.onDispose(
+    scope.getService(createEntitlementStore).subscribe((state, previous) => {
+      if (state.hasAccess && !previous.hasAccess) applyInBackground(() => ({ type: "accessGranted" }));
+    }),
+  );
   applyCatalogue();
 
   return {

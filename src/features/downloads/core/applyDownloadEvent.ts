@@ -9,6 +9,7 @@ export type DownloadEvent =
   | { type: "fileMissing" }
   | { type: "retryRequested" }
   | { type: "reconnected" }
+  | { type: "accessGranted" }
   /** `item` is undefined when the catalogue no longer has it. */
   | { type: "catalogueSynced"; item: ContentItem | undefined };
 
@@ -37,7 +38,9 @@ function applyCatalogueItem(download: Download, item: ContentItem | undefined): 
     return { ...download, publication: "replaced", video: { ...download.video, title: item.title, free: item.free } };
   }
   const { quality, sizeBytes: bytes } = rendition;
-  return { ...download, quality, bytes, publication: "current", video: createVideoSnapshot(item) };
+  const current: Download = { ...download, quality, bytes, publication: "current", video: createVideoSnapshot(item) };
+  const isNewlyPublished = download.publication === "withdrawn" || !hasSameMedia(download, item);
+  return download.failure === "unavailable" && isNewlyPublished ? markQueued(current) : current;
 }
 
 /** Returns `download` itself when `event` does not change it. */
@@ -54,6 +57,8 @@ export function applyDownloadEvent(download: Download, event: DownloadEvent): Do
       return state === "failed" ? markQueued(download) : download;
     case "reconnected":
       return download.failure === "connection" ? markQueued(download) : download;
+    case "accessGranted":
+      return download.failure === "subscription" ? markQueued(download) : download;
     case "catalogueSynced": {
       const synced = applyCatalogueItem(download, event.item);
       return JSON.stringify(synced) === JSON.stringify(download) ? download : synced;
