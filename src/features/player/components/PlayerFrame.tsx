@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ThemeScope } from "../../../theme/ThemeScope";
-import { useIsLandscape, useRestorePortraitOnBlur } from "../hooks/useOrientation";
+import { useIsLandscape, useRestorePortraitOnBack, useRestorePortraitOnBlur } from "../hooks/useOrientation";
 
 // A swipe back would take drags from the scrub bar and the zoomed picture.
 const SCREEN_OPTIONS = { gestureEnabled: false, animation: "slide_from_bottom" } as const;
@@ -15,6 +15,7 @@ export function PlayerFrame({ children }: { children: ReactNode }): ReactElement
   const isFocused = useIsFocused();
   const isLandscape = useIsLandscape();
   useRestorePortraitOnBlur();
+  useRestorePortraitOnBack();
   return (
     <ThemeScope scheme="dark" className="flex-1 bg-black">
       <Stack.Screen options={SCREEN_OPTIONS} />
