@@ -114,6 +114,20 @@ describe("playback", () => {
     expect(getFakePlayer()).toMatchObject({ playing: true, displayedFrameIndex: 0 });
   });
 
+  test("Play soon after Pause is not mistaken for an interruption", async () => {
+    await renderPlayer();
+    await pressControl("Pause");
+    await advanceTime(350);
+    const player = getFakePlayer();
+    const play = player.play.bind(player);
+    jest.spyOn(player, "play").mockImplementation(() => void setTimeout(play, 100));
+
+    await pressControl("Play");
+    await advanceTime(1000);
+
+    expect(screen.getByLabelText("Pause")).toBeOnTheScreen();
+  });
+
   test("Mute silences the video", async () => {
     await renderPlayer();
     await pressControl("Mute");

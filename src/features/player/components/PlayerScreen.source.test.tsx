@@ -7,7 +7,7 @@ import { createErrorResponse } from "../../../testing/createFakeApi";
 import { createTestVideo } from "../../../testing/createTestItem";
 import { getFakePlayer, setFakeVideoFile } from "../../../testing/fakeExpoVideo";
 import { LOAD_DURATION_MS } from "../../../testing/FakeVideoPlayer";
-import { ACTIVE_ENTITLEMENT } from "../../../testing/serveCatalogue";
+import { ACTIVE_ENTITLEMENT, serveCatalogue } from "../../../testing/serveCatalogue";
 import { SAVE_DELAY_MS } from "../hooks/useSavePosition";
 import { STALL_TIMEOUT_MS } from "../services/connectSource";
 import {
@@ -97,6 +97,19 @@ describe("recovery", () => {
     expect(router.replace).not.toHaveBeenCalled();
   });
 
+  test("a player error after the URL's expiry is not shown", async () => {
+    const phone = createPlayerPhone();
+    await renderPlayer(phone, 2);
+    phone.advanceClock(URL_LIFETIME_MS);
+
+    getFakePlayer().setStatus("error");
+    await advanceTime(0);
+    await advanceTime(LOAD_DURATION_MS);
+
+    expect(screen.queryByText("Couldn't play this video")).toBeNull();
+    expect(getFakePlayer()).toMatchObject({ status: "readyToPlay", displayedFrameIndex: 60 });
+  });
+
   test.each([
     ["error", LOAD_DURATION_MS],
     ["silence", STALL_TIMEOUT_MS + 1000],
@@ -108,6 +121,20 @@ describe("recovery", () => {
     await advanceTime(recoveryMs);
 
     expect(getFakePlayer()).toMatchObject({ playing: false, displayedFrameIndex: 61, status: "readyToPlay" });
+  });
+
+  test("a video that was replaced since the last sync plays its new version", async () => {
+    const phone = createPlayerPhone();
+    const renditions = [{ quality: "standard" as const, mediaKey: "new.mp4", sizeBytes: 1_000 }];
+    phone.api.setHandler("GET /media/new.mp4", () => ({ url: "http://127.0.0.1/new.mp4", expiresAt: "2099-01-01" }));
+    phone.api.setHandler(MEDIA_ROUTE, () => {
+      serveCatalogue(phone.api, { items: [createTestVideo({ renditions, mediaKeys: ["new.mp4"] })] });
+      return createErrorResponse(404, "not_found");
+    });
+
+    await renderPlayer(phone);
+
+    expect(getFakePlayer().loadedUris).toEqual(["http://127.0.0.1/new.mp4"]);
   });
 
   test("a URL that seems expired on arrival is not fetched again", async () => {

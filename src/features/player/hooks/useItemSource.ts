@@ -1,7 +1,8 @@
-import { ApiError } from "../../../api/ApiError";
+import { ApiError, hasErrorCode } from "../../../api/ApiError";
 import type { ContentItem } from "../../../api/types";
 import { useUserScope } from "../../../composition/UserScopeContext";
 import { createPreferencesStore } from "../../../services/createPreferencesStore";
+import { createCatalogueStore } from "../../catalogue/createCatalogueStore";
 import { selectRendition } from "../../downloads/core/Download";
 import { createDownloadQueue } from "../../downloads/createDownloadQueue";
 import { fetchMediaUrl } from "../../media/api/fetchMediaUrl";
@@ -23,8 +24,14 @@ export function useItemSource({ id, renditions }: ContentItem): () => Promise<Vi
     const rendition = selectRendition(renditions, downloadQuality);
     if (!rendition) throw new ApiError("not_found", `Item "${id}" has no rendition`);
 
-    // Never a cached URL: the server checks the entitlement for each playback, and recovery needs a new signature.
-    const { url, expiresAt } = await fetchMediaUrl(scope, rendition.mediaKey, { isForced: true });
-    return { uri: url, expiresAt };
+    try {
+      // Never a cached URL: the server checks the entitlement for each playback, and recovery needs a new signature.
+      const { url, expiresAt } = await fetchMediaUrl(scope, rendition.mediaKey, { isForced: true });
+      return { uri: url, expiresAt };
+    } catch (error) {
+      // If the video was replaced, the sync gives the screen the new item.
+      if (hasErrorCode(error, "not_found")) await scope.getService(createCatalogueStore).refresh();
+      throw error;
+    }
   };
 }

@@ -3,6 +3,7 @@ import { clampFrameIndex, getFrameIndex } from "../core/frames";
 import { getLoopRestartIndex, getNextLoop } from "../core/loop";
 import {
   createPlaybackStore,
+  isAdvancing,
   type PlaybackOptions,
   type PlaybackState,
   type PlaybackStore,
@@ -39,8 +40,8 @@ export function createPlayback(player: VideoPlayer, options: PlaybackOptions): P
   }
 
   function getPositionSec(): number {
-    const { status, isPlaying, isScrubbing, frameIndex, frameRate } = getState();
-    return status === "ready" && isPlaying && !isScrubbing ? player.currentTime : frameIndex / frameRate;
+    const state = getState();
+    return isAdvancing(state) ? player.currentTime : state.frameIndex / state.frameRate;
   }
 
   function getCurrentFrameIndex(): number {

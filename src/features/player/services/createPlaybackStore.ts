@@ -33,6 +33,11 @@ export interface PlaybackState {
 
 export type PlaybackStore = StoreApi<PlaybackState>;
 
+/** Whether the native player has been told to play. */
+export function isAdvancing({ status, isPlaying, isScrubbing }: PlaybackState): boolean {
+  return status === "ready" && isPlaying && !isScrubbing;
+}
+
 export function createPlaybackStore(options: PlaybackOptions): PlaybackStore {
   const frameRate = getValidFrameRate(options.frameRate);
   const frameCount = options.frameCount ?? 0;

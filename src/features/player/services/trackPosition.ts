@@ -1,16 +1,12 @@
 import { clampFrameIndex, getFrameIndex } from "../core/frames";
 import { getLoopRestartIndex } from "../core/loop";
 import type { Playback } from "./createPlayback";
+import { isAdvancing } from "./createPlaybackStore";
 import { applyTransport } from "./nativePlayer";
 
 /** Follows the native position while playing, and applies the loop, the stop time and the end. Returns the unsubscriber. */
 export function trackPosition(playback: Playback): () => void {
   const { player, store } = playback;
-
-  function isAdvancing(): boolean {
-    const { status, isPlaying, isScrubbing } = store.getState();
-    return status === "ready" && isPlaying && !isScrubbing;
-  }
 
   function pauseAtFrame(frameIndex: number): void {
     playback.pause();
@@ -37,12 +33,14 @@ export function trackPosition(playback: Playback): () => void {
 
   const subscriptions = [
     player.addListener("timeUpdate", ({ currentTime }) => {
+      if (!isAdvancing(store.getState())) return;
       const { frameRate, frameCount } = store.getState();
-      if (isAdvancing()) advanceToFrame(clampFrameIndex(getFrameIndex(currentTime, frameRate), frameCount), false);
+      advanceToFrame(clampFrameIndex(getFrameIndex(currentTime, frameRate), frameCount), false);
     }),
     player.addListener("playToEnd", () => {
+      if (!isAdvancing(store.getState())) return;
       const { frameIndex, frameCount } = store.getState();
-      if (isAdvancing()) advanceToFrame(Math.max(frameIndex, frameCount - 1), true);
+      advanceToFrame(Math.max(frameIndex, frameCount - 1), true);
     }),
   ];
   return () => subscriptions.forEach((subscription) => subscription.remove());

@@ -1,7 +1,8 @@
 import type { StatusChangeEventPayload } from "expo-video";
 import { clampFrameIndex, getFrameCount, getFrameIndex, getValidFrameRate } from "../core/frames";
 import type { Playback } from "./createPlayback";
-import { applyPosition, applyTransport, suspendPlayer } from "./nativePlayer";
+import { isAdvancing } from "./createPlaybackStore";
+import { applyPosition, applyTransport } from "./nativePlayer";
 
 /** Native states shorter than this are ignored: Android buffers on every seek, and iOS stops briefly on a rate change. */
 const TRANSIENT_STATE_MS = 400;
@@ -23,9 +24,10 @@ export function trackStatus(playback: Playback): () => void {
   }
 
   function handleStatusChange({ status, error }: StatusChangeEventPayload): void {
-    const playbackStatus = store.getState().status;
     clearTimeout(bufferingTimeout);
     store.setState({ isBuffering: false });
+    // Read after the update, on which `connectSource` begins to replace an expired URL.
+    const playbackStatus = store.getState().status;
     if (playbackStatus === "idle" || playbackStatus === "error") return;
 
     if (status === "error") {
@@ -35,8 +37,6 @@ export function trackStatus(playback: Playback): () => void {
     } else if (status === "readyToPlay" && playbackStatus === "loading") {
       readLength(player.duration, player.videoTrack?.frameRate);
       store.setState({ status: "ready" });
-      // Seeking a player that has started by itself can leave an earlier frame on screen.
-      suspendPlayer(player);
       applyPosition(player, store.getState());
       applyTransport(player, store.getState());
     }
@@ -44,8 +44,7 @@ export function trackStatus(playback: Playback): () => void {
 
   /** A call or unplugged headphones pause the native player with no other event. */
   function pauseIfInterrupted(): void {
-    const { status, isScrubbing } = store.getState();
-    if (status === "ready" && !isScrubbing && player.status === "readyToPlay" && !player.playing) playback.pause();
+    if (isAdvancing(store.getState()) && player.status === "readyToPlay" && !player.playing) playback.pause();
   }
 
   const subscriptions = [
@@ -55,7 +54,9 @@ export function trackStatus(playback: Playback): () => void {
     ),
     player.addListener("playingChange", ({ isPlaying }) => {
       clearTimeout(interruptionTimeout);
-      if (!isPlaying) interruptionTimeout = setTimeout(pauseIfInterrupted, TRANSIENT_STATE_MS);
+      // After a requested pause, the timeout could fall between the next `play()` and its effect.
+      const isUnrequestedPause = !isPlaying && isAdvancing(store.getState());
+      if (isUnrequestedPause) interruptionTimeout = setTimeout(pauseIfInterrupted, TRANSIENT_STATE_MS);
     }),
   ];
   return () => {
