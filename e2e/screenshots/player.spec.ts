@@ -20,6 +20,7 @@ test("player", async ({ page, signIn }) => {
   await page.getByRole("switch", { name: "Mirror" }).click();
   await pressButton(page, "Mute");
   await captureScreen(page, "player-loop");
+  await page.getByRole("switch", { name: "Mirror" }).click();
   await captureScreen(page, "player-landscape", LANDSCAPE_SIZES);
 });
 

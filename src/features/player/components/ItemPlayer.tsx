@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import type { ContentItem } from "../../../api/types";
 import { getItemSubtitle } from "../../library/core/itemLabels";
 import { useItemSource } from "../hooks/useItemSource";
@@ -28,13 +29,14 @@ export function ItemPlayer({ item, startSec, shouldAutoplay }: ItemPlayerProps):
   });
   useSavePosition(playback, item.id);
   const [isMirrored, setIsMirrored] = useState(false);
+  const localFileLabel = useWindowDimensions().width < 360 ? "On this phone" : "Playing from this phone";
 
   return (
-    <ItemFailureBoundary playback={playback} item={item} onRetry={retry}>
+    <ItemFailureBoundary playback={playback} item={item} isLocalFile={isLocalFile} onRetry={retry}>
       <PlayerLayout
         playback={playback}
         title={item.title}
-        subtitle={isLocalFile ? "Playing from this phone" : getItemSubtitle(item)}
+        subtitle={isLocalFile ? localFileLabel : getItemSubtitle(item)}
         actions={
           <>
             <AskButton playback={playback} itemId={item.id} />

@@ -17,7 +17,7 @@ interface PlayerHeaderProps {
 
 export function PlayerHeader({ title, subtitle, actions }: PlayerHeaderProps): ReactElement {
   return (
-    <View className="min-h-14 flex-row items-center gap-1 px-2 py-1">
+    <View className="min-h-14 flex-row items-center px-1 py-1">
       <CloseButton />
       <View className="flex-1">
         {title && (

@@ -14,7 +14,7 @@ export function TransportControls({ playback, leadingControl }: TransportControl
     <View className="flex-row items-center justify-between">
       <View className="w-[44px]">{leadingControl}</View>
       <StepButton playback={playback} direction={-1} />
-      <PlayButton playback={playback} size={68} />
+      <PlayButton playback={playback} size={64} />
       <StepButton playback={playback} direction={1} />
       <MuteButton playback={playback} />
     </View>

@@ -32,7 +32,7 @@ export function StepButton({ playback, direction }: { playback: Playback; direct
       accessibilityLabel={direction === 1 ? "Next frame" : "Previous frame"}
       accessibilityHint="Hold to keep stepping"
       variant="filled"
-      size={56}
+      size={52}
       disabled={isPlaying}
       {...pressProps}
     />

@@ -11,6 +11,8 @@ import { goBack } from "../../../components/goBack";
 import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { PlayerHeader } from "./PlayerHeader";
 
+const TRANSPORT_BUTTON_SIZES = [44, 52, 64, 52, 44];
+
 type PlayerMessageProps = ComponentProps<typeof EmptyState> & { headerTitle?: string };
 
 function PlayerMessage({ headerTitle, ...emptyState }: PlayerMessageProps): ReactElement {
@@ -36,7 +38,11 @@ export function PlayerSkeleton(): ReactElement {
       <View aria-hidden className="gap-5 p-4 opacity-60">
         <SkeletonBlock className="h-8 w-32" />
         <SkeletonBlock className="h-1.5" />
-        <View className="h-[68px] w-[68px] self-center rounded-full bg-border" />
+        <View className="flex-row items-center justify-between">
+          {TRANSPORT_BUTTON_SIZES.map((size, index) => (
+            <View key={index} className="rounded-full bg-border" style={{ width: size, height: size }} />
+          ))}
+        </View>
         <SkeletonBlock className="h-11" />
       </View>
     </>
@@ -57,10 +63,18 @@ export function UnavailableVideo(): ReactElement {
 interface PlayerErrorProps {
   title?: string;
   error: unknown;
+  isLocalFile?: boolean;
   onRetry: () => void;
 }
 
-export function PlayerError({ title, error, onRetry }: PlayerErrorProps): ReactElement {
+function describeError(error: unknown, isLocalFile: boolean): string {
+  if (error instanceof ApiError) return getErrorMessage(error);
+  return isLocalFile
+    ? "If Retry doesn't help, delete it in Downloads and download it again."
+    : "It stopped loading. Check your signal and try again.";
+}
+
+export function PlayerError({ title, error, isLocalFile = false, onRetry }: PlayerErrorProps): ReactElement {
   const action = { label: "Retry", icon: RotateCw, onPress: onRetry };
   if (hasErrorCode(error, "unreachable")) {
     return (
@@ -78,9 +92,7 @@ export function PlayerError({ title, error, onRetry }: PlayerErrorProps): ReactE
       headerTitle={title}
       icon={TriangleAlert}
       title="Couldn't play this video"
-      message={
-        error instanceof ApiError ? getErrorMessage(error) : "It stopped loading. Check your signal and try again."
-      }
+      message={describeError(error, isLocalFile)}
       action={action}
     />
   );
