@@ -22,7 +22,7 @@ export function DeleteDownloadsDialog({ downloads, onClose }: DeleteDownloadsDia
     <Dialog
       isOpen
       isDestructive
-      title={isSingle ? `Delete ${firstDownload.video.title}?` : `Delete all ${downloads.length} downloads?`}
+      title={isSingle ? `Delete ${firstDownload.video.title}?` : `Delete ${downloads.length} downloads?`}
       message={`This frees ${freedSize}. You'll need signal to watch ${isSingle ? "it" : "them"} again.`}
       confirmLabel="Delete"
       cancelLabel="Keep"

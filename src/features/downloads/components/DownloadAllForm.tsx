@@ -28,7 +28,7 @@ export function DownloadAllForm({ items, onClose }: DownloadAllFormProps): React
   const waitReason = useWaitReason();
   const [{ downloadQuality }, savePreferences] = usePreferences();
   const showToast = useToast();
-  const { videos, lockedVideos, existingCount, totalBytes } = useBatchPlan(items);
+  const { videos, lockedVideos, savedCount, queuedCount, totalBytes } = useBatchPlan(items);
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: (added: ContentItem[]) => queue.add(added),
     onSuccess: (_result, added) => {
@@ -40,13 +40,18 @@ export function DownloadAllForm({ items, onClose }: DownloadAllFormProps): React
     onClose();
     router.push(href);
   };
-  const lockedMessage = `${formatCount(lockedVideos.length, "video needs", "videos need")} a subscription.`;
+  const existingCount = savedCount + queuedCount;
+  const hasQualityChoice = videos.some(({ renditions }) => renditions.length > 1);
 
   if (videos.length === 0) {
     const isLocked = lockedVideos.length > 0;
     return (
       <>
-        <Text color="secondary">{isLocked ? lockedMessage : "These videos are all in your Downloads."}</Text>
+        <Text color="secondary">
+          {isLocked
+            ? `${formatCount(lockedVideos.length, "video needs", "videos need")} a subscription.`
+            : "These videos are all in your Downloads."}
+        </Text>
         <Button
           label={isLocked ? "See plans" : "Open Downloads"}
           onPress={() => openScreen(isLocked ? "/paywall" : "/downloads")}
@@ -66,17 +71,22 @@ export function DownloadAllForm({ items, onClose }: DownloadAllFormProps): React
           {existingCount > 0 && ` · ${existingCount} already in Downloads`}
         </Text>
       </View>
-      <SegmentedControl
-        accessibilityLabel="Download quality"
-        options={QUALITY_OPTIONS}
-        value={downloadQuality}
-        onChange={(value) => {
-          reset();
-          savePreferences({ downloadQuality: value });
-        }}
-      />
+      {hasQualityChoice && (
+        <SegmentedControl
+          accessibilityLabel="Download quality"
+          options={QUALITY_OPTIONS}
+          value={downloadQuality}
+          onChange={(value) => {
+            reset();
+            savePreferences({ downloadQuality: value });
+          }}
+        />
+      )}
       {lockedVideos.length > 0 && (
-        <Notice message={lockedMessage} action={{ label: "See plans", onPress: () => openScreen("/paywall") }} />
+        <Notice
+          message={`${formatCount(lockedVideos.length, "more needs", "more need")} a subscription.`}
+          action={{ label: "See plans", onPress: () => openScreen("/paywall") }}
+        />
       )}
       {waitReason && <Notice message={WAIT_MESSAGES[waitReason]} />}
       {error && (

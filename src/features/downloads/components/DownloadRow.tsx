@@ -28,8 +28,9 @@ export const DownloadRow = memo(function DownloadRow({ download, onDelete }: Dow
   const openItem = useOpenItem();
   const isNarrowScreen = useWindowDimensions().width < 360;
   const item = toContentItem(download);
-  const isLocked = !useCanAccessItem()(item) && download.publication !== "withdrawn";
-  const canRetry = download.state === "failed" && !isLocked;
+  const isWithdrawn = download.publication === "withdrawn";
+  const isLocked = !useCanAccessItem()(item) && !isWithdrawn;
+  const canRetry = download.state === "failed" && !isLocked && !isWithdrawn;
   const note = getDownloadNote(download, useWaitReason(), isLocked);
   const facts = [DISCIPLINE_LABELS[item.discipline], formatBytes(download.bytes)];
 
@@ -53,7 +54,13 @@ export const DownloadRow = memo(function DownloadRow({ download, onDelete }: Dow
           <Text variant="label" numberOfLines={2}>
             {item.title}
           </Text>
-          <DownloadStatusLine download={download} facts={facts.join(" · ")} note={note} isLocked={isLocked} />
+          <DownloadStatusLine
+            download={download}
+            facts={facts.join(" · ")}
+            note={note}
+            isLocked={isLocked}
+            canRetry={canRetry}
+          />
         </View>
       </Touchable>
       {download.state === "done" ? (

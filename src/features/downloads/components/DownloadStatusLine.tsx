@@ -13,10 +13,17 @@ interface DownloadStatusLineProps {
   facts: string;
   note: string | null;
   isLocked: boolean;
+  canRetry: boolean;
 }
 
 /** The progress of a running transfer, or else `facts` above `note`. */
-export function DownloadStatusLine({ download, facts, note, isLocked }: DownloadStatusLineProps): ReactElement {
+export function DownloadStatusLine({
+  download,
+  facts,
+  note,
+  isLocked,
+  canRetry,
+}: DownloadStatusLineProps): ReactElement {
   const writtenBytes = useWrittenBytes(download);
   if (writtenBytes !== null) {
     return (
@@ -41,7 +48,7 @@ export function DownloadStatusLine({ download, facts, note, isLocked }: Download
           <Text variant="caption" color={noteColor} className="shrink">
             {note}
           </Text>
-          {download.state === "failed" && !isLocked && (
+          {canRetry && (
             <Text variant="captionStrong" color="accent">
               Retry
             </Text>

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { createTestSession } from "../../../testing/createTestPhone";
+import { createTestSession, TEST_START_TIME } from "../../../testing/createTestPhone";
+import { getFakePlayer, setFakeVideoFile } from "../../../testing/fakeExpoVideo";
 import { renderScreen } from "../../../testing/renderScreen";
-import { FREE_ENTITLEMENT, serveEntitlement } from "../../../testing/serveCatalogue";
+import { ACTIVE_ENTITLEMENT, FREE_ENTITLEMENT, serveEntitlement } from "../../../testing/serveCatalogue";
 import { ItemRow } from "../../library/components/ItemRow";
 import { PlayerScreen } from "../../player/components/PlayerScreen";
 import { RESERVED_BYTES } from "../core/downloadList";
@@ -20,8 +22,12 @@ import {
 } from "../testing/createDownloadPhone";
 import { DownloadAllSheet } from "./DownloadAllSheet";
 import { DownloadsScreen } from "./DownloadsScreen";
+import { VideosScreen } from "./VideosScreen";
 
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 jest.mock("expo-video", () => jest.requireActual("../../../testing/fakeExpoVideo"));
+
+const DAY_MS = 86_400_000;
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
@@ -82,6 +88,14 @@ describe("the Downloads screen", () => {
     expect(router.push).toHaveBeenCalledWith("/paywall?itemId=block");
   });
 
+  it("does not ask to renew while the subscription cannot be checked", async () => {
+    const phone = await createPhoneWith();
+    phone.advanceClock(Date.parse(ACTIVE_ENTITLEMENT.expiresAt ?? "") - Date.parse(TEST_START_TIME) + 4 * DAY_MS);
+    phone.setNetwork("offline");
+    await restartWith(<DownloadsScreen />, phone);
+    expect(screen.getByText(/^1 video is locked until we can check your subscription/)).toBeOnTheScreen();
+  });
+
   it("shows the saved poster with an unreadable cache and a server that never answers", async () => {
     const phone = await createPhoneWith([{ ...STAR, posterKey: "poster.jpg" }]);
     loseCacheAndServer(phone);
@@ -89,6 +103,29 @@ describe("the Downloads screen", () => {
     await advanceTime(1);
     const { source } = screen.getByTestId("item-poster", { includeHiddenElements: true }).props;
     expect(JSON.stringify(source)).toMatch(/file:.*\.jpg/);
+  });
+
+  it("keeps the screen awake while the queue runs", async () => {
+    const phone = createDownloadPhone();
+    await startDownloads(phone, [STAR], 0);
+    await restartWith(<DownloadsScreen />, phone);
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  it("lets the screen sleep while the queue waits for signal", async () => {
+    const phone = createDownloadPhone();
+    await startDownloads(phone, [STAR], 0);
+    phone.setNetwork("offline");
+    await restartWith(<DownloadsScreen />, phone);
+    expect(useKeepAwake).not.toHaveBeenCalled();
+  });
+
+  it("offers no Retry for a video that was withdrawn before it was saved", async () => {
+    const phone = createDownloadPhone();
+    await startDownloads(phone, [STAR], 0);
+    phone.publishItems([]);
+    await restartWith(<DownloadsScreen />, phone);
+    expect(screen.getByLabelText("M · Star, 4-way, 1 MB, No longer available")).toBeOnTheScreen();
   });
 
   it("recovers from an unreadable index with Retry", async () => {
@@ -142,6 +179,21 @@ describe("Download all", () => {
     expect(screen.getByText("2 videos · 1 already in Downloads")).toBeOnTheScreen();
   });
 
+  it("offers no quality when each video has only one", async () => {
+    const items = [{ ...STAR, renditions: STAR.renditions.slice(0, 1) }];
+    await restartWith(
+      <DownloadAllSheet title="M" items={items} isOpen onClose={jest.fn()} />,
+      createDownloadPhone(items),
+    );
+    expect(screen.queryByLabelText("Download quality")).toBeNull();
+  });
+
+  it("totals the chosen quality", async () => {
+    await restartWith(sheet, createDownloadPhone());
+    await press("High");
+    expect(screen.getByText("6 MB")).toBeOnTheScreen();
+  });
+
   it("leaves out locked videos", async () => {
     const phone = createDownloadPhone(undefined, FREE_ENTITLEMENT);
     await restartWith(sheet, phone);
@@ -150,7 +202,49 @@ describe("Download all", () => {
   });
 });
 
+describe("a round's videos", () => {
+  const videos = [
+    { ...STAR, formationCodes: ["M"] },
+    { ...DONUT, formationCodes: ["J"] },
+  ];
+  const round = <VideosScreen discipline="4way" codes={["M", "J", "K"]} title="Round 1" />;
+
+  it("count the saved ones during the download", async () => {
+    const phone = createDownloadPhone(videos);
+    await startDownloads(phone, videos, TRANSFER_MS * 1.5);
+    await restartWith(round, phone);
+    expect(screen.getByText("1 of 2 saved")).toBeOnTheScreen();
+  });
+
+  it("say when all are saved", async () => {
+    await restartWith(round, await createPhoneWith(videos));
+    expect(screen.getByText("Saved. Ready to watch with no signal.")).toBeOnTheScreen();
+  });
+
+  it("name the formations that have no video", async () => {
+    await restartWith(round, createDownloadPhone(videos));
+    expect(screen.getByText("No video of K yet.")).toBeOnTheScreen();
+  });
+});
+
 describe("the player", () => {
+  afterEach(() => setFakeVideoFile());
+
+  it("does not restart a stream when its download finishes", async () => {
+    const phone = createDownloadPhone();
+    await startDownloads(phone, [STAR], 0);
+    await restartWith(<PlayerScreen itemId="star" />, phone);
+    await advanceTime(2 * TRANSFER_MS);
+    expect([phone.listStates(), getFakePlayer().loadedUris]).toEqual([["star done"], [expect.stringMatching(/^http/)]]);
+  });
+
+  it("does not blame the signal for a saved file that fails", async () => {
+    setFakeVideoFile({ getResponse: () => "error" });
+    await restartWith(<PlayerScreen itemId="star" />, await createPhoneWith());
+    await advanceTime(1_000);
+    expect(screen.getByText(/delete it in Downloads and download it again/)).toBeOnTheScreen();
+  });
+
   it("plays a download with an expired token, an unreadable cache and a server that never answers", async () => {
     const phone = await createPhoneWith();
     loseCacheAndServer(phone);

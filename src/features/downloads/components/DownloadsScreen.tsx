@@ -8,11 +8,12 @@ import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { Sheet } from "../../../components/Sheet";
-import { SkeletonList } from "../../../components/Skeleton";
 import { useUserService } from "../../../composition/UserScopeContext";
 import { createDownloadQueue } from "../createDownloadQueue";
 import { DownloadList } from "./DownloadList";
 import { DownloadSettingsRows } from "./DownloadSettingsRows";
+import { DownloadsSkeleton } from "./DownloadsSkeleton";
+import { QueueWakeLock } from "./QueueWakeLock";
 import { UnreadableDownloads } from "./UnreadableDownloads";
 
 export function DownloadsScreen(): ReactElement {
@@ -20,7 +21,7 @@ export function DownloadsScreen(): ReactElement {
   const [areSettingsOpen, setAreSettingsOpen] = useState(false);
 
   function renderContent(): ReactElement {
-    if (status === "loading") return <SkeletonList />;
+    if (status === "loading") return <DownloadsSkeleton />;
     if (status === "error") return <UnreadableDownloads error={error} />;
     if (downloads.length > 0) return <DownloadList downloads={downloads} />;
     return (
@@ -45,6 +46,7 @@ export function DownloadsScreen(): ReactElement {
         />
       }
     >
+      <QueueWakeLock />
       {renderContent()}
       <Sheet title="Download settings" isOpen={areSettingsOpen} onClose={() => setAreSettingsOpen(false)}>
         <Card>

@@ -20,7 +20,7 @@ export function StorageCard(): ReactElement {
     staleTime: 0,
   });
   const facts = [
-    formatCount(count, "video"),
+    count > 0 && formatCount(count, "video"),
     queuedCount > 0 && `${queuedCount} to go`,
     typeof freeBytes === "number" && `${formatBytes(freeBytes)} free`,
   ];
@@ -30,7 +30,9 @@ export function StorageCard(): ReactElement {
         <Icon icon={HardDriveDownload} size={22} color="accent" />
       </View>
       <View className="flex-1">
-        <Text variant="heading" isTabular>{`${formatBytes(bytes)} used`}</Text>
+        <Text variant="heading" isTabular>
+          {count > 0 ? `${formatBytes(bytes)} used` : "Nothing saved yet"}
+        </Text>
         <Text variant="caption" color="secondary" isTabular>
           {facts.filter(Boolean).join(" · ")}
         </Text>

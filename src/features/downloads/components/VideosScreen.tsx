@@ -8,11 +8,14 @@ import { List } from "../../../components/List";
 import { Screen } from "../../../components/Screen";
 import { SkeletonList } from "../../../components/Skeleton";
 import { SwitchRow } from "../../../components/SwitchRow";
+import { Text } from "../../../components/Text";
 import { formatCount } from "../../../core/formatCount";
 import { useCatalogue } from "../../catalogue/hooks/useCatalogue";
 import { ItemRow } from "../../library/components/ItemRow";
 import { selectFormationVideos } from "../core/selectFormationVideos";
+import { BatchStatus } from "./BatchStatus";
 import { DownloadAllButton } from "./DownloadAllButton";
+import { QueueWakeLock } from "./QueueWakeLock";
 
 interface VideosScreenProps {
   discipline: Discipline;
@@ -26,7 +29,7 @@ const renderRow = ({ item }: { item: ContentItem }): ReactElement => <ItemRow it
 export function VideosScreen({ discipline, codes, title }: VideosScreenProps): ReactElement {
   const { items, hasData, isLoading, error, refresh } = useCatalogue();
   const [hasTrainingDives, setHasTrainingDives] = useState(false);
-  const { videos, trainingDives } = useMemo(
+  const { videos, trainingDives, codesWithoutVideo } = useMemo(
     () => selectFormationVideos(items, discipline, codes),
     [items, discipline, codes],
   );
@@ -34,6 +37,7 @@ export function VideosScreen({ discipline, codes, title }: VideosScreenProps): R
     () => (hasTrainingDives ? [...videos, ...trainingDives] : videos),
     [hasTrainingDives, videos, trainingDives],
   );
+  const isSingleFormation = new Set(codes).size === 1;
 
   function renderEmptyState(): ReactElement {
     if (isLoading) return <SkeletonList />;
@@ -41,7 +45,7 @@ export function VideosScreen({ discipline, codes, title }: VideosScreenProps): R
     return (
       <EmptyState
         title="No videos yet"
-        message="The coaches haven't published a video of these formations."
+        message={`The coaches haven't published a video of ${isSingleFormation ? "this formation" : "these formations"}.`}
         action={{ label: "Browse the library", onPress: () => router.dismissTo("/library") }}
       />
     );
@@ -51,8 +55,16 @@ export function VideosScreen({ discipline, codes, title }: VideosScreenProps): R
     <Screen
       title={title}
       isScrollable={false}
-      footer={listedVideos.length > 0 && <DownloadAllButton title={title} items={listedVideos} />}
+      footer={
+        listedVideos.length > 0 && (
+          <>
+            <BatchStatus videos={listedVideos} />
+            <DownloadAllButton title={title} items={listedVideos} />
+          </>
+        )
+      }
     >
+      <QueueWakeLock />
       <List
         data={listedVideos}
         renderItem={renderRow}
@@ -62,11 +74,18 @@ export function VideosScreen({ discipline, codes, title }: VideosScreenProps): R
             <Card className="mb-2">
               <SwitchRow
                 title="Include training dives"
-                subtitle={`${formatCount(trainingDives.length, "dive")} with ${new Set(codes).size === 1 ? "this formation" : "one of these formations"}`}
+                subtitle={`${formatCount(trainingDives.length, "dive")} with ${isSingleFormation ? "this formation" : "one of these formations"}`}
                 value={hasTrainingDives}
                 onChange={setHasTrainingDives}
               />
             </Card>
+          )
+        }
+        ListFooterComponent={
+          videos.length === 0 || codesWithoutVideo.length === 0 ? null : (
+            <Text variant="caption" color="secondary" className="pt-3">
+              {`No video of ${codesWithoutVideo.join(", ")} yet.`}
+            </Text>
           )
         }
         ListEmptyComponent={renderEmptyState()}

@@ -8,8 +8,9 @@ export interface BatchPlan {
   videos: ContentItem[];
   /** The missing videos that need a subscription. */
   lockedVideos: ContentItem[];
-  /** The videos that are saved or queued already. */
-  existingCount: number;
+  /** The videos whose current version is on the phone. */
+  savedCount: number;
+  queuedCount: number;
 }
 
 export function planBatch(
@@ -18,9 +19,12 @@ export function planBatch(
   hasAccess: boolean,
 ): BatchPlan {
   const missingVideos = listMissingVideos(items, downloads);
+  const savedDownloads = downloads.filter(({ state }) => state === "done");
+  const unsavedCount = listMissingVideos(items, savedDownloads).length;
   return {
     videos: missingVideos.filter((video) => canAccessItem(video, hasAccess)),
     lockedVideos: missingVideos.filter((video) => !canAccessItem(video, hasAccess)),
-    existingCount: listMissingVideos(items, []).length - missingVideos.length,
+    savedCount: listMissingVideos(items, []).length - unsavedCount,
+    queuedCount: unsavedCount - missingVideos.length,
   };
 }

@@ -22,5 +22,9 @@ it("keeps apart the training dives that only contain a code", () => {
 });
 
 it("finds nothing for an unknown code", () => {
-  expect(selectFormationVideos(ITEMS, "4way", ["", "I"])).toEqual({ videos: [], trainingDives: [] });
+  expect(selectFormationVideos(ITEMS, "4way", ["", "I"])).toMatchObject({ videos: [], trainingDives: [] });
+});
+
+it("names the codes that no listed video shows", () => {
+  expect(selectFormationVideos(ITEMS, "4way", ["A", "K", "B"]).codesWithoutVideo).toEqual(["K", "B"]);
 });

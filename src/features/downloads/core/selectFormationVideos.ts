@@ -6,6 +6,8 @@ export interface FormationVideos {
   videos: ContentItem[];
   /** The other training dives that contain at least one of the formations. */
   trainingDives: ContentItem[];
+  /** The codes that none of `videos` shows. */
+  codesWithoutVideo: string[];
 }
 
 export function selectFormationVideos(
@@ -26,8 +28,12 @@ export function selectFormationVideos(
   const lessons = matches
     .filter(({ section }) => section !== "training")
     .sort((first, second) => getCodeIndex(first) - getCodeIndex(second));
+  const videos = [...lessons, ...dives.filter(isSameDive)];
   return {
-    videos: [...lessons, ...dives.filter(isSameDive)],
+    videos,
     trainingDives: dives.filter((dive) => !isSameDive(dive)),
+    codesWithoutVideo: uniqueCodes.filter(
+      (code) => !videos.some(({ formationCodes }) => formationCodes.includes(code)),
+    ),
   };
 }
