@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-import { readDisplayedFrameIndex } from "./player/createNumberedClip";
 import {
   FREE_VIDEO_PATH,
   getVideoState,
@@ -9,6 +8,7 @@ import {
   test,
   waitForPausedFrame,
 } from "./player/fixtures";
+import { readDisplayedFrameIndex } from "./player/readDisplayedFrameIndex";
 import { expect } from "./support/fixtures";
 
 const PAST_URL_EXPIRY_MS = 7 * 3_600_000;

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
-import { createNumberedClip, readDisplayedFrameIndex } from "./player/createNumberedClip";
+import { createNumberedClip } from "./player/createNumberedClip";
 import { getVideoState, pressButton, test, waitForPausedFrame } from "./player/fixtures";
+import { readDisplayedFrameIndex } from "./player/readDisplayedFrameIndex";
 import { expect } from "./support/fixtures";
 import { getPointRows, pickClip, readUnsavedTaps } from "./timer/timerPage";
 
