@@ -2,7 +2,6 @@ import { z } from "zod";
 import { createIpRateLimiter } from "../../http/createIpRateLimiter";
 import { definePublicRoute, defineUserRoute, type Route } from "../../http/defineRoute";
 import { consumeSignInCode } from "./consumeSignInCode";
-import { revokeSession } from "./refreshTokenQueries";
 import {
   displayNameSchema,
   emailSchema,
@@ -12,7 +11,7 @@ import {
   userSchema,
 } from "./schemas";
 import { sendSignInCode } from "./sendSignInCode";
-import { createSession, refreshSession } from "./sessions";
+import { createSession, refreshSession, revokeSession } from "./sessions";
 import { updateDisplayName } from "./userQueries";
 
 // A dropzone shares one IP address: these allow 100 people three codes and six attempts each in ten minutes.

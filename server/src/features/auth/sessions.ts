@@ -3,16 +3,28 @@ import type { ServerContext } from "../../composition/ServerContext";
 import { deriveKey } from "../../deriveKey";
 import { ApplicationError } from "../../errors";
 import { createAccessToken } from "./accessTokens";
-import { findRefreshToken, revokeSession, saveRefreshToken } from "./refreshTokenQueries";
+import { deleteSessionTokens, findRefreshToken, saveRefreshToken } from "./refreshTokenQueries";
 import type { Session, TokenPair } from "./schemas";
 import { findOrCreateUser } from "./userQueries";
+
+/** A token names its session, so that its reuse is recognised after its own row has been deleted. */
+function formatRefreshToken(sessionId: string, secret: Buffer): string {
+  return `${sessionId}.${secret.toString("base64url")}`;
+}
 
 /** Signs in the owner of a verified `email`, creating the account on first use. */
 export async function createSession(context: ServerContext, email: string): Promise<Session> {
   const user = findOrCreateUser(context, email);
-  const refreshToken = randomBytes(32).toString("base64url");
-  saveRefreshToken(context, refreshToken, { sessionId: randomUUID(), generation: 0, userId: user.id });
+  const sessionId = randomUUID();
+  const refreshToken = formatRefreshToken(sessionId, randomBytes(32));
+  saveRefreshToken(context, refreshToken, { sessionId, generation: 0, userId: user.id });
   return { accessToken: await createAccessToken(context, user.id), refreshToken, user };
+}
+
+/** Ends the session that `refreshToken` belongs or belonged to. Any other value changes nothing. */
+export function revokeSession(context: ServerContext, refreshToken: string): void {
+  const [namedSessionId = ""] = refreshToken.split(".");
+  deleteSessionTokens(context, findRefreshToken(context, refreshToken)?.sessionId ?? namedSessionId);
 }
 
 /**
@@ -21,17 +33,15 @@ export async function createSession(context: ServerContext, email: string): Prom
  */
 export async function refreshSession(context: ServerContext, refreshToken: string): Promise<TokenPair> {
   const storedToken = findRefreshToken(context, refreshToken);
-  if (!storedToken) throw new ApplicationError("invalid_refresh_token", "refreshToken is unknown, expired or revoked");
-
-  const { sessionId, userId, generation, newestGeneration } = storedToken;
-  if (newestGeneration > generation + 1) {
+  if (!storedToken) {
     revokeSession(context, refreshToken);
-    throw new ApplicationError("invalid_refresh_token", "refreshToken was reused after its successor was used");
+    throw new ApplicationError("invalid_refresh_token", "refreshToken is unknown, expired, superseded or revoked");
   }
 
   // The successor is derived, not random, so that retries arriving in any order all return the same token.
+  const { sessionId, userId, generation } = storedToken;
   const successorKey = deriveKey(context.authSecret, "refresh-token");
-  const successor = createHmac("sha256", successorKey).update(refreshToken).digest("base64url");
+  const successor = formatRefreshToken(sessionId, createHmac("sha256", successorKey).update(refreshToken).digest());
   saveRefreshToken(context, successor, { sessionId, userId, generation: generation + 1 });
   return { accessToken: await createAccessToken(context, userId), refreshToken: successor };
 }
