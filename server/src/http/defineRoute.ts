@@ -5,6 +5,7 @@ import type { ErrorCode } from "../errors";
 import { authenticateUser } from "../features/auth/accessTokens";
 import type { User } from "../features/auth/schemas";
 import { parseInput } from "./parseInput";
+import { sendCompressedJson } from "./sendCompressedJson";
 
 /** The part of a route that `openapi.json` describes. */
 export interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Result = unknown> {
@@ -58,7 +59,7 @@ export function defineUserRoute<Params, Query, Body, Result = void>(
 }
 
 /** Puts the signed-in user in `response.locals.user`, or answers `unauthorized`. */
-export function requireUser(context: ServerContext): RequestHandler {
+function requireUser(context: ServerContext): RequestHandler {
   return async (request, response, next) => {
     response.locals.user = await authenticateUser(context, request.headers.authorization);
     next();
@@ -84,7 +85,7 @@ function createHandlers<Params, Query, Body, Result, RouteUser>(
       user: response.locals.user as RouteUser,
       request,
     });
-    if (contract.response) response.json(result);
+    if (contract.response) await sendCompressedJson(request, response, result);
     else response.status(204).end();
   };
   return [...(createMiddleware?.(context) ?? []), respond];
