@@ -1,8 +1,9 @@
 import { execFileSync } from "node:child_process";
-import { writeFileSync } from "node:fs";
+import { closeSync, openSync, writeFileSync } from "node:fs";
 import { basename, dirname, join } from "node:path";
 import request from "supertest";
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
+import { startHttpServer } from "./http/startHttpServer";
 import { readCode } from "./testing/createSignInClient";
 import { createTemporaryDirectory } from "./testing/createTemporaryDirectory";
 import { createProductionEnvironment, spawnEntryPoint } from "./testing/spawnEntryPoint";
@@ -21,7 +22,7 @@ async function startProductionServer() {
     const { body } = await client.post("/auth/verify").send({ email, code }).expect(200);
     return { Authorization: `Bearer ${body.accessToken}` };
   }
-  return { ...serverProcess, environment, port, client, signIn };
+  return { ...serverProcess, environment, client, signIn };
 }
 
 /** An import directory with one paid video as an iPhone records it: 10-bit HLG HEVC at 59.94 fps, with a location. */
@@ -78,6 +79,20 @@ it("exits with 0 on SIGTERM", async () => {
   expect(await result).toEqual({ exitCode: 0, output: expect.stringContaining("shutting down") });
 });
 
+it("keeps answering when its log cannot be written", async () => {
+  const { port, close } = await startHttpServer(() => undefined, { host: "127.0.0.1", port: 0 });
+  const environment = { ...createProductionEnvironment((await startSmtpServer()).url), PORT: String(port) };
+  const readOnlyDescriptor = openSync(import.meta.filename, "r");
+  onTestFinished(() => closeSync(readOnlyDescriptor));
+  await close(0);
+
+  spawnEntryPoint(["src/main.ts"], environment, readOnlyDescriptor);
+
+  const checkHealth = () => request(`http://127.0.0.1:${port}`).get("/health").expect(200);
+  await vi.waitFor(checkHealth, 90_000);
+  await checkHealth();
+});
+
 it("refuses to start with a weak secret", async () => {
   const environment = { ...createProductionEnvironment((await startSmtpServer()).url), AUTH_SECRET: "secret" };
   expect(await spawnEntryPoint(["src/main.ts"], environment).result).toEqual({
@@ -87,8 +102,9 @@ it("refuses to start with a weak secret", async () => {
 });
 
 it("reports a port in use in one line", async () => {
-  const { environment, port } = await startProductionServer();
-  expect(await spawnEntryPoint(["src/main.ts"], { ...environment, PORT: port }).result).toEqual({
+  const { url } = await startSmtpServer();
+  const environment = { ...createProductionEnvironment(url), PORT: new URL(url).port };
+  expect(await spawnEntryPoint(["src/main.ts"], environment).result).toEqual({
     exitCode: 1,
     output: expect.stringMatching(/^Port \d+ is already in use.*\n$/),
   });

@@ -1,4 +1,3 @@
-import { destination } from "pino";
 import { createServerContext } from "./composition/createServerContext";
 import { parseConfiguration } from "./composition/parseConfiguration";
 import { runEntryPoint, waitForShutdownSignal } from "./composition/processLifecycle";
@@ -12,7 +11,9 @@ const SHUTDOWN_GRACE_PERIOD_MS = 8_000;
 await runEntryPoint(async () => {
   const configuration = parseConfiguration(process.env);
   const { host, port } = configuration;
-  const context = createServerContext(configuration, destination(process.stdout.fd));
+  // A line that cannot be written, as on a full disk, is dropped. Without a listener the error would end the process.
+  process.stdout.on("error", () => undefined);
+  const context = createServerContext(configuration, process.stdout);
   const shutdownSignal = waitForShutdownSignal();
   const server = await startHttpServer(createApp(context), { host, port });
   context.logger.info({ host, port: server.port }, "listening");

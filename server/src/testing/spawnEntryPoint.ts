@@ -14,14 +14,18 @@ export interface EntryPointProcess {
   sendSignal: (signal: NodeJS.Signals) => void;
 }
 
-/** Runs `args` (a script relative to server/ and its arguments) with only PATH and `environment` set. */
-export function spawnEntryPoint(args: string[], environment: NodeJS.ProcessEnv = {}): EntryPointProcess {
+/**
+ * Runs `args` (a script relative to server/ and its arguments) with only PATH and `environment` set. A file descriptor
+ * in `stdout` receives standard output in place of `output`.
+ */
+export function spawnEntryPoint(args: string[], environment: NodeJS.ProcessEnv = {}, stdout: number | "pipe" = "pipe"): EntryPointProcess {
   const child = spawn(process.execPath, ["--import", "tsx", ...args], {
     cwd: SERVER_DIRECTORY,
     env: { PATH: process.env.PATH, ...environment },
+    stdio: ["pipe", stdout, "pipe"],
   });
   let output = "";
-  for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk) => (output += chunk));
+  for (const stream of [child.stdout, child.stderr]) stream?.on("data", (chunk) => (output += chunk));
   const result = once(child, "close").then(() => ({ exitCode: child.exitCode, output }));
   onTestFinished(async () => {
     child.kill("SIGTERM");
