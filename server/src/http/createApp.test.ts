@@ -1,6 +1,6 @@
 import { pino } from "pino";
 import request from "supertest";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createSignInClient, DEFAULT_EMAIL } from "../testing/createSignInClient";
 import { createTestServer } from "../testing/createTestServer";
 
@@ -80,4 +80,11 @@ describe("the request log", () => {
     expect(lines).toHaveLength(6);
     expect(sensitiveValues.filter((value) => lines.join().includes(value))).toEqual([]);
   });
+});
+
+it.each([0, 1])("prints no forwarded address to the console with %i trusted proxies", async (trustedProxyCount) => {
+  const printError = vi.spyOn(console, "error");
+  onTestFinished(() => printError.mockRestore());
+  await createSignInClient({ trustedProxyCount }).requestCode().set("X-Forwarded-For", "192.0.2.7:5000").expect(204);
+  expect(printError).not.toHaveBeenCalled();
 });

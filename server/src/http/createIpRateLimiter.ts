@@ -11,8 +11,8 @@ export function createIpRateLimiter(maxRequestCount: number): RequestHandler {
     limit: maxRequestCount,
     standardHeaders: true,
     legacyHeaders: false,
-    // A client can send a Forwarded header at will; ignoring it is not a configuration error.
-    validate: { forwardedHeader: false },
+    // These checks react to headers that a client chooses, and print the client's address outside the log.
+    validate: { forwardedHeader: false, xForwardedForHeader: false, ip: false },
     handler: (_request, _response, next) => {
       const message = `This IP address exceeded ${maxRequestCount} requests in ${WINDOW_MINUTES} minutes`;
       next(new ApplicationError("rate_limited", message));

@@ -29,3 +29,9 @@ it("closes a connection that outlasts the grace period", async () => {
   await server.close(10);
   expect(await pendingBody).toBe("connection closed");
 });
+
+it("names the settings when it cannot listen on host", async () => {
+  // A link-local address without an interface name cannot be bound.
+  const starting = startHttpServer(() => undefined, { host: "fe80::dead", port: 0 });
+  await expect(starting).rejects.toThrow("Cannot listen on HOST fe80::dead and PORT 0");
+});

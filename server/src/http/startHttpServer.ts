@@ -26,8 +26,10 @@ export async function startHttpServer(
     listener,
   );
   await once(server.listen(address), "listening").catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== "EADDRINUSE") throw error;
-    throw new Error(`Port ${address.port} is already in use; stop the process that holds it or choose another port`);
+    if (error.code === "EADDRINUSE") {
+      throw new Error(`Port ${address.port} is already in use; stop the process that holds it or choose another port`);
+    }
+    throw new Error(`Cannot listen on HOST ${address.host} and PORT ${address.port}: ${error.message}`, { cause: error });
   });
 
   return {
