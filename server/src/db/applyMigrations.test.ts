@@ -11,6 +11,7 @@ function createMigrator() {
   const database = new BetterSqlite3(":memory:");
   const directory = createTemporaryDirectory();
   return {
+    database,
     migrate: (files: Record<string, string>) => {
       for (const [name, sql] of Object.entries(files)) writeFileSync(join(directory, name), sql);
       applyMigrations(database, directory);
@@ -43,4 +44,10 @@ it("refuses a migration that changed after it was applied", () => {
   const { migrate } = createMigrator();
   migrate({ "001_table.sql": CREATE_TABLE });
   expect(() => migrate({ "001_table.sql": "CREATE TABLE exits (name TEXT);" })).toThrow("001_table.sql changed");
+});
+
+it("refuses a database that a newer version has migrated", () => {
+  const { migrate, database } = createMigrator();
+  migrate({ "001_table.sql": CREATE_TABLE });
+  expect(() => applyMigrations(database, createTemporaryDirectory())).toThrow("001_table.sql is from a newer version");
 });

@@ -5,6 +5,14 @@ import type { Database } from "better-sqlite3";
 
 const MIGRATIONS_DIRECTORY = join(import.meta.dirname, "../../migrations");
 
+/** An older server would misread what a newer one has stored. */
+function assertNoUnknownMigration(database: Database, knownNames: string[]): void {
+  const appliedNames = database.prepare<[], string>("SELECT name FROM schema_migrations").pluck().all();
+  const unknownName = appliedNames.find((name) => !knownNames.includes(name));
+  if (unknownName === undefined) return;
+  throw new Error(`Migration ${unknownName} is from a newer version; run that version, or restore an earlier backup`);
+}
+
 /** Applies each new `.sql` file of `directory` in name order, each in its own transaction. */
 export function applyMigrations(database: Database, directory: string = MIGRATIONS_DIRECTORY): void {
   database.exec("CREATE TABLE IF NOT EXISTS schema_migrations (name TEXT PRIMARY KEY, checksum TEXT NOT NULL) STRICT");
@@ -27,5 +35,6 @@ export function applyMigrations(database: Database, directory: string = MIGRATIO
   });
 
   const names = readdirSync(directory).filter((name) => name.endsWith(".sql"));
+  assertNoUnknownMigration(database, names);
   for (const name of names.sort()) applyMigration.immediate(name);
 }
