@@ -9,6 +9,14 @@ export function findUserById({ database }: ServerContext, userId: string): User 
   return getStatement<User>(database, `SELECT ${USER_COLUMNS} FROM users WHERE id = ?`).get(userId);
 }
 
+export function findUserByEmail({ database }: ServerContext, email: string): User | undefined {
+  return getStatement<User>(database, `SELECT ${USER_COLUMNS} FROM users WHERE email = ?`).get(email);
+}
+
+export function countUsers({ database }: ServerContext): number {
+  return Number(getStatement(database, "SELECT count(*) FROM users").pluck().get());
+}
+
 /** `email` must already be normalised by `emailSchema`. */
 export function findOrCreateUser({ database, getCurrentTime }: ServerContext, email: string): User {
   return getStatement<User>(

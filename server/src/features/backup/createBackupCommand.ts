@@ -1,5 +1,6 @@
 import { resolve } from "node:path";
 import type { ServerContext } from "../../composition/ServerContext";
+import { countUsers } from "../auth/userQueries";
 import { createBackup } from "./createBackup";
 
 /** `create-backup <directory>`. Returns the exit code, which is 1 if the data directory lacks a referenced file. */
@@ -12,7 +13,9 @@ export async function runCreateBackupCommand(context: ServerContext, args: strin
 
   const outputDirectory = resolve(directory);
   const { fileCount, missingPaths } = await createBackup(context, outputDirectory);
-  console.log(`Backed up the database and ${fileCount} ${fileCount === 1 ? "file" : "files"} to ${outputDirectory}`);
+  // A mistyped DATA_DIRECTORY opens a new, empty database. The source and the counts make that visible.
+  const counts = `users: ${countUsers(context)}, files: ${fileCount}`;
+  console.log(`Backed up ${context.dataDirectory} to ${outputDirectory} (${counts})`);
   for (const path of missingPaths) console.error(`${path} is missing from DATA_DIRECTORY, so the backup lacks it too`);
   return missingPaths.length > 0 ? 1 : 0;
 }

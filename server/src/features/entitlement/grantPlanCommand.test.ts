@@ -23,6 +23,14 @@ describe("runGrantPlanCommand", () => {
     expect(getEntitlement(context, user.id)).toMatchObject({ plan: expectedPlan, active: true });
   });
 
+  it("reports only an address that had no account, which may be mistyped", async () => {
+    const { context, signIn } = createTestServer();
+    await signIn("sam@example.com");
+    for (const email of ["sam@example.com", "sma@example.com"]) await runGrantPlanCommand(context, [email, "4", "30"]);
+    const lines = vi.mocked(console.log).mock.calls.flat();
+    expect(lines.filter((line) => line.includes("no account"))).toEqual([expect.stringContaining("sma@example.com")]);
+  });
+
   it.each([
     [["sam@example.com", "4-way"], "Expected 3 arguments; received 2"],
     [["sam", "4-way", "30"], 'email must be an email address; received "sam"'],

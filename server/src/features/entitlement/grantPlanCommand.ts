@@ -1,6 +1,6 @@
 import type { ServerContext } from "../../composition/ServerContext";
 import { emailSchema } from "../auth/schemas";
-import { findOrCreateUser } from "../auth/userQueries";
+import { findOrCreateUser, findUserByEmail } from "../auth/userQueries";
 import { grantPlan } from "./planGrants";
 import { MAX_GRANT_DAY_COUNT, planGrantSchema, type Plan } from "./schemas";
 
@@ -34,6 +34,7 @@ export async function runGrantPlanCommand(context: ServerContext, args: string[]
     return reportUsageError(`days must be an integer from 1 to ${MAX_GRANT_DAY_COUNT}; received "${args.at(-1)}"`);
   }
 
+  if (!findUserByEmail(context, email)) console.log(`${email} had no account, so one was created; check the spelling`);
   const user = findOrCreateUser(context, email);
   const entitlement = grantPlan(context, { userId: user.id, plan, dayCount });
   console.log(`${email} has the ${entitlement.plan} plan until ${entitlement.expiresAt}`);
