@@ -24,6 +24,15 @@ export default defineConfig(
     },
   },
   {
+    files: ["**/*.test.ts"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { object: "vi", property: "mock", message: "Test files share their modules; use vi.spyOn or the context." },
+      ],
+    },
+  },
+  {
     files: ["src/admin/public/**/*.js"],
     rules: { "no-undef": "off" },
   },

@@ -1,15 +1,19 @@
-import { randomInt } from "node:crypto";
+import crypto from "node:crypto";
+import { syncBuiltinESMExports } from "node:module";
 import { beforeEach, expect, it, vi } from "vitest";
 import { createSignInClient, DEFAULT_EMAIL } from "../../testing/createSignInClient";
 import { consumeSignInCode } from "./consumeSignInCode";
-
-vi.mock("node:crypto", async (importOriginal) => ({ ...(await importOriginal<object>()), randomInt: vi.fn() }));
 
 const WRONG_CODE = "999999";
 
 beforeEach(() => {
   let nextCode = 4217;
-  vi.mocked(randomInt).mockImplementation(() => nextCode++);
+  const randomInt = vi.spyOn(crypto, "randomInt").mockImplementation(() => nextCode++);
+  syncBuiltinESMExports();
+  return () => {
+    randomInt.mockRestore();
+    syncBuiltinESMExports();
+  };
 });
 
 it("accepts a code that starts with zero", async () => {
