@@ -13,13 +13,19 @@ export interface Acknowledgements {
   followUpBodies: string[];
 }
 
+/** A fault that took effect. */
+export interface FiredFault {
+  kind: string;
+  /** The path of the request that it hit, or the keys and file paths of the writes that it prevented. */
+  targets: string[];
+}
+
 export interface Simulation {
   random: Random;
   phone: SimulatedPhone;
   server: RestartableServer;
   acknowledged: Acknowledgements;
-  /** The faults that took effect. `path` is that of the request that was hit, if there was one. */
-  firedFaults: { kind: string; path?: string }[];
+  firedFaults: FiredFault[];
   /** Makes the texts and ids of each step unique. */
   stepIndex: number;
 }

@@ -5,6 +5,7 @@ import { askQuestion, downloadVideo, retryFailures, sendFollowUp, signIn, signOu
 import { changeArticle, grantShortPlan, publishVideo, replaceDivePool } from "./coachActions";
 import { createRandom } from "./createRandom";
 import { createSimulatedPhone } from "./createSimulatedPhone";
+import { listNextRequestFaults, listUncoveredFaults } from "./faultCoverage";
 import { deliverRequest, fillServerDisk, REQUEST_FAULTS } from "./requestFaults";
 import type { Simulation } from "./Simulation";
 import { startRestartableServer } from "./startRestartableServer";
@@ -18,8 +19,8 @@ const COACH_ACTIONS = [publishVideo, publishVideo, changeArticle, changeArticle,
 /** The phone does no real I/O, so it has gone as far as it can once the event loop has turned. */
 async function waitUntilIdle({ phone, firedFaults }: Simulation): Promise<void> {
   await setImmediate();
-  if (!phone.isKilled) return;
-  firedFaults.push({ kind: "appKilledBeforeWrite" });
+  if (phone.killedAtTarget === null) return;
+  firedFaults.push({ kind: "appKilledBeforeWrite", targets: [phone.killedAtTarget] });
   await phone.launch();
   await setImmediate();
 }
@@ -30,10 +31,10 @@ async function deliverRandomRequest(simulation: Simulation): Promise<void> {
   const path = new URL(request.url).pathname;
   const roll = random.getInt(10);
   if (roll < 2) {
-    const [kind, applyFault] = random.pickElement(Object.entries(REQUEST_FAULTS));
-    if (await applyFault(simulation, request)) firedFaults.push({ kind, path });
+    const kind = random.pickElement(listNextRequestFaults(firedFaults, path));
+    if (await REQUEST_FAULTS[kind]!(simulation, request)) firedFaults.push({ kind, targets: [path] });
   } else if (roll < 4) {
-    if (await fillServerDisk(simulation, request)) firedFaults.push({ kind: "serverDiskFull", path });
+    if (await fillServerDisk(simulation, request)) firedFaults.push({ kind: "serverDiskFull", targets: [path] });
   } else {
     await deliverRequest(simulation, request);
   }
@@ -63,8 +64,9 @@ async function runStep(simulation: Simulation): Promise<void> {
 
 /** A full disk stays full for a few steps, and counts as one fault if a write failed meanwhile. */
 function freePhoneDisk({ phone, firedFaults }: Simulation): void {
-  if (phone.disk.failedWriteCount > 0) firedFaults.push({ kind: "phoneDiskFull" });
-  phone.disk = { isFull: false, failedWriteCount: 0 };
+  const targets = phone.disk.failedTargets;
+  if (targets.length > 0) firedFaults.push({ kind: "phoneDiskFull", targets });
+  phone.disk = { isFull: false, failedTargets: [] };
 }
 
 /** Delivers every request, including those that the answers lead to, without a fault. */
@@ -99,7 +101,13 @@ function assertStillSignedIn({ phone, acknowledged, stepIndex }: Simulation): vo
   expect(phone.services.sessionManager.store.getState().status, `session at step ${stepIndex}`).toBe("signed_in");
 }
 
-/** Runs random steps until `faultCount` faults have fired, and then lets the app recover. Timers must be fake. */
+/** Past `faultCount`, the run goes on for a while if a fault has not yet hit one of the features. */
+function needsMoreFaults({ firedFaults }: Simulation, faultCount: number): boolean {
+  if (firedFaults.length < faultCount) return true;
+  return firedFaults.length < 4 * faultCount && listUncoveredFaults(firedFaults).length > 0;
+}
+
+/** Runs random steps until at least `faultCount` faults have fired, then lets the app recover. Timers must be fake. */
 export async function runSimulation(seed: number, faultCount: number): Promise<Simulation> {
   const server = await startRestartableServer();
   const simulation: Simulation = {
@@ -112,7 +120,7 @@ export async function runSimulation(seed: number, faultCount: number): Promise<S
   };
   await simulation.phone.launch();
 
-  for (; simulation.firedFaults.length < faultCount; simulation.stepIndex++) {
+  for (; needsMoreFaults(simulation, faultCount); simulation.stepIndex++) {
     await runStep(simulation);
     await waitUntilIdle(simulation);
     if (simulation.random.getInt(8) === 0) freePhoneDisk(simulation);
