@@ -8,6 +8,8 @@ import { createAskClient, createTestPicture } from "../testing/createAskClient";
 import { createRequestArbitrary, type Operation, type ValidValues } from "../testing/createRequestArbitrary";
 import { createTestServer, type TestServer } from "../testing/createTestServer";
 import { listenOnLoopback } from "../testing/listenOnLoopback";
+import { apiRoutes } from "./apiRoutes";
+import type { RouteContract } from "./defineRoute";
 
 const EMAIL = "athlete@example.com";
 
@@ -35,6 +37,8 @@ async function createValidValues(server: TestServer): Promise<ValidValues> {
     code: fc.constant("123456"),
     refreshToken: fc.constant((await createSession(server.context, EMAIL)).refreshToken),
     since: fc.constantFrom(cursor, `${revisionId}.-99999999999999.1`, `${revisionId}.99999999999999.0`),
+    displayName: fc.constant("Sam"),
+    proof: fc.constant("proof"),
     subject: fc.constant("Block 21"),
     body: fc.constant("Why do our pieces drift apart?"),
     photo: fc.constantFrom(photo.length, 100, 3, 0).map((sizeBytes) => new Blob([photo.subarray(0, sizeBytes)])),
@@ -45,13 +49,23 @@ async function createValidValues(server: TestServer): Promise<ValidValues> {
   };
 }
 
-function isExpectedAnswer(status: number, text: string): boolean {
-  if (status < 300) return true;
+/** A success has the route's response schema, and a refusal is a 4xx with the status of its code. */
+function isExpectedAnswer({ response }: RouteContract, status: number, text: string): boolean {
+  if (status === 204) return response === undefined;
+  if (status === 200) return response?.safeParse(JSON.parse(text)).success ?? false;
   const { code } = JSON.parse(text) as { code: ErrorCode };
-  return status !== 500 && STATUS_BY_ERROR_CODE[code] === status;
+  return status < 500 && STATUS_BY_ERROR_CODE[code] === status;
 }
 
-test.each(ROUTES)("$method $path answers bad input with no 500", async ({ method, path, operation }) => {
+test("openapi.json lists every route", () => {
+  const formatRoute = ({ method, path }: { method: string; path: string }) => `${method.toUpperCase()} ${path}`;
+  expect(ROUTES.map(formatRoute).sort()).toEqual(apiRoutes.map(({ contract }) => formatRoute(contract)).sort());
+});
+
+test.each(ROUTES)("$method $path answers bad input with no 5xx", async ({ method, path, operation }) => {
+  const { contract } = apiRoutes.find(
+    ({ contract }) => contract.path === path && contract.method === method.toLowerCase(),
+  )!;
   const server = createTestServer();
   const requestArbitrary = createRequestArbitrary(path, operation, await createValidValues(server));
   const origin = await listenOnLoopback(server.app);
@@ -65,7 +79,29 @@ test.each(ROUTES)("$method $path answers bad input with no 500", async ({ method
     const headers = { ...request.headers, ...authorization };
     const response = await fetch(origin + request.path, { method, headers, body: request.body });
     const text = await response.text();
-    expect(isExpectedAnswer(response.status, text), `${response.status} ${text}`).toBe(true);
+    expect(isExpectedAnswer(contract, response.status, text), `${response.status} ${text}`).toBe(true);
   });
   await fc.assert(property, { seed: 1, numRuns: operation.parameters || operation.requestBody ? 200 : 15 });
+});
+
+test("a signed URL answers bad range and condition headers with the file or a 4xx", async () => {
+  const server = createTestServer();
+  const client = await createAskClient(server, EMAIL);
+  const { photoKey } = await client.createQuestion({}, await createTestPicture().jpeg().toBuffer());
+  const { pathname, search } = new URL((await client.get(`/media/${photoKey}`)).body.url);
+  const url = (await listenOnLoopback(server.app)) + pathname + search;
+  const names = fc.constantFrom("Range", "Range", "If-Range", "If-Match", "If-None-Match", "If-Unmodified-Since");
+  const values = fc.oneof(
+    fc.stringMatching(/^bytes=\d{0,20}-\d{0,20}(,\d{0,3}-\d{0,3})?$/),
+    fc.constantFrom("*", "bytes=", "items=0-1", "Thu, 01 Jan 1970 00:00:00 GMT"),
+    fc.string(),
+  );
+
+  const property = fc.asyncProperty(fc.dictionary(names, values), async (headers) => {
+    const response = await fetch(url, { headers });
+    const text = await response.text();
+    if (response.status >= 400) expect(response.status).toBe(STATUS_BY_ERROR_CODE[JSON.parse(text).code as ErrorCode]);
+    expect(response.status).toBeLessThan(500);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 100 });
 });
