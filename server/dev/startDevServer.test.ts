@@ -18,7 +18,7 @@ describe("the dev server", () => {
     const { client } = await startServer({ onEmail });
     await client.post("/auth/request-code").send({ email: EMAIL });
 
-    const code = onEmail.mock.calls[0][0].text.match(/\d{6}/)[0];
+    const code = onEmail.mock.calls[0]![0].text.match(/\d{6}/)[0];
 
     await client.post("/auth/verify").send({ email: EMAIL, code }).expect(200);
   });

@@ -31,7 +31,7 @@ it("delivers to a loopback relay that offers STARTTLS with a self-signed certifi
 it("adds no header for a line break in the subject", async () => {
   const { url, inbox } = await startSmtpServer();
   await createSmtpEmailSender({ smtpUrl: url, mailFrom })({ ...email, subject: "Hello\r\nX-Injected: yes" });
-  expect(inbox[0].headers.has("x-injected")).toBe(false);
+  expect(inbox[0]?.headers.has("x-injected")).toBe(false);
 });
 
 it("logs in with the percent-encoded credentials of the URL", async () => {

@@ -75,8 +75,8 @@ test.each(ROUTES)("$method $path answers bad input with no 5xx", async ({ method
     // A new day for each request keeps the daily limits from answering in place of the route.
     server.advanceClock(millisecondsInDay);
     const user = (await server.signIn(EMAIL)).headers;
-    const authorization = { user, anonymous: {}, invalidToken: { Authorization: "Bearer e30.e30." } }[caller];
-    const headers = { ...request.headers, ...authorization };
+    const authorization = { user: user.Authorization, anonymous: null, invalidToken: "Bearer e30.e30." }[caller];
+    const headers = { ...request.headers, ...(authorization !== null && { Authorization: authorization }) };
     const response = await fetch(origin + request.path, { method, headers, body: request.body });
     const text = await response.text();
     expect(isExpectedAnswer(contract, response.status, text), `${response.status} ${text}`).toBe(true);

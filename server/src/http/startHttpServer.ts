@@ -29,7 +29,9 @@ export async function startHttpServer(
     if (error.code === "EADDRINUSE") {
       throw new Error(`Port ${address.port} is already in use; stop the process that holds it or choose another port`);
     }
-    throw new Error(`Cannot listen on HOST ${address.host} and PORT ${address.port}: ${error.message}`, { cause: error });
+    throw new Error(`Cannot listen on HOST ${address.host} and PORT ${address.port}: ${error.message}`, {
+      cause: error,
+    });
   });
 
   return {

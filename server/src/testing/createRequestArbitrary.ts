@@ -10,7 +10,7 @@ export interface Operation {
 export interface GeneratedRequest {
   path: string;
   headers?: Record<string, string>;
-  body?: string | Uint8Array | FormData;
+  body?: string | Uint8Array<ArrayBuffer> | FormData;
 }
 
 /** A value that the server accepts, by the name of the field or parameter. */

@@ -18,7 +18,11 @@ export interface EntryPointProcess {
  * Runs `args` (a script relative to server/ and its arguments) with only PATH and `environment` set. A file descriptor
  * in `stdout` receives standard output in place of `output`.
  */
-export function spawnEntryPoint(args: string[], environment: NodeJS.ProcessEnv = {}, stdout: number | "pipe" = "pipe"): EntryPointProcess {
+export function spawnEntryPoint(
+  args: string[],
+  environment: NodeJS.ProcessEnv = {},
+  stdout: number | "pipe" = "pipe",
+): EntryPointProcess {
   const child = spawn(process.execPath, ["--import", "tsx", ...args], {
     cwd: SERVER_DIRECTORY,
     env: { PATH: process.env.PATH, ...environment },

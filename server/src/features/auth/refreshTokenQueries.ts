@@ -38,11 +38,10 @@ export function saveRefreshToken(context: ServerContext, refreshToken: string, r
   const currentTime = context.getCurrentTime();
   const expiresAt = addDays(currentTime, REFRESH_TOKEN_LIFETIME_DAYS).toISOString();
   database.transaction(() => {
-    getStatement(database, "DELETE FROM refresh_tokens WHERE expires_at <= ? OR (session_id = ? AND generation < ?)").run(
-      currentTime.toISOString(),
-      sessionId,
-      generation - 1,
-    );
+    getStatement(
+      database,
+      "DELETE FROM refresh_tokens WHERE expires_at <= ? OR (session_id = ? AND generation < ?)",
+    ).run(currentTime.toISOString(), sessionId, generation - 1);
     getStatement(
       database,
       `INSERT INTO refresh_tokens (token_hash, session_id, generation, user_id, expires_at) VALUES (?, ?, ?, ?, ?)

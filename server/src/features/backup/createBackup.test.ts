@@ -31,7 +31,10 @@ it("restores the questions, photos and videos that the CLI backed up from an ope
   const { context, client, question, videoKey, outputDirectory } = await createServerWithData();
   const environment = { ...createProductionEnvironment("smtp://127.0.0.1:1"), DATA_DIRECTORY: context.dataDirectory };
   const result = await spawnEntryPoint(["src/cli.ts", "create-backup", outputDirectory], environment).result;
-  expect(result).toEqual({ exitCode: 0, output: `Backed up ${context.dataDirectory} to ${outputDirectory} (users: 1, files: 2)\n` });
+  expect(result).toEqual({
+    exitCode: 0,
+    output: `Backed up ${context.dataDirectory} to ${outputDirectory} (users: 1, files: 2)\n`,
+  });
 
   const restoredDirectory = createTemporaryDirectory();
   cpSync(outputDirectory, restoredDirectory, { recursive: true });
