@@ -1,4 +1,5 @@
-import { parseAttachment } from "./parseAttachment";
+import { readRequestField } from "../../../testing/readRequestField";
+import { MAX_ITEM_ID_LENGTH, MAX_VIDEO_TIME_SEC, parseAttachment } from "./parseAttachment";
 
 const NO_FIELDS = { itemId: null, videoTimeSec: null, discipline: null, formationCode: null };
 
@@ -23,3 +24,8 @@ test.each([{}, { formationCode: "J" }, { discipline: "4way", formationCode: "23"
     expect(parseAttachment(parameters)).toBeNull();
   },
 );
+
+test("the limits are the server's", () => {
+  expect(readRequestField("POST /questions", "itemId").maxLength).toBe(MAX_ITEM_ID_LENGTH);
+  expect(readRequestField("POST /questions", "videoTimeSec").maximum).toBe(MAX_VIDEO_TIME_SEC);
+});

@@ -3,8 +3,8 @@ import { BLOCK_CODES, RANDOM_CODES } from "../../../core/formationCodes";
 import { parseStartSec } from "../../player/core/parseStartSec";
 import type { Attachment } from "./types";
 
-const MAX_ITEM_ID_LENGTH = 500;
-const MAX_VIDEO_TIME_SEC = 86_400;
+export const MAX_ITEM_ID_LENGTH = 500;
+export const MAX_VIDEO_TIME_SEC = 86_400;
 
 export type AttachmentParameters = Partial<Record<keyof Attachment, string>>;
 

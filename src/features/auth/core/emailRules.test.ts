@@ -1,11 +1,12 @@
 import { readRequestField } from "../../../testing/readRequestField";
-import { MAX_EMAIL_LENGTH, validateEmail } from "./emailRules";
+import { EMAIL_PATTERN, MAX_EMAIL_LENGTH, validateEmail } from "./emailRules";
 
 const DOMAIN = "@example.com";
 
 test("the rules are the server's", () => {
   expect(readRequestField("POST /auth/request-code", "email")).toMatchObject({
     maxLength: MAX_EMAIL_LENGTH,
+    pattern: EMAIL_PATTERN.source,
   });
 });
 
