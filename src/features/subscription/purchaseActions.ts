@@ -1,3 +1,4 @@
+import { getResponseData } from "../../api/createApiClient";
 import type { UserScope } from "../../composition/createUserScope";
 import type { Plan } from "../../core/entitlement/plans";
 import { sendProof } from "./api/sendProof";
@@ -8,14 +9,15 @@ import { createPurchaseQueue } from "./createPurchaseQueue";
 /** What the Paywall should say about the attempt. Undefined when the entitlement or the queue already shows it. */
 export type AttemptStatus = PaywallStatus | undefined;
 
-/** Asks the server first, because the user may have subscribed on another phone. */
+/** The user may have subscribed on another phone, so nothing is sold unless the server says that they have not. */
 export async function buyPlan(scope: UserScope, plan: Plan): Promise<AttemptStatus> {
   const entitlementStore = scope.getService(createEntitlementStore);
-  await entitlementStore.refresh();
-  if (entitlementStore.getState().hasAccess || scope.connectivity.store.getState().isOffline) return undefined;
+  await entitlementStore.applyAnswer(await getResponseData(scope.api.GET("/entitlement")));
+  if (entitlementStore.getState().hasAccess) return undefined;
 
   const status = await scope.getService(createPurchaseQueue).purchase(plan);
-  return status === "cancelled" || status === "refused" ? status : undefined;
+  if (status === "cancelled" || status === "refused") return status;
+  return status === "purchased" && !entitlementStore.getState().hasAccess ? "inactive" : undefined;
 }
 
 /** Sends every proof, so that one that is refused does not hide another. */

@@ -4,7 +4,12 @@ import { createUnavailableBilling } from "../../../adapters/createUnavailableBil
 import { createErrorResponse } from "../../../testing/createFakeApi";
 import { createTestVideo } from "../../../testing/createTestItem";
 import { renderScreen } from "../../../testing/renderScreen";
-import { ACTIVE_ENTITLEMENT, serveCatalogue, serveEntitlement } from "../../../testing/serveCatalogue";
+import {
+  ACTIVE_ENTITLEMENT,
+  FREE_ENTITLEMENT,
+  serveCatalogue,
+  serveEntitlement,
+} from "../../../testing/serveCatalogue";
 import { createBillingPhone, PROOF } from "../testing/createBillingPhone";
 import { PaywallScreen } from "./PaywallScreen";
 
@@ -72,6 +77,29 @@ test("takes no payment when the server does not answer", async () => {
   await pressButton(/^Buy/);
   expect(screen.getByText(/You need a connection/)).toBeOnTheScreen();
   expect(billing.purchase).not.toHaveBeenCalled();
+});
+
+test("takes no payment when the server cannot say whether the user has a plan", async () => {
+  const { api, billing } = await openPaywall();
+  api.setHandler("GET /entitlement", () => createErrorResponse(500, "internal_error"));
+  await pressButton(/^Buy/);
+  expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
+  expect(billing.purchase).not.toHaveBeenCalled();
+});
+
+test("says so when a recorded purchase gives no access", async () => {
+  const { api } = await openPaywall();
+  api.setHandler("POST /purchases", () => FREE_ENTITLEMENT);
+  await pressButton(/^Buy/);
+  expect(screen.getByText(/this plan isn't active/)).toBeOnTheScreen();
+});
+
+test("offers Buy again after the store fails", async () => {
+  const { billing } = await openPaywall();
+  billing.purchase.mockRejectedValue(new Error("The store is unavailable"));
+  await pressButton(/^Buy/);
+  expect(screen.getByText(/The store didn't answer/)).toBeOnTheScreen();
+  expect(queryBuyButton()).toBeEnabled();
 });
 
 test("says that buying is unavailable in the release build", async () => {

@@ -8,6 +8,7 @@ export type PaywallStatus =
   | "paid"
   | "cancelled"
   | "refused"
+  | "inactive"
   | "store_failed"
   | "nothing_to_restore";
 
@@ -33,6 +34,7 @@ export const NOTICE_BY_STATUS: Record<PaywallStatus, PaywallNotice> = {
   },
   cancelled: { tone: "neutral", message: "Purchase cancelled. You haven't been charged." },
   refused: { tone: "danger", message: "The store declined the payment. Check your payment method." },
+  inactive: { tone: "warning", message: "The store says this plan isn't active. Try Restore purchases in a minute." },
   store_failed: { tone: "danger", message: "The store didn't answer. Try again; you won't be charged twice." },
   nothing_to_restore: { tone: "neutral", message: "This store account has no active OnLevel subscription." },
 };
