@@ -2,7 +2,7 @@ import type { Entitlement } from "../../api/types";
 
 export const OFFLINE_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
 /** For this long an answer of the server outranks the phone's clock, which can be wrong. */
-export const FRESH_ANSWER_MS = 5 * 60 * 1000;
+const FRESH_ANSWER_MS = 5 * 60 * 1000;
 
 export interface KnownEntitlement {
   /** The server's latest answer, from this launch or an earlier one. Null before the first answer. */

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createTestPhone, createTestSession } from "../../../testing/createTestPhone";
 import { renderScreen } from "../../../testing/renderScreen";
+import { FREE_ENTITLEMENT, serveEntitlement } from "../../../testing/serveCatalogue";
 import { AccountScreen } from "./AccountScreen";
 
 async function openAccount() {
@@ -99,4 +100,22 @@ test("says that the subscription continues before it deletes anything", async ()
 
   expect(screen.getByText(/does not cancel your subscription/)).toBeOnTheScreen();
   expect(phone.api.requests.map(({ method }) => method)).not.toContain("DELETE");
+});
+
+test("the warning before deletion opens the store's subscription page", async () => {
+  const { phone } = await openAccount();
+  await pressControl("button", "Delete account");
+
+  await pressControl("button", "Manage");
+
+  expect(phone.adapters.openSubscriptionSettings).toHaveBeenCalled();
+});
+
+test("a subscription that could not be checked is checked again on request", async () => {
+  const { phone } = await openAccount();
+  serveEntitlement(phone.api, FREE_ENTITLEMENT);
+
+  await pressControl("button", "Check again");
+
+  expect(screen.getByText("Free account")).toBeOnTheScreen();
 });

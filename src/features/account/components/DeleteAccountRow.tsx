@@ -9,6 +9,7 @@ import { Notice } from "../../../components/Notice";
 import { Text } from "../../../components/Text";
 import { useToast } from "../../../components/Toast";
 import { useUserScope } from "../../../composition/UserScopeContext";
+import { useManageSubscription } from "../../subscription/hooks/useManageSubscription";
 import { deleteAccount } from "../services/deleteAccount";
 
 function getFailureMessage(error: unknown): string {
@@ -19,6 +20,7 @@ function getFailureMessage(error: unknown): string {
 export function DeleteAccountRow(): ReactElement {
   const scope = useUserScope();
   const showToast = useToast();
+  const manageSubscription = useManageSubscription();
   const [isOpen, setIsOpen] = useState(false);
   const deletion = useMutation({
     mutationFn: () => deleteAccount(scope),
@@ -45,6 +47,7 @@ export function DeleteAccountRow(): ReactElement {
         <Notice
           tone="warning"
           message="This does not cancel your subscription. To stop paying, manage it in the store."
+          action={{ label: "Manage", onPress: manageSubscription }}
         />
         <Text color="secondary">
           Your questions, progress, timer results, draws and downloads will be deleted for good.

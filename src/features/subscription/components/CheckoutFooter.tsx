@@ -1,4 +1,6 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Notice } from "../../../components/Notice";
 import { PLAN_LABELS, type Plan } from "../../../core/entitlement/plans";
@@ -10,19 +12,30 @@ interface CheckoutFooterProps {
   price: string | undefined;
 }
 
+function BlockedActions({ checkout: { blocker, runningAction, runAction } }: { checkout: Checkout }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        label={blocker === "offline" || blocker === "prices_failed" ? "Retry" : "Check again"}
+        variant="secondary"
+        isLoading={runningAction === "check"}
+        onPress={() => runAction({ type: "check" })}
+        className="grow"
+      />
+      {blocker === "unavailable" && (
+        <Button label="Ask the coaches" onPress={() => router.push("/ask/new")} className="grow" />
+      )}
+    </View>
+  );
+}
+
 export function CheckoutFooter({ checkout, plan, price }: CheckoutFooterProps): ReactElement {
   const { blocker, notice, runningAction, runAction } = checkout;
-  const isAwaitingChange = blocker !== "offline" && blocker !== "prices_failed";
   return (
     <>
       {notice && <Notice {...notice} />}
       {blocker ? (
-        <Button
-          label={isAwaitingChange ? "Check again" : "Retry"}
-          variant="secondary"
-          isLoading={runningAction === "check"}
-          onPress={() => runAction({ type: "check" })}
-        />
+        <BlockedActions checkout={checkout} />
       ) : (
         <>
           <Button

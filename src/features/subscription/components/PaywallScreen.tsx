@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/Button";
@@ -18,7 +18,9 @@ export function PaywallScreen({ itemId }: { itemId?: string }): ReactElement {
   const { hasAccess, refresh } = useEntitlement();
   const canAccessItem = useCanAccessItem();
   const [isChecked, setIsChecked] = useState(false);
-  const unlockedItemId = isChecked && item && canAccessItem(item) ? item.id : undefined;
+  // `router.replace` acts on the top screen, which can be a question to the coaches.
+  const isFocused = useIsFocused();
+  const unlockedItemId = isChecked && isFocused && item && canAccessItem(item) ? item.id : undefined;
 
   // The saved answer can be wrong either way: a plan may have been granted since, or a 403 may have led here.
   useEffect(() => void refresh().then(() => setIsChecked(true)), [refresh]);

@@ -110,6 +110,21 @@ test("says that buying is unavailable in the release build", async () => {
   expect(queryBuyButton()).toBeNull();
 });
 
+test("leads to the coaches when buying is unavailable", async () => {
+  const phone = createBillingPhone();
+  phone.adapters.billing = createUnavailableBilling();
+  await openPaywall(phone);
+  await pressButton("Ask the coaches");
+  expect(router.push).toHaveBeenCalledWith("/ask/new");
+});
+
+test("selects the plan that has expired", async () => {
+  const phone = createBillingPhone();
+  serveEntitlement(phone.api, { ...ACTIVE_ENTITLEMENT, plan: "eight_way", active: false });
+  await openPaywall(phone);
+  expect(screen.getByRole("radio", { name: /^8-way plan/ })).toBeChecked();
+});
+
 test("loads the prices on Retry after a failure", async () => {
   const phone = createBillingPhone();
   phone.billing.getPlans.mockRejectedValueOnce(new Error("The store is unavailable"));

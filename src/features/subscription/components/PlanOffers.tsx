@@ -14,11 +14,13 @@ import { PlanOption } from "./PlanOption";
 
 /** The Paywall of a user without access. `item` is the locked item that was tapped. */
 export function PlanOffers({ item }: { item: ContentItem | undefined }): ReactElement {
-  const { refresh } = useEntitlement();
+  const { entitlement, refresh } = useEntitlement();
   const checkout = useCheckout();
   const [{ discipline }] = usePreferences();
   const [chosenPlan, setChosenPlan] = useState<Plan>();
-  const selectedPlan = chosenPlan ?? ((item?.discipline ?? discipline) === "8way" ? "eight_way" : "four_way");
+  const previousPlan = PLANS.find((plan) => plan === entitlement?.plan);
+  const disciplinePlan = (item?.discipline ?? discipline) === "8way" ? "eight_way" : "four_way";
+  const selectedPlan = chosenPlan ?? previousPlan ?? disciplinePlan;
   const getPrice = (plan: Plan): string | undefined => checkout.offers?.find((offer) => offer.plan === plan)?.price;
   // On a short screen both plans must fit above the Buy button.
   const isShortScreen = useWindowDimensions().height < 700;
@@ -51,9 +53,11 @@ export function PlanOffers({ item }: { item: ContentItem | undefined }): ReactEl
       </View>
       {isShortScreen && itemCard}
       <PlanBenefits />
-      <Text variant="caption" color="secondary">
-        Your store account is charged each year, unless you cancel at least 24 hours before the renewal.
-      </Text>
+      {checkout.blocker !== "unavailable" && (
+        <Text variant="caption" color="secondary">
+          Your store account is charged each year, unless you cancel at least 24 hours before the renewal.
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Store from "lucide-react-native/icons/store";
 import type { ReactElement } from "react";
@@ -9,22 +10,17 @@ import { ListRow } from "../../../components/ListRow";
 import { RowGroup } from "../../../components/RowGroup";
 import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { Text } from "../../../components/Text";
-import { useToast } from "../../../components/Toast";
-import { useServices } from "../../../composition/ServicesContext";
 import { useCurrentTime } from "../../../services/useCurrentTime";
 import { describeSubscription } from "../core/describeSubscription";
 import { useEntitlement } from "../hooks/useEntitlement";
+import { useManageSubscription } from "../hooks/useManageSubscription";
 
 /** The plan, its status and the link to the store. `onSeePlans` adds a button for a user who has no active plan. */
 export function SubscriptionCard({ onSeePlans }: { onSeePlans?: () => void }): ReactElement {
-  const { openSubscriptionSettings } = useServices();
-  const { entitlement, hasAccess, isLoading } = useEntitlement();
-  const showToast = useToast();
+  const { entitlement, hasAccess, isLoading, refresh } = useEntitlement();
+  const check = useMutation({ mutationFn: refresh });
+  const manageSubscription = useManageSubscription();
   const { title, detail, badge } = describeSubscription({ entitlement, hasAccess }, useCurrentTime().getTime());
-
-  function manageSubscription(): void {
-    openSubscriptionSettings().catch(() => showToast("Couldn't open the store. Open it from your home screen."));
-  }
 
   return (
     <RowGroup>
@@ -44,6 +40,15 @@ export function SubscriptionCard({ onSeePlans }: { onSeePlans?: () => void }): R
           <Text variant="caption" color="secondary">
             {detail}
           </Text>
+          {!entitlement && (
+            <Button
+              label="Check again"
+              variant="secondary"
+              isLoading={check.isPending}
+              onPress={() => check.mutate()}
+              className="mt-2"
+            />
+          )}
           {onSeePlans && entitlement?.active === false && (
             <Button label={entitlement.plan === "none" ? "See plans" : "Renew"} onPress={onSeePlans} className="mt-2" />
           )}

@@ -14,7 +14,7 @@ export function describeSubscription(
   { entitlement, hasAccess }: { entitlement: Entitlement | null; hasAccess: boolean },
   currentTimeMs: number,
 ): SubscriptionSummary {
-  if (!entitlement) return { title: "Subscription", detail: "Connect to check your subscription." };
+  if (!entitlement) return { title: "Subscription", detail: "Couldn't check your subscription." };
   if (entitlement.plan === "none" || entitlement.expiresAt === null) {
     return { title: "Free account", detail: "The Basics, the tools and questions to the coaches are included." };
   }
