@@ -1,11 +1,8 @@
 import { createPhoneAdapters } from "./src/composition/createPhoneAdapters";
 import { createServices } from "./src/composition/createServices";
 import { registerApp } from "./src/composition/registerApp";
-import { startDeletionRecovery } from "./src/features/account/services/startDeletionRecovery";
 
 // metro.config.js refuses to build a release without this variable.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
 
-const services = createServices(createPhoneAdapters(apiUrl));
-startDeletionRecovery(services);
-registerApp(services);
+registerApp(createServices(createPhoneAdapters(apiUrl)));

@@ -4,7 +4,6 @@ import { Platform } from "react-native";
 import { createPhoneAdapters } from "../src/composition/createPhoneAdapters";
 import { createServices } from "../src/composition/createServices";
 import { registerApp } from "../src/composition/registerApp";
-import { startDeletionRecovery } from "../src/features/account/services/startDeletionRecovery";
 import { createBrowserStandIns } from "./browser/createBrowserStandIns";
 import { ignoreMediaPlayRejections } from "./browser/ignoreMediaPlayRejections";
 import { createFakeBilling } from "./FakeBilling";
@@ -21,5 +20,4 @@ const adapters = {
 const billing = createFakeBilling(adapters);
 
 const services = createServices({ ...adapters, billing, openSubscriptionSettings: billing.openSubscriptions });
-startDeletionRecovery(services);
 registerApp(services, createElement(FakeStoreOverlay, { billing }));

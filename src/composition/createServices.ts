@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createApiClient, type ApiClient } from "../api/createApiClient";
 import { createRequestSender, type SendRequest } from "../api/createRequestSender";
+import { startDeletionRecovery } from "../features/account/services/startDeletionRecovery";
 import { createConnectivity, type Connectivity } from "../services/createConnectivity";
 import { createSessionManager, type SessionManager } from "../services/createSessionManager";
 import { createDeviceStorage } from "../services/storage/createDeviceStorage";
@@ -50,5 +51,6 @@ export function createServices(adapters: Adapters): Services {
     adapters.crashReporter.setUserId(session?.user.id ?? null);
     userScopeStore.setState(session ? createUserScope(services, session.user.id) : null, true);
   });
+  startDeletionRecovery(services);
   return services;
 }

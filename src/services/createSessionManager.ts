@@ -18,6 +18,8 @@ export interface SessionManager {
   signIn: (session: Session) => Promise<void>;
   /** Ends the session on the phone at once, and revokes it on the server if that is reachable. */
   signOut: () => Promise<void>;
+  /** Ends a session that the server has already ended. Never rejects. */
+  discardSession: () => Promise<void>;
   updateUser: (user: User) => Promise<void>;
   /** Rotates the tokens; concurrent calls share one request. Only the server's refusal signs the user out. */
   refresh: () => Promise<void>;
@@ -64,7 +66,7 @@ export function createSessionManager({ publicApi, tokenStore, deviceStorage }: D
     if (refreshToken) publicApi.POST("/auth/sign-out", { body: { refreshToken } }).catch(() => undefined);
   }
 
-  async function discardRefusedSession(): Promise<void> {
+  async function discardSession(): Promise<void> {
     // A token that stays in the keychain is harmless: the server refuses it again after the next launch.
     await tokenStore.deleteSession().catch(() => undefined);
     store.setState({ status: "signed_out" }, true);
@@ -83,7 +85,7 @@ export function createSessionManager({ publicApi, tokenStore, deviceStorage }: D
       const tokens = await getResponseData(publicApi.POST("/auth/refresh", { body: { refreshToken } }));
       await changeSession(refreshToken, (session) => saveSession({ ...session, ...tokens }));
     } catch (error) {
-      if (hasErrorCode(error, "invalid_refresh_token")) await changeSession(refreshToken, discardRefusedSession);
+      if (hasErrorCode(error, "invalid_refresh_token")) await changeSession(refreshToken, discardSession);
       throw error;
     } finally {
       pendingRefreshByToken.delete(refreshToken);
@@ -102,6 +104,7 @@ export function createSessionManager({ publicApi, tokenStore, deviceStorage }: D
     restore: () => enqueue(restore),
     signIn: (session) => enqueue(() => saveSession(session)),
     signOut: () => enqueue(signOut),
+    discardSession: () => enqueue(discardSession),
     updateUser: (user) =>
       enqueue(async () => {
         const { session } = store.getState();

@@ -4,7 +4,6 @@ import type { Session } from "../api/types";
 import type { Adapters } from "../composition/Adapters";
 import { createServices, type Services } from "../composition/createServices";
 import type { UserScope } from "../composition/createUserScope";
-import { startDeletionRecovery } from "../features/account/services/startDeletionRecovery";
 import type { NetworkState } from "../ports/NetworkMonitor";
 import { createFakeApi } from "./createFakeApi";
 import { createMemoryFileStore } from "./createMemoryFileStore";
@@ -74,7 +73,6 @@ export function createTestPhone(overrides: Partial<Adapters> = {}) {
     networkListeners.clear();
     foregroundListeners.clear();
     services = createServices(adapters);
-    startDeletionRecovery(services);
     await services.sessionManager.restore();
     return services;
   }

@@ -44,6 +44,14 @@ test("erases the user's records, files and temporary files, and signs out", asyn
   expect(await phone.adapters.tokenStore.readSession()).toBeNull();
 });
 
+test("signs out and erases although the keychain cannot delete the tokens", async () => {
+  const { phone, scope, listTraces } = await setUp();
+  jest.spyOn(phone.adapters.tokenStore, "deleteSession").mockRejectedValue(new Error("The keychain is unavailable"));
+  await deleteAccount(scope);
+  expect(scope.sessionManager.store.getState().status).toBe("signed_out");
+  expect(listTraces()).toEqual([]);
+});
+
 test("keeps another user's data", async () => {
   const { scope, listTraces } = await setUp();
   await deleteAccount(scope);

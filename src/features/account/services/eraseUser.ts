@@ -7,8 +7,8 @@ export async function eraseUser(
   { sessionManager, fileStore, clearTemporaryFiles }: Services,
   { userId, storage }: { userId: string; storage: UserStorage },
 ): Promise<void> {
-  // Signing out stops the user's queues, so that none writes a file afterwards.
-  if (sessionManager.store.getState().session?.user.id === userId) await sessionManager.signOut();
+  // Ending the session stops the user's queues, so that none writes a file afterwards.
+  if (sessionManager.store.getState().session?.user.id === userId) await sessionManager.discardSession();
   await fileStore.deleteDirectory(getUserDirectory(userId));
   await clearTemporaryFiles();
   // Last, because it removes the marker that makes an interrupted run start again.
