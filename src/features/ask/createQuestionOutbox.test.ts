@@ -99,6 +99,32 @@ test("questions over the daily limit wait for its end and then go by themselves"
   expect(phone.questions).toHaveLength(2);
 });
 
+test("deleting the held question leaves the next one with a time to go", async () => {
+  const phone = createAskPhone();
+  refuseQuestions(phone, 429, "question_limit_reached", { "Retry-After": "3600" });
+  const { queueMessage, deleteEntry, listEntries } = await launchOutbox(phone);
+  const heldId = await queueMessage(QUESTION_MESSAGE);
+  await queueMessage(QUESTION_MESSAGE);
+
+  await deleteEntry(heldId);
+  await waitForIdle();
+
+  expect(listEntries()).toMatchObject([{ heldUntil: "2027-03-01T13:00:00.000Z" }]);
+});
+
+test("a hold recorded while the phone's clock was ahead ends when the clock is corrected", async () => {
+  const phone = createAskPhone();
+  refuseQuestions(phone, 429, "question_limit_reached", { "Retry-After": "3600" });
+  await (await launchOutbox(phone)).queueMessage(QUESTION_MESSAGE);
+
+  phone.api.setHandler("POST /questions", phone.storeQuestion);
+  phone.advanceClock(-48 * HOUR_MS);
+  phone.enterForeground();
+  await waitForIdle();
+
+  expect(phone.questions).toHaveLength(1);
+});
+
 test("a follow-up passes a question that the daily limit holds", async () => {
   const phone = createAskPhone();
   refuseQuestions(phone, 429, "question_limit_reached", { "Retry-After": "3600" });

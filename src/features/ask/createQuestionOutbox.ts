@@ -16,6 +16,7 @@ export interface QuestionOutbox {
   /** Resolves with the entry's id once it is on disk, and rejects with `StorageError` if it is not. */
   queueMessage: (message: OutboxMessage, replacedEntryId?: string) => Promise<string>;
   retryEntry: (entryId: string) => Promise<void>;
+  deleteEntry: (entryId: string) => Promise<void>;
   /** Sends every entry that can go now, oldest first. Never rejects. */
   flush: () => Promise<void>;
 }
@@ -75,8 +76,14 @@ export function createQuestionOutbox(scope: UserScope): QuestionOutbox {
     void flush();
   }
 
+  async function deleteEntry(entryId: string): Promise<void> {
+    await removeEntries(scope, [entryId]);
+    // The entry may have carried the hold that the others waited on.
+    void flush();
+  }
+
   scope.onDispose(scope.connectivity.subscribeToReconnect(() => void flush()));
   scope.onDispose(() => clearTimeout(flushTimeout));
   void flush();
-  return { sendingIdStore, queueMessage, retryEntry, flush };
+  return { sendingIdStore, queueMessage, retryEntry, deleteEntry, flush };
 }

@@ -1,6 +1,8 @@
 import type { DeliveryState, FailureReason, OutboxEntry } from "./types";
 
 export const MAX_ATTEMPT_COUNT = 5;
+/** The server's limits last at most a day, so a longer hold was recorded while the phone's clock was ahead. */
+const MAX_HOLD_MS = 25 * 60 * 60 * 1000;
 export const INITIAL_DELIVERY_STATE: DeliveryState = { attemptCount: 0, heldUntil: null, failure: null };
 
 /** `disconnected` means that there is no connection or the user has signed out, so it costs no attempt. */
@@ -30,7 +32,7 @@ export function findHoldEndTime(entries: OutboxEntry[], kind: OutboxEntry["kind"
   const endTimesMs = entries.flatMap((entry) =>
     entry.kind === kind && entry.heldUntil ? [Date.parse(entry.heldUntil)] : [],
   );
-  const endTimeMs = Math.max(...endTimesMs);
+  const endTimeMs = Math.max(...endTimesMs.filter((timeMs) => timeMs - currentTime.getTime() <= MAX_HOLD_MS));
   return endTimeMs > currentTime.getTime() ? new Date(endTimeMs) : null;
 }
 

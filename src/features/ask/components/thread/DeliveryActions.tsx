@@ -5,33 +5,33 @@ import { Button } from "../../../../components/Button";
 import { Dialog } from "../../../../components/Dialog";
 import { Notice } from "../../../../components/Notice";
 import { useToast } from "../../../../components/Toast";
-import { useUserScope, useUserService } from "../../../../composition/UserScopeContext";
+import { useUserService } from "../../../../composition/UserScopeContext";
 import type { Delivery } from "../../core/describeDelivery";
 import type { OutboxEntry } from "../../core/types";
 import { createQuestionOutbox } from "../../createQuestionOutbox";
-import { removeEntries } from "../../services/removeEntries";
 
 interface DeliveryActionsProps {
   entry: OutboxEntry;
   delivery: Delivery;
   /** Offered once the message has failed. A queued one may already be on the server, so it cannot be edited. */
   onEdit?: () => void;
-  onDeleted?: () => void;
+  /** Runs before the entry is removed, so that a screen can close while it still has something to show. */
+  onDelete?: () => void;
 }
 
 /** Why a message has not gone yet, and what the user can do about it. */
-export function DeliveryActions({ entry, delivery, onEdit, onDeleted }: DeliveryActionsProps): ReactElement {
-  const scope = useUserScope();
-  const { retryEntry } = useUserService(createQuestionOutbox);
+export function DeliveryActions({ entry, delivery, onEdit, onDelete }: DeliveryActionsProps): ReactElement {
+  const { retryEntry, deleteEntry } = useUserService(createQuestionOutbox);
   const showToast = useToast();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const showError = (error: unknown): void => showToast(getErrorMessage(error));
   const retryAction = { label: "Try again", onPress: () => void retryEntry(entry.id).catch(showError) };
   const deleteAction = { label: "Delete", onPress: () => setIsDialogOpen(true) };
 
-  function deleteEntry(): void {
+  function confirmDeletion(): void {
     setIsDialogOpen(false);
-    removeEntries(scope, [entry.id]).then(onDeleted, showError);
+    onDelete?.();
+    deleteEntry(entry.id).catch(showError);
   }
 
   return (
@@ -57,7 +57,7 @@ export function DeliveryActions({ entry, delivery, onEdit, onDeleted }: Delivery
         title={entry.kind === "question" ? "Delete this question?" : "Delete this follow-up?"}
         message="It will be removed from this phone and won't be sent."
         confirmLabel={entry.kind === "question" ? "Delete question" : "Delete follow-up"}
-        onConfirm={deleteEntry}
+        onConfirm={confirmDeletion}
         onClose={() => setIsDialogOpen(false)}
       />
     </View>

@@ -21,7 +21,7 @@ export function UnsentThread({ entry, outbox }: { entry: QuestionEntry; outbox: 
           entry={entry}
           delivery={delivery}
           onEdit={() => router.replace(`/ask/new?editedEntryId=${entry.id}`)}
-          onDeleted={goBack}
+          onDelete={goBack}
         />
       }
     >
