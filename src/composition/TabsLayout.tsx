@@ -7,8 +7,7 @@ import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/Icon";
-import { formatCount } from "../core/formatCount";
-import { useUnreadCount } from "../features/ask/hooks/readMarkers";
+import { useAskBadge } from "../features/ask/hooks/useAskBadge";
 import { useTheme } from "../theme/ThemeScope";
 
 const TAB_BAR_HEIGHT = 60;
@@ -24,10 +23,10 @@ const TABS = [
 export function TabsLayout(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const unreadCount = useUnreadCount();
-  const unreadOptions = unreadCount > 0 && {
-    tabBarBadge: unreadCount,
-    tabBarAccessibilityLabel: `Ask, ${formatCount(unreadCount, "new answer")}`,
+  const askBadge = useAskBadge();
+  const askBadgeOptions = askBadge.totalCount > 0 && {
+    tabBarBadge: askBadge.totalCount,
+    tabBarAccessibilityLabel: `Ask, ${askBadge.description}`,
   };
   return (
     <Tabs
@@ -61,7 +60,7 @@ export function TabsLayout(): ReactElement {
           options={{
             title,
             tabBarIcon: ({ focused }) => <Icon icon={icon} size={24} color={focused ? "accent" : "secondary"} />,
-            ...(name === "ask" && unreadOptions),
+            ...(name === "ask" && askBadgeOptions),
           }}
         />
       ))}

@@ -2,13 +2,15 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createTestPhone, createTestSession } from "../../../testing/createTestPhone";
 import { renderScreen } from "../../../testing/renderScreen";
 import { FREE_ENTITLEMENT, serveEntitlement } from "../../../testing/serveCatalogue";
+import { createQuestionOutbox } from "../../ask/createQuestionOutbox";
+import { QUESTION_MESSAGE } from "../../ask/testing/createAskPhone";
 import { AccountScreen } from "./AccountScreen";
 
 async function openAccount() {
   const phone = createTestPhone();
   const scope = await phone.launchSignedIn();
   await renderScreen(<AccountScreen />, scope);
-  return { phone, getSessionStatus: () => scope.sessionManager.store.getState().status };
+  return { phone, scope, getSessionStatus: () => scope.sessionManager.store.getState().status };
 }
 
 /** Presses the last match, which is the dialog's when one is open. */
@@ -49,6 +51,15 @@ test("signs out only after confirmation", async () => {
   await pressControl("button", "Sign out");
 
   expect(getSessionStatus()).toBe("signed_out");
+});
+
+test("signing out warns of a question that is still queued", async () => {
+  const { scope } = await openAccount();
+  await act(() => scope.getService(createQuestionOutbox).queueMessage(QUESTION_MESSAGE));
+
+  await pressControl("button", "Sign out");
+
+  expect(screen.getByText("1 message to the coaches won't be sent until you sign back in.")).toBeOnTheScreen();
 });
 
 test("a failed sign-out is shown in the dialog", async () => {

@@ -1,12 +1,16 @@
 import LogOut from "lucide-react-native/icons/log-out";
 import { useState, type ReactElement } from "react";
+import { useStore } from "zustand";
 import { Dialog } from "../../../components/Dialog";
 import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
-import { useServices } from "../../../composition/ServicesContext";
+import { useUserScope, useUserService } from "../../../composition/UserScopeContext";
+import { formatCount } from "../../../core/formatCount";
+import { createOutboxStore } from "../../ask/services/stores";
 
 export function SignOutRow(): ReactElement {
-  const { sessionManager } = useServices();
+  const { sessionManager } = useUserScope();
+  const unsentCount = useStore(useUserService(createOutboxStore), ({ value }) => value.length);
   const [status, setStatus] = useState<"closed" | "confirming" | "pending" | "failed">("closed");
 
   function signOut(): void {
@@ -27,6 +31,12 @@ export function SignOutRow(): ReactElement {
         onConfirm={signOut}
         onClose={() => setStatus("closed")}
       >
+        {unsentCount > 0 && (
+          <Notice
+            tone="warning"
+            message={`${formatCount(unsentCount, "message")} to the coaches won't be sent until you sign back in.`}
+          />
+        )}
         {status === "failed" && <Notice tone="danger" message="Couldn't sign you out. Please try again." />}
       </Dialog>
     </>

@@ -10,7 +10,7 @@ import { useReplies } from "../../api/threadQueries";
 import { describeDelivery, type OutboxSnapshot } from "../../core/describeDelivery";
 import { findFollowUpDelivery } from "../../core/threads";
 import type { Question } from "../../core/types";
-import { useMarkRepliesRead } from "../../hooks/readMarkers";
+import { useMarkRepliesRead } from "../../hooks/useMarkRepliesRead";
 import { StatusBadge } from "../StatusBadge";
 import { DeliveryActions } from "./DeliveryActions";
 import { FollowUpForm } from "./FollowUpForm";
