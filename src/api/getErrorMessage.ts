@@ -5,7 +5,7 @@ const DEFAULT_MESSAGE = "Something went wrong. Please try again.";
 
 const MESSAGE_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
   unreachable: "Can't reach OnLevel. Check your signal and try again.",
-  invalid_code: "That code isn't right. Check it and try again.",
+  invalid_code: "That code isn't right. Try again.",
   expired_code: "That code has expired. Ask for a new one.",
   too_many_attempts: "Too many wrong codes. Ask for a new one.",
   rate_limited: "Too many tries. Wait a few minutes and try again.",

@@ -7,7 +7,6 @@ import { EmptyState } from "../../../components/EmptyState";
 import { ErrorState } from "../../../components/ErrorState";
 import { IconButton } from "../../../components/IconButton";
 import { List } from "../../../components/List";
-import { TextRowsSkeleton } from "../../../components/QueryContent";
 import { Screen } from "../../../components/Screen";
 import { usePullToRefresh } from "../../../components/usePullToRefresh";
 import { useUserService } from "../../../composition/UserScopeContext";
@@ -18,12 +17,13 @@ import { useOutboxSnapshot } from "../hooks/useOutboxSnapshot";
 import { createReadMarkerStore } from "../services/stores";
 import { ListNotices } from "./list/ListNotices";
 import { ThreadRow } from "./list/ThreadRow";
+import { ThreadRowsSkeleton } from "./list/ThreadRowsSkeleton";
 
 const openNewQuestion = (): void => router.push("/ask/new");
 
 function EmptyList({ query }: { query: CachedQuery<unknown> }): ReactElement {
   const { data, error, isLoading, isFetching, refetch } = query;
-  if (isLoading) return <TextRowsSkeleton />;
+  if (isLoading) return <ThreadRowsSkeleton />;
   if (data === undefined) {
     return (
       <ErrorState

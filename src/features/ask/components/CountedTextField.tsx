@@ -15,15 +15,17 @@ export function CountedTextField({ rule, ...field }: CountedTextFieldProps): Rea
   return (
     <View>
       <TextField {...field} />
-      <Text
-        variant="caption"
-        color={characterCount > rule.maxLength ? "danger" : "secondary"}
-        isTabular
-        accessibilityLabel={`${characterCount} of ${rule.maxLength} characters`}
-        className="absolute right-0 top-0"
-      >
-        {`${characterCount.toLocaleString("en")} / ${rule.maxLength.toLocaleString("en")}`}
-      </Text>
+      {characterCount > 0 && (
+        <Text
+          variant="caption"
+          color={characterCount > rule.maxLength ? "danger" : "secondary"}
+          isTabular
+          accessibilityLabel={`${characterCount} of ${rule.maxLength} characters`}
+          className="absolute right-0 top-0"
+        >
+          {`${characterCount.toLocaleString("en")} / ${rule.maxLength.toLocaleString("en")}`}
+        </Text>
+      )}
     </View>
   );
 }

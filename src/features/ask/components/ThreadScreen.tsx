@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { ErrorState } from "../../../components/ErrorState";
 import { NotFoundScreen } from "../../../components/NotFoundScreen";
-import { TextRowsSkeleton } from "../../../components/QueryContent";
 import { Screen } from "../../../components/Screen";
 import { useUserService } from "../../../composition/UserScopeContext";
 import { useQuestions, useRefreshQuestionsOnFocus } from "../api/threadQueries";
 import { useOutboxSnapshot } from "../hooks/useOutboxSnapshot";
 import { createDraftStore } from "../services/stores";
+import { MessageSkeleton } from "./thread/MessageSkeleton";
 import { SentThread } from "./thread/SentThread";
 import { UnsentThread } from "./thread/UnsentThread";
 
@@ -28,7 +28,7 @@ export function ThreadScreen({ questionId }: { questionId: string }): ReactEleme
   return (
     <Screen title="Question">
       {isPending ? (
-        <TextRowsSkeleton rowCount={2} />
+        <MessageSkeleton />
       ) : (
         <ErrorState title="Not on this phone yet" error={error} onRetry={() => void refetch()} />
       )}

@@ -18,7 +18,7 @@ export function CodeStatus({ verification, resend }: Pick<CodeStepState, "verifi
 
   return (
     <View className="min-h-11 flex-row items-center justify-center gap-2">
-      {verification.isPending && <ActivityIndicator color={colors.accent} />}
+      {verification.isPending && <ActivityIndicator aria-hidden color={colors.accent} />}
       <Text variant="caption" color="secondary" aria-live="polite" className="shrink text-center">
         {verification.isPending ? "Checking your code…" : "No email yet? Look in your spam folder."}
       </Text>

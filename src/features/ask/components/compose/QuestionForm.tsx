@@ -87,7 +87,7 @@ export function QuestionForm({ attachment, editedEntry }: QuestionFormProps): Re
           <CountedTextField
             ref={subjectRef}
             label="Subject"
-            placeholder="Block 21 inter"
+            placeholder="What is it about?"
             rule={SUBJECT_RULE}
             value={state.value}
             error={state.meta.errors[0]}
@@ -117,7 +117,7 @@ export function QuestionForm({ attachment, editedEntry }: QuestionFormProps): Re
         {({ state, handleChange }) => <PhotoField path={state.value} onChange={handleChange} />}
       </form.Field>
       <Text variant="caption" color="secondary" className="text-center">
-        Only you and the coaches see this. You can send 5 questions a day.
+        {"Only you and the coaches see this.\nYou can send 5 questions a day."}
       </Text>
     </Screen>
   );

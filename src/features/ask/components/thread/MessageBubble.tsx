@@ -5,13 +5,13 @@ import { Text } from "../../../../components/Text";
 import { formatRelativeDay } from "../../../../core/formatRelativeDay";
 
 interface MessageBubbleProps extends Pick<ViewProps, "onLayout"> {
-  message: { body: string; createdAt: string; fromCoach?: boolean };
+  message: { subject?: string; body: string; createdAt: string; fromCoach?: boolean };
   currentTime: Date;
   photo?: ReactNode;
 }
 
 export function MessageBubble({ message, currentTime, photo, onLayout }: MessageBubbleProps): ReactElement {
-  const { body, fromCoach = false } = message;
+  const { subject, body, fromCoach = false } = message;
   const time = new Date(message.createdAt);
   const bubbleClass = fromCoach
     ? "rounded-tl-md border-border bg-surface"
@@ -26,9 +26,14 @@ export function MessageBubble({ message, currentTime, photo, onLayout }: Message
       </Text>
       <View className={`max-w-full overflow-hidden rounded-card border ${bubbleClass} ${photo ? "self-stretch" : ""}`}>
         {photo && <View className="aspect-[4/3] bg-input">{photo}</View>}
-        <Text selectable className="px-3.5 py-2.5">
-          {body}
-        </Text>
+        <View className="gap-1 px-3.5 py-2.5">
+          {subject !== undefined && (
+            <Text variant="subheading" role="heading">
+              {subject}
+            </Text>
+          )}
+          <Text selectable>{body}</Text>
+        </View>
       </View>
     </View>
   );

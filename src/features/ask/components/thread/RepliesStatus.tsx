@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import type { CachedQuery } from "../../../../api/useCachedQuery";
 import { Notice } from "../../../../components/Notice";
-import { TextRowsSkeleton } from "../../../../components/QueryContent";
 import { Text } from "../../../../components/Text";
 import { hasLatestReplies } from "../../core/threads";
 import type { Question, Reply } from "../../core/types";
+import { MessageSkeleton } from "./MessageSkeleton";
 
 interface RepliesStatusProps {
   question: Question;
@@ -15,7 +15,7 @@ interface RepliesStatusProps {
 /** Follows the last reply: says that one is missing from the phone, or that the coaches have yet to answer. */
 export function RepliesStatus({ question, query, hasUnsentFollowUp }: RepliesStatusProps): ReactElement | null {
   if (!hasLatestReplies(question, query.data ?? [])) {
-    if (query.isLoading || query.isFetching) return <TextRowsSkeleton rowCount={1} />;
+    if (query.isLoading || query.isFetching) return <MessageSkeleton fromCoach />;
     return (
       <Notice
         tone="warning"

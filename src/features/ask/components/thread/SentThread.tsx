@@ -11,12 +11,12 @@ import { describeDelivery, type OutboxSnapshot } from "../../core/describeDelive
 import { findFollowUpDelivery } from "../../core/threads";
 import type { Question } from "../../core/types";
 import { useMarkRepliesRead } from "../../hooks/useMarkRepliesRead";
+import { AttachmentCard } from "../AttachmentCard";
 import { StatusBadge } from "../StatusBadge";
 import { DeliveryActions } from "./DeliveryActions";
 import { FollowUpForm } from "./FollowUpForm";
 import { MessageBubble } from "./MessageBubble";
 import { RepliesStatus } from "./RepliesStatus";
-import { ThreadHeading } from "./ThreadHeading";
 
 const GUTTER = 16;
 
@@ -68,6 +68,7 @@ export function SentThread({ question, outbox, refreshQuestion }: SentThreadProp
   return (
     <Screen
       title="Question"
+      subtitle={question.subject}
       isScrollable={false}
       actions={<StatusBadge status={findFollowUpDelivery(question.id, outbox)?.status ?? question.status} />}
       footer={
@@ -84,7 +85,7 @@ export function SentThread({ question, outbox, refreshQuestion }: SentThreadProp
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: GUTTER, padding: GUTTER }}
       >
-        <ThreadHeading subject={question.subject} attachment={question} />
+        <AttachmentCard attachment={question} />
         <MessageBubble
           message={question}
           currentTime={outbox.currentTime}

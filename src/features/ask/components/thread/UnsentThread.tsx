@@ -4,17 +4,18 @@ import { goBack } from "../../../../components/goBack";
 import { Screen } from "../../../../components/Screen";
 import { describeDelivery, type OutboxSnapshot } from "../../core/describeDelivery";
 import type { QuestionEntry } from "../../core/types";
+import { AttachmentCard } from "../AttachmentCard";
 import { LocalPhoto } from "../LocalPhoto";
 import { StatusBadge } from "../StatusBadge";
 import { DeliveryActions } from "./DeliveryActions";
 import { MessageBubble } from "./MessageBubble";
-import { ThreadHeading } from "./ThreadHeading";
 
 export function UnsentThread({ entry, outbox }: { entry: QuestionEntry; outbox: OutboxSnapshot }): ReactElement {
   const delivery = describeDelivery(entry, outbox);
   return (
     <Screen
       title="Question"
+      subtitle={entry.subject}
       actions={<StatusBadge status={delivery.status} />}
       footer={
         <DeliveryActions
@@ -25,9 +26,9 @@ export function UnsentThread({ entry, outbox }: { entry: QuestionEntry; outbox: 
         />
       }
     >
-      <ThreadHeading subject={entry.subject} attachment={entry.attachment} />
+      {entry.attachment && <AttachmentCard attachment={entry.attachment} />}
       <MessageBubble
-        message={{ body: entry.body, createdAt: entry.queuedAt }}
+        message={{ ...entry, createdAt: entry.queuedAt }}
         currentTime={outbox.currentTime}
         photo={entry.photoPath && <LocalPhoto path={entry.photoPath} />}
       />
