@@ -5,7 +5,7 @@ import sharp from "sharp";
 import type { Schemas } from "../../src/api/types";
 import type { ApiControls } from "./createApiControls";
 
-export const QUESTION_BODY = "We finish the inter a metre apart. What should we look for on the video?";
+const QUESTION_BODY = "We finish the inter a metre apart. What should we look for on the video?";
 
 export function getThreadRow(page: Page, subject: string, status: string): Locator {
   return page.getByRole("button", { name: `${subject}, ${status},` });

@@ -1,10 +1,17 @@
 // Runs the phone's path: the real file store, React Native's FormData with Expo's patch, and Expo's multipart encoder.
 import { createFileStore } from "../../../adapters/createFileStore";
+import { File, moveDocumentDirectory, resetFakeDisk } from "../../../testing/fakeExpoFileSystem";
 import { MAX_ATTEMPT_COUNT } from "../core/outboxRules";
-import { createAskPhone, launchOutbox, pickPhotoPath, QUESTION_MESSAGE, waitForIdle } from "../testing/createAskPhone";
-import { bytesByUri, simulateAppUpdate } from "../testing/fakeExpoFileSystem";
+import {
+  createAskPhone,
+  launchOutbox,
+  PICKED_PHOTO_URI,
+  pickPhotoPath,
+  QUESTION_MESSAGE,
+  waitForIdle,
+} from "../testing/createAskPhone";
 
-jest.mock("expo-file-system", () => jest.requireActual("../testing/fakeExpoFileSystem"));
+jest.mock("expo-file-system", () => jest.requireActual("../../../testing/fakeExpoFileSystem"));
 jest.mock("expo-file-system/legacy", () => ({}));
 
 const { convertFormDataAsync } = jest.requireActual("expo/src/winter/fetch/convertFormData");
@@ -13,17 +20,20 @@ const PhoneFormData = installFormDataPatch(jest.requireActual("react-native/Libr
 
 const PHOTO_BYTES = Uint8Array.from({ length: 256 }, (_, index) => 255 - index);
 
+// Like expo-file-system's `File`, the double is not a `Blob`. The encoder reads its `bytes()`, `name` and `type`.
+Object.assign(File.prototype, { type: "image/jpeg", bytes: async () => PHOTO_BYTES });
+
 function createUploadPhone() {
   globalThis.FormData = PhoneFormData;
-  bytesByUri.clear();
-  bytesByUri.set("file:///cache/photo.jpg", PHOTO_BYTES);
+  const disk = resetFakeDisk();
+  disk.files.set(PICKED_PHOTO_URI, PHOTO_BYTES.length);
   const phone = createAskPhone({ fileStore: createFileStore() });
   const bodies: Buffer[] = [];
   phone.api.setHandler("POST /questions", async (request) => {
     bodies.push(Buffer.from((await convertFormDataAsync(request.body, "boundary")).body));
     return phone.storeQuestion(request);
   });
-  return { phone, bodies };
+  return { phone, disk, bodies };
 }
 
 function encodeField(name: string, value: string): string {
@@ -52,12 +62,13 @@ test("the body holds the fields that are set, and the photo's bytes under a file
 });
 
 test("a photo attached offline is sent after an update has moved the documents and emptied the cache", async () => {
-  const { phone, bodies } = createUploadPhone();
+  const { phone, disk, bodies } = createUploadPhone();
   phone.setNetwork("offline");
   const { scope, queueMessage } = await launchOutbox(phone);
   await queueMessage({ ...QUESTION_MESSAGE, photoPath: await pickPhotoPath(scope) });
 
-  simulateAppUpdate();
+  moveDocumentDirectory("file:///container-2/Documents");
+  disk.files.delete(PICKED_PHOTO_URI);
   await launchOutbox(phone);
   phone.setNetwork("wifi");
   await waitForIdle();

@@ -8,6 +8,8 @@ import { createQuestionOutbox } from "../createQuestionOutbox";
 import { createPhotoStore } from "../services/createPhotoStore";
 import { createOutboxStore } from "../services/stores";
 
+export const PICKED_PHOTO_URI = "file:///cache/photo.jpg";
+
 export const QUESTION_MESSAGE = {
   kind: "question",
   subject: "Block 21",
@@ -56,7 +58,7 @@ export function readFormField({ body }: RecordedRequest, name: string): string {
 
 /** A phone whose picker returns a photo, and whose API stores each question and each follow-up to `question-1`. */
 export function createAskPhone(overrides: Partial<Adapters> = {}) {
-  const pickPhoto = async () => ({ status: "picked", uri: "file:///cache/photo.jpg" }) as const;
+  const pickPhoto = async () => ({ status: "picked", uri: PICKED_PHOTO_URI }) as const;
   const phone = createTestPhone({ mediaPicker: { pickPhoto, pickVideo: pickPhoto }, ...overrides });
   const questions: Question[] = [];
   const replies: Reply[] = [];
