@@ -45,3 +45,12 @@ test("subscription states", async ({ page, signIn, api, setNetwork }) => {
   await expect(page.getByText("Expired", { exact: true })).toBeVisible();
   await captureScreen(page, "account-expired");
 });
+
+test("a subscription that is not known yet", async ({ page, signIn, api }) => {
+  await api.addFault({ pathPrefix: "/entitlement", kind: "hang" });
+  await signIn({ path: "/account" });
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "account-loading");
+  await expect(page.getByText("Couldn't check your subscription")).toBeVisible();
+  await captureScreen(page, "account-unknown");
+});

@@ -63,6 +63,22 @@ test("threads", async ({ page, api, signIn, setNetwork }) => {
   await setNetwork("offline");
   await sendFollowUp(page, "That worked in the tunnel. Thank you!");
   await captureScreen(page, "ask-follow-up-queued");
+  await page.goto("/account");
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await expect(page.getByText("1 message to the coaches")).toBeVisible();
+  await captureScreen(page, "sign-out-unsent");
+});
+
+test("an answer that is not on the phone", async ({ page, api, signIn }) => {
+  const { userId } = await signIn();
+  await api.send("POST", `/users/${userId}/sample-threads`);
+  await api.addFault({ pathPrefix: "/questions/", kind: "hang" });
+  await page.goto("/ask");
+  await page.getByText("Answered").click();
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen(page, "ask-thread-loading");
+  await expect(page.getByText("The latest reply isn't on this phone yet")).toBeVisible();
+  await captureScreen(page, "ask-thread-error");
 });
 
 test("unsent questions", async ({ page, api, signIn }) => {

@@ -56,7 +56,7 @@ test("code step", async ({ page, api }) => {
 test("account and sign-out", async ({ page, signIn }) => {
   await signIn({ email: "outside.center.with.a.long.address@example.com", path: "/account" });
   await expect(page.getByText("Signed in as")).toBeVisible();
-  await captureScreen(page, "account");
+  await captureScreen(page, "account-long-address");
 
   await page.getByRole("button", { name: "Sign out" }).click();
   await captureScreen(page, "sign-out-dialog");

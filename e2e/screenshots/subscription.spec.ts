@@ -22,6 +22,14 @@ test("offers and attempts", async ({ page, signIn, setNetwork }) => {
   await expect(page.getByText("declined the payment")).toBeVisible();
   await captureScreen(page, "paywall-refused");
 
+  await buyPlan(page, "Fail");
+  await expect(page.getByText("The store didn't answer")).toBeVisible();
+  await captureScreen(page, "paywall-store-failed");
+
+  await page.getByRole("button", { name: "Restore purchases" }).click();
+  await expect(page.getByText("no active OnLevel subscription")).toBeVisible();
+  await captureScreen(page, "paywall-nothing-to-restore");
+
   await setNetwork("offline");
   await captureScreen(page, "paywall-offline");
   await setNetwork("wifi");
