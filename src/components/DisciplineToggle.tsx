@@ -6,5 +6,5 @@ import { SegmentedControl } from "./SegmentedControl";
 const OPTIONS = DISCIPLINES.map((value) => ({ value, label: DISCIPLINE_LABELS[value] }));
 
 export function DisciplineToggle(props: { value: Discipline; onChange: (value: Discipline) => void }): ReactElement {
-  return <SegmentedControl accessibilityLabel="Discipline" options={OPTIONS} {...props} />;
+  return <SegmentedControl accessibilityLabel="Discipline" options={OPTIONS} isSizedByLabels {...props} />;
 }

@@ -14,6 +14,8 @@ export interface Option<Value> {
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly Option<Value>[];
+  /** Sizes each segment by its label, for a row that gives the control no width. Otherwise segments are equal. */
+  isSizedByLabels?: boolean;
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -21,6 +23,7 @@ interface SegmentedControlProps<Value> {
 export function SegmentedControl<Value>({
   accessibilityLabel,
   options,
+  isSizedByLabels = false,
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
@@ -35,9 +38,11 @@ export function SegmentedControl<Value>({
             accessibilityLabel={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 shrink grow px-0.5 py-1"
+            className={`min-h-11 px-0.5 py-1 ${isSizedByLabels ? "shrink grow" : "flex-1"}`}
           >
-            <View className={`grow justify-center rounded-[9px] px-2.5 ${isSelected ? "bg-accent" : "bg-transparent"}`}>
+            <View
+              className={`grow justify-center rounded-[9px] ${isSizedByLabels ? "px-2.5" : "px-1"} ${isSelected ? "bg-accent" : "bg-transparent"}`}
+            >
               <Text variant="label" color={isSelected ? "on-accent" : "secondary"} className="text-center">
                 {option.label}
               </Text>
