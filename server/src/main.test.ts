@@ -6,13 +6,15 @@ import { expect, it, onTestFinished, vi } from "vitest";
 import { startHttpServer } from "./http/startHttpServer";
 import { readCode } from "./testing/createSignInClient";
 import { createTemporaryDirectory } from "./testing/createTemporaryDirectory";
-import { createProductionEnvironment, spawnEntryPoint } from "./testing/spawnEntryPoint";
+import { createProductionEnvironment, spawnCommand, spawnEntryPoint } from "./testing/spawnEntryPoint";
 import { startSmtpServer } from "./testing/startSmtpServer";
+
+const NPM_START: [string, ...string[]] = ["npm", "start", "--silent", "--no-update-notifier"];
 
 async function startProductionServer() {
   const { url: smtpUrl, inbox } = await startSmtpServer();
   const environment = createProductionEnvironment(smtpUrl);
-  const serverProcess = spawnEntryPoint(["src/main.ts"], environment);
+  const serverProcess = spawnCommand(NPM_START, environment);
   const port = await serverProcess.waitForOutput(/"port":(\d+),/);
   const client = request(`http://127.0.0.1:${port}`);
 
@@ -73,7 +75,7 @@ it("has no test controls", async () => {
   await client.post("/dev/sessions").send({ email: "athlete@example.com" }).expect(404);
 });
 
-it("exits with 0 on SIGTERM", async () => {
+it("exits with 0 when `npm start` receives SIGTERM", async () => {
   const { sendSignal, result } = await startProductionServer();
   sendSignal("SIGTERM");
   expect(await result).toEqual({ exitCode: 0, output: expect.stringContaining("shutting down") });
@@ -86,7 +88,7 @@ it("keeps answering when its log cannot be written", async () => {
   onTestFinished(() => closeSync(readOnlyDescriptor));
   await close(0);
 
-  spawnEntryPoint(["src/main.ts"], environment, readOnlyDescriptor);
+  spawnCommand(NPM_START, environment, readOnlyDescriptor);
 
   const checkHealth = () => request(`http://127.0.0.1:${port}`).get("/health").expect(200);
   await vi.waitFor(checkHealth, 90_000);

@@ -14,16 +14,13 @@ export interface EntryPointProcess {
   sendSignal: (signal: NodeJS.Signals) => void;
 }
 
-/**
- * Runs `args` (a script relative to server/ and its arguments) with only PATH and `environment` set. A file descriptor
- * in `stdout` receives standard output in place of `output`.
- */
-export function spawnEntryPoint(
-  args: string[],
-  environment: NodeJS.ProcessEnv = {},
+/** Runs `command` in server/ with only PATH and `environment` set. `stdout` can be a file descriptor to write to. */
+export function spawnCommand(
+  [command, ...args]: [string, ...string[]],
+  environment: NodeJS.ProcessEnv,
   stdout: number | "pipe" = "pipe",
 ): EntryPointProcess {
-  const child = spawn(process.execPath, ["--import", "tsx", ...args], {
+  const child = spawn(command, args, {
     cwd: SERVER_DIRECTORY,
     env: { PATH: process.env.PATH, ...environment },
     stdio: ["pipe", stdout, "pipe"],
@@ -38,7 +35,7 @@ export function spawnEntryPoint(
 
   const findMatch = (pattern: RegExp): string | undefined => {
     const match = pattern.exec(output)?.[1];
-    if (!match && child.exitCode !== null) throw new Error(`${args[0]} exited before printing ${pattern}: ${output}`);
+    if (!match && child.exitCode !== null) throw new Error(`${args.join(" ")} exited before printing ${pattern}: ${output}`);
     return match;
   };
   return {
@@ -46,6 +43,11 @@ export function spawnEntryPoint(
     waitForOutput: (pattern) => vi.waitUntil(() => findMatch(pattern), 90_000),
     sendSignal: (signal) => void child.kill(signal),
   };
+}
+
+/** Runs `args`, which are a script relative to server/ and its arguments. */
+export function spawnEntryPoint(args: string[], environment: NodeJS.ProcessEnv = {}): EntryPointProcess {
+  return spawnCommand([process.execPath, "--import", "tsx", ...args], environment);
 }
 
 /** A valid production configuration on a free port and a temporary data directory. */
