@@ -14,6 +14,7 @@ export async function sendCompressedJson(request: Request, response: Response, v
   const body = shouldCompress ? await compress(json) : json;
 
   response.setHeader("Content-Type", "application/json; charset=utf-8");
+  response.setHeader("Content-Length", Buffer.byteLength(body));
   response.vary("Accept-Encoding");
   if (shouldCompress) response.setHeader("Content-Encoding", "gzip");
   response.end(body);

@@ -35,7 +35,8 @@ export function spawnCommand(
 
   const findMatch = (pattern: RegExp): string | undefined => {
     const match = pattern.exec(output)?.[1];
-    if (!match && child.exitCode !== null) throw new Error(`${args.join(" ")} exited before printing ${pattern}: ${output}`);
+    if (!match && child.exitCode !== null)
+      throw new Error(`${args.join(" ")} exited before printing ${pattern}: ${output}`);
     return match;
   };
   return {
