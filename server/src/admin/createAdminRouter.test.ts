@@ -67,9 +67,12 @@ test("pages allow only their own scripts and styles, and do not force https", as
   );
 });
 
-test("the sign-in page's stylesheet and font need no session", async () => {
+test("the sign-in page's stylesheets and font need no session", async () => {
   const { app } = createConsoleClient();
-  await request(app).get("/admin/assets/console.css").expect(200);
+  const { text } = await request(app).get("/admin/sign-in");
+  const paths = text.match(/(?<=rel="stylesheet" href=")[^"]+/g) ?? [];
+  expect(paths).not.toEqual([]);
+  for (const path of paths) await request(app).get(path).expect(200);
   await request(app).get("/admin/assets/inter/files/inter-latin-wght-normal.woff2").expect(200);
 });
 
