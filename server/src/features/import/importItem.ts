@@ -5,6 +5,7 @@ import { EMPTY_ITEM_CONTENT, toContentItem, type ItemRecord } from "../catalogue
 import { findItemRecord, saveItem } from "../catalogue/itemStore";
 import { getMediaPath } from "../media/mediaFiles";
 import type { TranscodeOptions } from "../transcoding/transcodeVideo";
+import { assertPlanSlots } from "./assertPlanSlots";
 import { createMediaBatch } from "./createMediaBatch";
 import type { ItemRow } from "./parseItemRow";
 import { calculateSourceFingerprints, updateSourceFingerprints } from "./sourceFingerprints";
@@ -33,6 +34,7 @@ async function saveUnlessSkipped(context: ServerContext, record: ItemRecord): Pr
     updateSourceFingerprints(context, record.id, record.sourceFingerprints);
     return { status: "unchanged" };
   }
+  assertPlanSlots(record);
   await saveItem(context, record);
   return { status: current ? "updated" : "created" };
 }

@@ -13,6 +13,11 @@ async function importOne(fileName: string, files: Record<string, string | Buffer
   return { ...fixture, outcome, item: fixture.getItem() };
 }
 
+function createPlanJson(slotIndexes: number[], row: object = SLOT_ROW): string {
+  const slots = slotIndexes.map((slotIndex) => ({ slotIndex, rows: [row] }));
+  return JSON.stringify({ steps: [{ caption: "Build" }], slots });
+}
+
 describe("item types", () => {
   it("imports a video with both qualities and a poster", async () => {
     const { item, listMediaFiles } = await importOne("a.MP4", { "a.MP4": readFileSync(createClip()) });
@@ -66,6 +71,17 @@ describe("item types", () => {
     expect(item).toMatchObject({ type: "chart", chart });
   });
 
+  it("reads a plan's null and omitted cells as empty", async () => {
+    const { item } = await importOne("plan.json", { "plan.json": createPlanJson([0], { grips: "Wrist", key: null }) });
+    expect(item?.continuityPlan?.slots[0]?.rows).toEqual([{ grips: "Wrist", partner: "", turn: "", key: "" }]);
+  });
+
+  it("reads a chart whose block codes are numbers", async () => {
+    const json = JSON.stringify({ enteringExits: [13], nextExits: ["B", 6], cells: [["Direct", null]] });
+    const { item } = await importOne("chart.json", { "chart.json": json });
+    expect(item?.chart).toEqual({ enteringExits: ["13"], nextExits: ["B", "6"], cells: [["Direct", ""]] });
+  });
+
   it("finds a file whose accents macOS decomposed", async () => {
     expect((await importOne("caf\u00e9.md", { "cafe\u0301.md": "Text" })).outcome).toBe("created");
   });
@@ -80,6 +96,9 @@ describe("bad sources", () => {
     ["a.json", '{\n"steps": [],\n}', "not valid JSON at line 3"],
     ["a.json", "null", 'must be an object with "steps"'],
     ["a.json", '{"steps": [{"caption": "A", "pictrue": "a.png"}]}', "pictrue"],
+    ["a.json", createPlanJson([0], { grip: "Wrist" }), 'Unrecognized key: "grip"'],
+    ["a.json", createPlanJson([1, 4]), "must be 0 to 3 for discipline 4way; received 4"],
+    ["a.json", createPlanJson([1, 1]), "an earlier slot also has slotIndex 1"],
     ["a.json", '{"enteringExits": ["A"], "nextExits": ["B"], "cells": []}', "one row per entering exit"],
     ["a.mp4", "not a video", "is not an MP4"],
   ])("names the cause for %s (case %#)", async (fileName, content, expectedCause) => {

@@ -10,14 +10,32 @@ import type { ItemSource } from "./ItemSource";
 
 const MAX_BODY_SIZE_BYTES = MEBIBYTE / 2;
 
-/** A step names a picture file where the catalogue has a media key. Strict, so a misspelt `picture` is reported. */
-const planFileSchema = z.looseObject({
+/** An empty cell may be null or omitted, and a block's code or a turn in degrees may be written as a number. */
+const cellSchema = z
+  .union([z.string(), z.number()], "must be text or a number")
+  .nullish()
+  .transform((value) => String(value ?? "").trim());
+
+const chartFileSchema = z.object({
+  enteringExits: z.array(cellSchema),
+  nextExits: z.array(cellSchema),
+  cells: z.array(z.array(cellSchema)),
+});
+
+/** A step names a picture file where the catalogue has a media key. Strict, so that a misspelt key is reported. */
+const planFileSchema = z.object({
   steps: z.array(
     z.strictObject({
       caption: continuityStepSchema.shape.caption,
       picture: z.string().min(1).nullish(),
       pictureKey: z.null('must be omitted; name a file in "picture"').optional(),
       diagram: continuityStepSchema.shape.diagram.default(null),
+    }),
+  ),
+  slots: z.array(
+    z.object({
+      slotIndex: z.int(),
+      rows: z.array(z.strictObject({ grips: cellSchema, partner: cellSchema, turn: cellSchema, key: cellSchema })),
     }),
   ),
 });
@@ -53,6 +71,6 @@ export async function readJsonSource(rootDirectory: string, file: ImportPath): P
     const message = 'the file must be an object with "steps" (a continuity plan) or "enteringExits" (a chart)';
     throw new ApplicationError("invalid_request", message);
   }
-  const chart = parseInput(exitChartSchema, json, "chart");
+  const chart = parseInput(exitChartSchema, parseInput(chartFileSchema, json, "chart"), "chart");
   return { files: [file], createContent: async () => ({ type: "chart", chart }) };
 }
