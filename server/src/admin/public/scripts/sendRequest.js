@@ -1,6 +1,9 @@
+import { getElement } from "./getElement.js";
+
 /** A weak link can stall without closing. A request that makes no progress for this long counts as lost. */
 const STALL_TIMEOUT_MS = 60_000;
 
+/** @type {Partial<Record<number, string>>} */
 const MESSAGE_BY_STATUS = {
   0: "the connection was lost",
   401: "you have been signed out; sign in and try again",
@@ -8,7 +11,10 @@ const MESSAGE_BY_STATUS = {
 };
 
 export class RequestError extends Error {
-  /** `status` is 0 when no response arrived. */
+  /**
+   * @param {number} status 0 when no response arrived.
+   * @param {string} [serverMessage]
+   */
   constructor(status, serverMessage) {
     super(MESSAGE_BY_STATUS[status] ?? serverMessage ?? `the server answered ${status}`);
     // A reverse proxy answers 502 to 504, without the server's message, while the server restarts.
@@ -16,7 +22,20 @@ export class RequestError extends Error {
   }
 }
 
-/** Sends a Blob as bytes or anything else as JSON, and resolves with the JSON reply. `fetch` reports no progress. */
+/** @param {unknown} error */
+export function describeError(error) {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/**
+ * Sends a Blob as bytes or anything else as JSON, and resolves with the JSON reply. `fetch` reports no progress.
+ * @template Reply
+ * @param {"POST" | "PUT"} method
+ * @param {string} url
+ * @param {object} body
+ * @param {{ signal?: AbortSignal, onProgress?: (sentBytes: number) => void }} [options]
+ * @returns {Promise<Reply>}
+ */
 export function sendRequest(method, url, body, { signal, onProgress } = {}) {
   return new Promise((resolve, reject) => {
     signal?.throwIfAborted();
@@ -27,7 +46,7 @@ export function sendRequest(method, url, body, { signal, onProgress } = {}) {
     request.open(method, url);
     request.responseType = "json";
     request.setRequestHeader("Content-Type", isBlob ? "application/octet-stream" : "application/json");
-    request.setRequestHeader("X-CSRF-Token", document.querySelector("meta[name=csrf-token]").content);
+    request.setRequestHeader("X-CSRF-Token", getElement(document, "meta[name=csrf-token]", HTMLMetaElement).content);
     request.setRequestHeader("X-Requested-With", "XMLHttpRequest");
     request.upload.onprogress = ({ loaded }) => {
       clearTimeout(stallTimer);
