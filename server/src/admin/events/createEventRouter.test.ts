@@ -40,3 +40,9 @@ test("a deleted event leaves the calendar", async () => {
   await submitForm(`${PATH}/delete`).expect(303);
   expect((await getAsAthlete("/events")).events).toEqual([]);
 });
+
+test("saving an event whose last day has passed shows it in the past list, with a warning", async () => {
+  const { submitForm, getPage } = createConsoleClient();
+  const { text } = await getPage(String((await submitForm(PATH, EVENT)).get("Location")));
+  expect(text).toMatch(/its last day has passed.*Tunnel camp/s);
+});

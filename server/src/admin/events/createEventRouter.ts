@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { Router } from "express";
+import { Router, type Request } from "express";
 import type { ServerContext } from "../../composition/ServerContext";
 import { ApplicationError } from "../../errors";
 import { createEvent, deleteEvent, findEvent, listEvents, updateEvent } from "../../features/events/queries";
@@ -12,11 +12,15 @@ import { redirectWithNotice, renderForm, renderPage } from "../pages/renderPage"
 
 const DATE_MESSAGES = { startDate: "Choose the first day.", endDate: "Choose a day on or after the first day." };
 
+function getLocalDate(context: ServerContext, request: Request): string {
+  return formatLocalTime(context.getCurrentTime(), getRequestTimeZone(request)).slice(0, "YYYY-MM-DD".length);
+}
+
 export function createEventRouter(context: ServerContext): Router {
   const router = Router();
 
   router.get("/admin/events", (request, response) => {
-    const today = formatLocalTime(context.getCurrentTime(), getRequestTimeZone(request)).slice(0, "YYYY-MM-DD".length);
+    const today = getLocalDate(context, request);
     const isPast = request.query.period === "past";
     const events = listEvents(context).filter(({ endDate }) => (isPast ? endDate < today : endDate >= today));
     const page = paginate(isPast ? events.toReversed() : events, request.query.page);
@@ -33,7 +37,8 @@ export function createEventRouter(context: ServerContext): Router {
     renderForm(response, "eventForm", { eventId, isNew: false, values: event });
   });
 
-  router.post("/admin/events/:eventId", ({ params: { eventId }, body }, response) => {
+  router.post("/admin/events/:eventId", (request, response) => {
+    const { params: { eventId }, body } = request;
     const isNew = !findEvent(context, eventId);
     if (isNew) assertNewId(eventId);
     const form = parseForm(eventInputSchema, { ...body, endDate: body?.endDate || body?.startDate }, DATE_MESSAGES);
@@ -45,7 +50,9 @@ export function createEventRouter(context: ServerContext): Router {
 
     if (isNew) createEvent(context, form.data, eventId);
     else updateEvent(context, eventId, form.data);
-    redirectWithNotice(response, "/admin/events", isNew ? "published" : "saved");
+    const isPast = form.data.endDate < getLocalDate(context, request);
+    if (isPast) redirectWithNotice(response, "/admin/events?period=past", "saved-as-past");
+    else redirectWithNotice(response, "/admin/events", isNew ? "published" : "saved");
   });
 
   router.post("/admin/events/:eventId/delete", ({ params }, response) => {

@@ -73,3 +73,17 @@ test("keeps the text of a reply to a thread that has just been closed", async ()
   expect(text).toContain(">A long answer</textarea>");
   expect(await listReplies()).toEqual([]);
 });
+
+test("Send and close stores the reply and closes the thread", async () => {
+  const { submitForm, listReplies, getAsAthlete, path } = await createInbox();
+  await submitForm(`${path}/replies`, { body: "Inside Center.", action: "close" }).expect(303);
+  expect(await listReplies()).toMatchObject([{ body: "Inside Center." }]);
+  expect((await getAsAthlete("/questions")).questions).toMatchObject([{ status: "closed" }]);
+});
+
+test("Send and close, submitted twice, is not reported as refused", async () => {
+  const { submitForm, path } = await createInbox();
+  const reply = { id: randomUUID(), body: "Inside Center.", action: "close" };
+  await submitForm(`${path}/replies`, reply);
+  await submitForm(`${path}/replies`, reply).expect("Location", "/admin/inbox?notice=replied-and-closed");
+});

@@ -42,12 +42,17 @@ export function createInboxRouter(context: ServerContext): Router {
   router.post("/admin/inbox/:questionId/replies", async ({ params: { questionId }, body }, response) => {
     const form = parseForm(coachReplyInputSchema, body);
     if (!form.data) return renderThread(context, response, questionId, form);
-    if (getInboxQuestion(context, questionId).status === "closed") {
+    try {
+      const { emailStatus } = await replyAsCoach(context, { ...form.data, questionId });
+      const shouldClose = body.action === "close";
+      if (shouldClose) closeQuestion(context, questionId);
+      const successNotice = shouldClose ? "replied-and-closed" : "replied";
+      redirectWithNotice(response, "/admin/inbox", emailStatus === "failed" ? "email-failed" : successNotice);
+    } catch (error) {
+      if (!(error instanceof ApplicationError) || error.code !== "thread_closed") throw error;
       const errors = { body: "Another coach has closed this thread, so your reply was not sent." };
-      return renderThread(context, response, questionId, { values: form.values, errors });
+      renderThread(context, response, questionId, { values: form.values, errors });
     }
-    const { emailStatus } = await replyAsCoach(context, { ...form.data, questionId });
-    redirectWithNotice(response, `/admin/inbox/${questionId}`, emailStatus === "failed" ? "email-failed" : "replied");
   });
 
   router.post("/admin/inbox/:questionId/close", ({ params }, response) => {

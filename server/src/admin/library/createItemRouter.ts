@@ -1,52 +1,22 @@
 import { randomUUID } from "node:crypto";
-import { Router, type Response } from "express";
+import { Router } from "express";
 import type { ServerContext } from "../../composition/ServerContext";
 import { ApplicationError } from "../../errors";
 import { findItemRecord, withdrawItem } from "../../features/catalogue/itemStore";
-import { MAX_ARTICLE_SIZE_BYTES } from "../../features/import/sources/readArticleSource";
 import { parseInput } from "../../http/parseInput";
 import { assertNewId } from "../pages/assertNewId";
 import { formatLocalTime, getRequestTimeZone } from "../pages/localTime";
-import type { FieldErrors } from "../pages/parseForm";
-import { redirectWithNotice, renderForm } from "../pages/renderPage";
-import { describeUploads } from "../uploads/describeUploads";
+import { redirectWithNotice } from "../pages/renderPage";
 import { applyGridEdit, gridEditSchema } from "./applyGridEdit";
-import { createBlankValues, itemValuesSchema, MAX_ROW_COUNTS, toItemValues, type ItemValues } from "./itemValues";
-import { renderMarkdown } from "./renderMarkdown";
-import { getItemVersion, saveActionSchema, saveItemForm, saveOptionsSchema, type SaveOptions } from "./saveItemForm";
+import { findNextReviewPath, getItemPath } from "./itemPaths";
+import { createBlankValues, itemValuesSchema, toItemValues } from "./itemValues";
+import { renderEditor } from "./renderEditor";
+import { getItemVersion, saveActionSchema, saveItemForm, saveOptionsSchema } from "./saveItemForm";
 import { getItemState } from "./searchItems";
-import { SLOT_LETTERS_BY_DISCIPLINE, SLOT_NAME_BY_LETTERS } from "./slots";
 
 const NOTICE_BY_ACTION = { save: "saved", publish: "published", schedule: "scheduled", unschedule: "saved" } as const;
 /** Only an upload creates a video. */
 const newItemTypeSchema = itemValuesSchema.shape.type.exclude(["video"]);
-
-interface Editor {
-  itemId: string;
-  values: ItemValues & SaveOptions;
-  errors?: FieldErrors;
-}
-
-function getItemPath(itemId: string): string {
-  return `/admin/library/items/${encodeURIComponent(itemId)}`;
-}
-
-function renderEditor(context: ServerContext, response: Response, editor: Editor): void {
-  const { itemId, values } = editor;
-  const item = findItemRecord(context, itemId);
-  renderForm(response, "library/editor", {
-    ...editor,
-    item,
-    itemPath: getItemPath(itemId),
-    state: item ? getItemState(item, context.getCurrentTime()) : "draft",
-    hasUnsavedChanges: response.req.method === "POST",
-    articleHtml: renderMarkdown(values.body.slice(0, MAX_ARTICLE_SIZE_BYTES)),
-    uploads: values.type === "video" ? describeUploads(context, itemId) : undefined,
-    maxRowCounts: MAX_ROW_COUNTS,
-    slotLetters: SLOT_LETTERS_BY_DISCIPLINE,
-    slotNames: SLOT_NAME_BY_LETTERS,
-  });
-}
 
 export function createItemRouter(context: ServerContext): Router {
   const router = Router();
@@ -83,8 +53,10 @@ export function createItemRouter(context: ServerContext): Router {
       return renderEditor(context, response, { itemId, values: { ...editedValues, ...options } });
     }
 
+    // Read before saving, which may take the item out of the list of uploads.
+    const nextPath = findNextReviewPath(context, itemId) ?? getItemPath(itemId);
     const errors = await saveItemForm(context, { ...options, itemId, values, action });
-    if (!errors) return redirectWithNotice(response, getItemPath(itemId), NOTICE_BY_ACTION[action]);
+    if (!errors) return redirectWithNotice(response, nextPath, NOTICE_BY_ACTION[action]);
     // The coach has now been told of the conflict, so the next save overwrites.
     const version = errors.version ? getItemVersion(findItemRecord(context, itemId)) : options.version;
     renderEditor(context, response, { itemId, values: { ...values, ...options, version }, errors });

@@ -39,5 +39,5 @@ export function renderForm<Data extends FormState>(
 }
 
 export function redirectWithNotice(response: Response, path: string, noticeName: NoticeName): void {
-  response.redirect(303, `${path}?notice=${noticeName}`);
+  response.redirect(303, `${path}${path.includes("?") ? "&" : "?"}notice=${noticeName}`);
 }

@@ -1,19 +1,21 @@
 import express, { Router, type Response } from "express";
 import { z } from "zod";
 import type { ServerContext } from "../../composition/ServerContext";
-import { findItemRecord, saveItem } from "../../features/catalogue/itemStore";
+import { saveItem } from "../../features/catalogue/itemStore";
 import { dismissJob, retryJob } from "../../features/uploads/jobActions";
 import { deleteJob, findJob } from "../../features/uploads/jobQueries";
 import { receiveChunk } from "../../features/uploads/receiveChunk";
 import { uploadRequestSchema, type VideoJob } from "../../features/uploads/schemas";
 import { startUpload } from "../../features/uploads/startUpload";
 import { parseInput } from "../../http/parseInput";
+import { getItemPath } from "../library/itemPaths";
 import { redirectWithNotice, renderPage } from "../pages/renderPage";
 import { describeUploads } from "./describeUploads";
+import { findUploadedDraft } from "./uploadedDrafts";
 
 const DEFAULT_SETTINGS = { discipline: "4way", section: "training", level: "all", access: "subscribers" };
-const byteCountSchema = z.coerce.number().int().min(0);
-const publishFormSchema = z.object({ jobIds: z.array(z.string()) });
+const byteCountSchema = z.string().regex(/^\d+$/, "must be a whole number of bytes").transform(Number);
+const publishFormSchema = z.object({ jobIds: z.array(z.string()).min(1) });
 
 function sendUploadState(response: Response, { id, receivedBytes }: VideoJob): void {
   response.json({ id, receivedBytes });
@@ -21,15 +23,16 @@ function sendUploadState(response: Response, { id, receivedBytes }: VideoJob): v
 
 /** A replacement is followed on its item's page. */
 function getJobPagePath(job: VideoJob | undefined): string {
-  return job && job.itemId !== job.id ? `/admin/library/items/${encodeURIComponent(job.itemId)}` : "/admin/uploads";
+  return job && job.itemId !== job.id ? getItemPath(job.itemId) : "/admin/uploads";
 }
 
-async function publishJobDraft(context: ServerContext, jobId: string): Promise<void> {
-  const job = findJob(context, jobId);
-  const record = job?.status === "done" ? findItemRecord(context, job.itemId) : undefined;
-  if (record?.status !== "draft") return;
+/** Returns false if the draft has left the list of uploads, for example because another coach has dismissed it. */
+async function publishUploadedDraft(context: ServerContext, jobId: string): Promise<boolean> {
+  const record = findUploadedDraft(context, jobId);
+  if (!record) return false;
   await saveItem(context, { ...record, status: "published", publishedAt: context.getCurrentTime().toISOString() });
   deleteJob(context, jobId);
+  return true;
 }
 
 export function createUploadRouter(context: ServerContext): Router {
@@ -59,8 +62,11 @@ export function createUploadRouter(context: ServerContext): Router {
   });
 
   router.post("/admin/uploads/publish", async ({ body }, response) => {
-    for (const jobId of parseInput(publishFormSchema, body, "body").jobIds) await publishJobDraft(context, jobId);
-    redirectWithNotice(response, "/admin/uploads", "published");
+    const results: boolean[] = [];
+    for (const jobId of parseInput(publishFormSchema, body, "body").jobIds) {
+      results.push(await publishUploadedDraft(context, jobId));
+    }
+    redirectWithNotice(response, "/admin/uploads", results.every(Boolean) ? "published" : "not-all-published");
   });
 
   router.post("/admin/uploads/:jobId/retry", ({ params: { jobId } }, response) => {
@@ -70,8 +76,10 @@ export function createUploadRouter(context: ServerContext): Router {
 
   router.post("/admin/uploads/:jobId/dismiss", async ({ params: { jobId } }, response) => {
     const pagePath = getJobPagePath(findJob(context, jobId));
+    const hasDraft = findUploadedDraft(context, jobId) !== undefined;
     await dismissJob(context, jobId);
-    response.redirect(303, pagePath);
+    if (hasDraft) redirectWithNotice(response, pagePath, "kept-as-draft");
+    else response.redirect(303, pagePath);
   });
 
   return router;

@@ -4,6 +4,7 @@ import { findItemRecord } from "../../features/catalogue/itemStore";
 import { VIDEO_EXTENSIONS } from "../../features/transcoding/transcodeVideo";
 import { listJobs } from "../../features/uploads/jobQueries";
 import type { VideoJob } from "../../features/uploads/schemas";
+import { findUploadedDraft } from "./uploadedDrafts";
 
 type ListedJob = VideoJob & { item: ItemRecord | undefined; isReplacement: boolean; isPublishable: boolean };
 
@@ -20,8 +21,9 @@ export function describeUploads(context: ServerContext, replacedItemId?: string)
     .map((job) => {
       const item = findItemRecord(context, job.itemId);
       const isReplacement = job.itemId !== job.id;
-      const isPublishable = job.status === "done" && !isReplacement && item?.status === "draft";
-      return { ...job, item, isReplacement, isPublishable };
-    });
+      return { ...job, item, isReplacement, isPublishable: findUploadedDraft(context, job.id) !== undefined };
+    })
+    // A video that was published or scheduled from its own page needs nothing more here.
+    .filter(({ status, isReplacement, isPublishable }) => status !== "done" || isReplacement || isPublishable);
   return { jobs, replacedItemId, acceptedExtensions: VIDEO_EXTENSIONS };
 }

@@ -24,6 +24,10 @@
 .typed-text {
   white-space: pre-wrap;
 }
+form:has(textarea:placeholder-shown) .with-reply,
+form:not(:has(textarea:placeholder-shown)) .without-reply {
+  display: none;
+}
 
 @media (width < 1100px) {
   .columns > aside {
