@@ -1,6 +1,7 @@
 import { subDays } from "date-fns/subDays";
 import type { ServerContext } from "../../src/composition/ServerContext";
 import { findOrCreateUser } from "../../src/features/auth/userQueries";
+import { isItemDeleted } from "../../src/features/catalogue/deleteItem";
 import { EMPTY_ITEM_CONTENT } from "../../src/features/catalogue/itemRecord";
 import { findItemRecord, saveItem } from "../../src/features/catalogue/itemStore";
 import { getEntitlement } from "../../src/features/entitlement/getEntitlement";
@@ -36,7 +37,7 @@ export async function seedSampleData(context: ServerContext): Promise<void> {
   seedEvents(context);
   seedThreads(context, findOrCreateUser(context, SUBSCRIBER_EMAIL).id);
   for (const { createContent, ageDays, ...description } of SAMPLE_ITEMS) {
-    if (findItemRecord(context, description.id)) continue;
+    if (findItemRecord(context, description.id) || isItemDeleted(context, description.id)) continue;
     await saveItem(context, {
       ...EMPTY_ITEM_CONTENT,
       ...description,

@@ -10,6 +10,7 @@ import { createInboxRouter } from "./inbox/createInboxRouter";
 import { createItemRouter } from "./library/createItemRouter";
 import { createLibraryRouter } from "./library/createLibraryRouter";
 import { createPictureRouter } from "./library/createPictureRouter";
+import { createRemovalRouter } from "./library/createRemovalRouter";
 import { createMemberRouter } from "./members/createMemberRouter";
 import { createNewsRouter } from "./news/createNewsRouter";
 import { createPageErrorHandler } from "./pages/createPageErrorHandler";
@@ -50,6 +51,7 @@ export function createAdminRouter(context: ServerContext): Router {
     createInboxRouter(context),
     createLibraryRouter(context),
     createItemRouter(context),
+    createRemovalRouter(context),
     createPictureRouter(context),
     createUploadRouter(context),
     createNewsRouter(context),

@@ -150,6 +150,19 @@ test("the largest chart is saved whole", async () => {
   expect(getItem()?.chart).toEqual({ enteringExits: names, nextExits: names, cells });
 });
 
+test("Fill the grid shows pasted cells and saves nothing", async () => {
+  const { submitItem, getItem } = createClient();
+  const { text } = await submitItem("pasteChart", { type: "chart", pastedChart: "\tDonut\r\nStar\tRegrip" });
+  expect(text).toMatch(/<th>Donut<\/th>.*<th scope="row">Star<\/th><td>Regrip/s);
+  expect(getItem()).toBeUndefined();
+});
+
+test("pasted text that is no table is refused beside its field, and the grid is kept", async () => {
+  const { text } = await createClient().submitItem("pasteChart", { type: "chart", nextExits: ["Donut"], pastedChart: "A" });
+  expect(readFieldError(text, "pastedChart")).toContain("from a spreadsheet");
+  expect(text).toContain(">Donut</textarea>");
+});
+
 test("no form creates a video without a recording", async () => {
   expect((await createClient().submitItem("publish", { type: "video", title: "Empty" })).status).toBe(400);
 });

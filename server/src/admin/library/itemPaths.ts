@@ -9,5 +9,5 @@ export function getItemPath(itemId: string): string {
 export function findNextReviewPath(context: ServerContext, itemId: string): string | undefined {
   if (!findUploadedDraft(context, itemId)) return undefined;
   const nextItemId = findNextUploadedDraftId(context, itemId);
-  return nextItemId === undefined ? "/admin/uploads" : getItemPath(nextItemId);
+  return nextItemId === undefined ? "/admin/uploads" : `${getItemPath(nextItemId)}?upload=next`;
 }

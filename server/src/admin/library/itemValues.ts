@@ -41,6 +41,8 @@ export const itemValuesSchema = z.object({
     .array(z.object({ name: textSchema, cells: z.array(textSchema).default([]) }))
     .max(MAX_ROW_COUNTS.chartRows)
     .default([]),
+  /** Not trimmed: a leading tab is the empty corner cell. */
+  pastedChart: z.string().default(""),
 });
 
 export type ItemValues = z.infer<typeof itemValuesSchema>;
@@ -49,6 +51,7 @@ export function createBlankValues(type: ItemRecord["type"]): ItemValues {
   const emptyChartRow = { cells: ["", ""] };
   return itemValuesSchema.parse({
     type,
+    ...(type === "pictures" && { section: "exits" }),
     ...(type === "continuity_plan" && { steps: [{}] }),
     ...(type === "chart" && { section: "exits", nextExits: ["", ""], chartRows: [emptyChartRow, emptyChartRow] }),
   });

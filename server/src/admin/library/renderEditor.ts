@@ -28,6 +28,7 @@ export function renderEditor(context: ServerContext, response: Response, editor:
     itemPath: getItemPath(itemId),
     state: item ? getItemState(item, context.getCurrentTime()) : "draft",
     isUploadedDraft: findUploadedDraft(context, itemId) !== undefined,
+    isNextUpload: response.req.query.upload === "next",
     hasUnsavedChanges: response.req.method === "POST",
     articleHtml: renderMarkdown(values.body.slice(0, MAX_ARTICLE_SIZE_BYTES)),
     uploads: values.type === "video" ? describeUploads(context, itemId) : undefined,

@@ -25,7 +25,8 @@ const SEARCH_SQL = `
   SELECT id, status, published_at AS publishedAt,
     iif(@query = '', NULL, json_extract(item_json, '$.title', '$.tags', '$.formationCodes')) AS searchFieldsJson
   FROM content_items
-  WHERE (@type = '' OR item_json ->> 'type' = @type)
+  WHERE NOT is_deleted
+    AND (@type = '' OR item_json ->> 'type' = @type)
     AND (@discipline = '' OR item_json ->> 'discipline' = @discipline)
     AND (@section = '' OR item_json ->> 'section' = @section)
   ORDER BY revision_number DESC`;

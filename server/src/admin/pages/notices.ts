@@ -15,6 +15,7 @@ export const NOTICES = {
   scheduled: { tone: "success", text: "Scheduled." },
   withdrawn: { tone: "success", text: "Withdrawn. It leaves each phone the next time the app connects." },
   deleted: { tone: "success", text: "Deleted." },
+  "not-deleted": { tone: "warning", text: "Not deleted: this item has just been published. Withdraw it first." },
   granted: { tone: "success", text: "Plan granted." },
   revoked: { tone: "success", text: "Granted plans revoked." },
 };

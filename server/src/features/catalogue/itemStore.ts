@@ -5,6 +5,7 @@ import { ApplicationError } from "../../errors";
 import { parseInput } from "../../http/parseInput";
 import { deleteMediaFiles, getMediaPath, isMediaKey } from "../media/mediaFiles";
 import { replaceItemMedia } from "../media/queries";
+import { isItemDeleted } from "./deleteItem";
 import { itemRecordSchema, toContentItem, type ItemRecord } from "./itemRecord";
 import { createRevision } from "./revisions";
 
@@ -30,6 +31,7 @@ function assertMediaFileExists(context: ServerContext, mediaKey: string): void {
 
 /** Writes the item's rows and returns the media keys that no item uses any more. */
 function writeItem(context: ServerContext, record: ItemRecord): string[] {
+  if (isItemDeleted(context, record.id)) throw new ApplicationError("conflict", `Item "${record.id}" has been deleted`);
   const item = toContentItem(record);
   const { id, posterKey } = item;
   const mediaKeys = [...new Set([...item.mediaKeys, ...(posterKey === null ? [] : [posterKey])])];
@@ -68,7 +70,7 @@ function toItemRecord(row: ItemRow): ItemRecord {
 }
 
 export function findItemRecord({ database }: ServerContext, itemId: string): ItemRecord | undefined {
-  const row = getStatement<ItemRow>(database, "SELECT * FROM content_items WHERE id = ?").get(itemId);
+  const row = getStatement<ItemRow>(database, "SELECT * FROM content_items WHERE id = ? AND NOT is_deleted").get(itemId);
   return row && toItemRecord(row);
 }
 

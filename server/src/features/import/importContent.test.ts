@@ -1,6 +1,7 @@
 import { readFileSync, rmSync } from "node:fs";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createTemporaryDirectory } from "../../testing/createTemporaryDirectory";
+import { deleteItem } from "../catalogue/deleteItem";
 import { saveItem, withdrawItem } from "../catalogue/itemStore";
 import { getDivePool } from "../formations/divePoolStore";
 import { getMediaDirectory } from "../media/mediaFiles";
@@ -149,6 +150,14 @@ describe("second run", () => {
     await saveItem(context, { ...getItem()!, title: "Edited", isCoachEdited: true });
     expect(await runImport()).toEqual(["skipped: a coach edited this item in the console"]);
     expect(getItem()?.title).toBe("Edited");
+  });
+
+  it("does not revive an item that a coach has deleted", async () => {
+    const { context, runImport, getItem, listMediaFiles } = await createImportedArticle();
+    withdrawItem(context, "item1");
+    await deleteItem(context, "item1");
+    expect(await runImport()).toEqual([expect.stringContaining("skipped: a coach deleted this item")]);
+    expect([getItem(), listMediaFiles()]).toEqual([undefined, []]);
   });
 
   it("does not revive an item that a coach withdraws while its video is transcoding", async () => {

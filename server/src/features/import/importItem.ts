@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { isDeepStrictEqual } from "node:util";
 import type { ServerContext } from "../../composition/ServerContext";
+import { isItemDeleted } from "../catalogue/deleteItem";
 import { EMPTY_ITEM_CONTENT, toContentItem, type ItemRecord } from "../catalogue/itemRecord";
 import { findItemRecord, saveItem } from "../catalogue/itemStore";
 import { getMediaPath } from "../media/mediaFiles";
@@ -14,7 +15,10 @@ import { readItemSource } from "./sources/readItemSource";
 export type ImportOutcome =
   { status: "created" | "updated" | "unchanged" } | { status: "skipped" | "failed"; cause: string };
 
-function findSkipOutcome(record: ItemRecord | undefined): ImportOutcome | undefined {
+function findSkipOutcome(context: ServerContext, itemId: string, record?: ItemRecord): ImportOutcome | undefined {
+  if (isItemDeleted(context, itemId)) {
+    return { status: "skipped", cause: "a coach deleted this item in the console; give the row a new id to add it again" };
+  }
   if (record?.status === "withdrawn") return { status: "skipped", cause: "a coach withdrew this item in the console" };
   if (record?.isCoachEdited) return { status: "skipped", cause: "a coach edited this item in the console" };
   return undefined;
@@ -28,7 +32,7 @@ function hasAllMediaFiles(context: ServerContext, record: ItemRecord): boolean {
 /** Reads the stored item again, because a coach may have changed it while its files were being processed. */
 async function saveUnlessSkipped(context: ServerContext, record: ItemRecord): Promise<ImportOutcome> {
   const current = findItemRecord(context, record.id);
-  const skipOutcome = findSkipOutcome(current);
+  const skipOutcome = findSkipOutcome(context, record.id, current);
   if (skipOutcome) return skipOutcome;
   if (isDeepStrictEqual(record, { ...current, sourceFingerprints: record.sourceFingerprints })) {
     updateSourceFingerprints(context, record.id, record.sourceFingerprints);
@@ -46,7 +50,7 @@ export async function importItem(
   options: TranscodeOptions,
 ): Promise<ImportOutcome> {
   const previous = findItemRecord(context, itemId);
-  const skipOutcome = findSkipOutcome(previous);
+  const skipOutcome = findSkipOutcome(context, itemId, previous);
   if (skipOutcome) return skipOutcome;
 
   const { files, createContent } = await readItemSource(rootDirectory, file);

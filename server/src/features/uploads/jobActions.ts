@@ -18,6 +18,12 @@ export async function dismissJob(context: ServerContext, jobId: string): Promise
   await deleteUnusedSourceFiles(context);
 }
 
+/** Cancels the upload that created the item and every replacement of its video. */
+export async function dismissItemJobs(context: ServerContext, itemId: string): Promise<void> {
+  for (const job of listJobs(context)) if (job.itemId === itemId) deleteJob(context, job.id);
+  await deleteUnusedSourceFiles(context);
+}
+
 /** Removes finished jobs and abandoned uploads after a week. A failed job stays until a coach has seen it. */
 export async function deleteExpiredJobs(context: ServerContext): Promise<void> {
   const directory = await prepareSourceDirectory(context);

@@ -4,6 +4,12 @@
   padding-top: 12px;
   border-top: 1px solid var(--border);
 }
+summary {
+  padding-block: 11px;
+  color: var(--accent);
+  font-weight: 600;
+  cursor: pointer;
+}
 .row-buttons {
   display: flex;
   justify-content: center;
