@@ -3,7 +3,7 @@ import type { ServerContext } from "../../composition/ServerContext";
 import type { Picture } from "../../features/catalogue/bodySchemas";
 import type { ItemRecord } from "../../features/catalogue/itemRecord";
 import { getMediaPath } from "../../features/media/mediaFiles";
-import { POSTER_EDGE_PIXELS, processPicture } from "../../features/transcoding/processPicture";
+import { GALLERY_POSTER_EDGE_PIXELS, processPicture } from "../../features/transcoding/processPicture";
 import type { GalleryEntry } from "./contentFormSchemas";
 
 /** Measures the pictures, and makes a new poster if the first one has changed. */
@@ -22,9 +22,8 @@ export async function createGalleryContent(
   if (previous?.posterKey && previous.pictures?.[0]?.mediaKey === firstKey) {
     return { pictures, posterKey: previous.posterKey };
   }
-  // Posters are public, so the poster is a reduced copy and never the picture itself.
   const poster = await processPicture(context, getMediaPath(context, firstKey), {
-    maxEdgePixels: POSTER_EDGE_PIXELS / 2,
+    maxEdgePixels: GALLERY_POSTER_EDGE_PIXELS,
   });
   return { pictures, posterKey: poster.mediaKey };
 }

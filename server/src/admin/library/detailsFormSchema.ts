@@ -1,12 +1,11 @@
 import { z } from "zod";
 import { contentItemSchema } from "../../features/catalogue/schemas";
 import { formationCodeSchema } from "../../features/formations/schemas";
+import { splitList } from "../../features/import/splitList";
 import { itemValuesSchema } from "./itemValues";
 
 function createListSchema(separator: RegExp): z.ZodType<string[], string> {
-  return z
-    .string()
-    .transform((text) => [...new Set(text.split(separator).map((entry) => entry.trim()))].filter(Boolean));
+  return z.string().transform((text) => splitList(text, separator));
 }
 
 const formationCodesSchema = z
@@ -18,7 +17,7 @@ const formationCodesSchema = z
     if (invalidCode) refinement.addIssue(`${invalidCode} is not a code. Use A to Q without I, and 1 to 22.`);
   });
 
-const tagsSchema = createListSchema(/,/).refine(
+const tagsSchema = createListSchema(/[,\n]/).refine(
   (tags) => contentItemSchema.shape.tags.safeParse(tags).success,
   "Use at most 30 tags, of up to 60 characters each.",
 );

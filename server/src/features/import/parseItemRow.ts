@@ -5,6 +5,7 @@ import { ApplicationError } from "../../errors";
 import { contentItemSchema, type ContentItem } from "../catalogue/schemas";
 import { formationCodeSchema } from "../formations/schemas";
 import type { CsvColumns } from "./parseCsvTable";
+import { splitList } from "./splitList";
 
 export const ITEM_COLUMNS: CsvColumns = {
   required: ["file", "title", "discipline", "section"],
@@ -35,10 +36,6 @@ function createChoiceSchema<Value>(choices: [value: Value, spellings: string[]][
     refinement.addIssue(`must be one of ${expected}; received "${text}"`);
     return z.NEVER;
   });
-}
-
-function splitList(text: string, separator: RegExp): string[] {
-  return [...new Set(text.split(separator).map((entry) => entry.trim()))].filter((entry) => entry !== "");
 }
 
 /** A slash is no separator, so a cell that a spreadsheet turned into a date is refused instead of misread. */

@@ -9,6 +9,8 @@ import { assertSizeWithinLimit, MEBIBYTE } from "./assertSizeWithinLimit";
 
 export const MAX_PICTURE_SIZE_BYTES = 50 * MEBIBYTE;
 export const POSTER_EDGE_PIXELS = 960;
+/** Posters are public, so a gallery's is a reduced copy and never its first picture itself. */
+export const GALLERY_POSTER_EDGE_PIXELS = 480;
 const PICTURE_EDGE_PIXELS = 2560;
 const MAX_INPUT_PIXEL_COUNT = 120_000_000;
 /** SVG is left out because rendering it takes unbounded time. */

@@ -3,7 +3,7 @@ import { ApplicationError } from "../../../errors";
 import { parseInput } from "../../../http/parseInput";
 import { pictureSchema, type Picture } from "../../catalogue/bodySchemas";
 import { MEBIBYTE } from "../../transcoding/assertSizeWithinLimit";
-import { POSTER_EDGE_PIXELS } from "../../transcoding/processPicture";
+import { GALLERY_POSTER_EDGE_PIXELS } from "../../transcoding/processPicture";
 import { parseCsvTable } from "../parseCsvTable";
 import { readTextFile } from "../readTextFile";
 import { resolveImportFile, type ImportPath } from "../resolveImportPath";
@@ -58,8 +58,7 @@ export async function readGallerySource(rootDirectory: string, directory: Import
     createContent: async (mediaBatch) => {
       const pictures: Picture[] = [];
       for (const { file, caption } of entries) pictures.push({ ...(await mediaBatch.addPicture(file)), caption });
-      // Posters are public, so the poster is a reduced copy and never the picture itself.
-      const poster = await mediaBatch.addPicture(firstEntry.file, POSTER_EDGE_PIXELS / 2);
+      const poster = await mediaBatch.addPicture(firstEntry.file, GALLERY_POSTER_EDGE_PIXELS);
       return { type: "pictures", pictures, posterKey: poster.mediaKey };
     },
   };
