@@ -23,8 +23,8 @@ export function renderTemplate(templateName: string, data: object): string {
 export function renderPage(response: Response, templateName: string, data: object = {}): void {
   const { query } = response.req;
   const timeZone = getRequestTimeZone(response.req);
-  const notice = Object.entries(NOTICES).find(([name]) => name === query.notice)?.[1];
-  const sharedData = { ...response.locals, ...createFormatters(timeZone), labels: LABELS, timeZone, notice };
+  const [noticeName, notice] = Object.entries(NOTICES).find(([name]) => name === query.notice) ?? [];
+  const sharedData = { ...response.locals, ...createFormatters(timeZone), labels: LABELS, timeZone, noticeName, notice };
   response.send(renderTemplate(templateName, { ...sharedData, values: {}, ...data }));
 }
 

@@ -16,8 +16,8 @@ const MAX_VERIFICATIONS_PER_IP = 120;
 const MESSAGE_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
   rate_limited: "Too many codes were requested for this address. Use the latest one, or try again later.",
   invalid_code: "That code is not right. Check the latest email and try again.",
-  expired_code: "That code has expired. Send a new one.",
-  too_many_attempts: "Too many wrong codes. Send a new one.",
+  expired_code: "That code has expired. Press Resend code.",
+  too_many_attempts: "Too many wrong codes. Press Resend code.",
 };
 
 function renderCodeError(response: Response, values: FormState["values"], error: unknown): void {

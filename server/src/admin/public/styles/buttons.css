@@ -55,11 +55,8 @@
 }
 .chips {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
-  overflow-x: auto;
-  scrollbar-width: none;
-  margin-inline: -16px;
-  padding-inline: 16px;
   a {
     display: flex;
     flex: none;

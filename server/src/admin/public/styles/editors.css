@@ -4,6 +4,9 @@
   padding-top: 12px;
   border-top: 1px solid var(--border);
 }
+.hint code {
+  display: inline-block;
+}
 summary {
   padding-block: 11px;
   color: var(--accent);
@@ -17,11 +20,14 @@ summary {
 .gallery-row {
   display: flex;
   flex-wrap: wrap;
-  align-items: end;
-  justify-content: end;
-  gap: 4px 12px;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px 12px;
   padding-top: 12px;
   border-top: 1px solid var(--border);
+  .thumbnail {
+    width: 104px;
+  }
   > div:not(.row-buttons) {
     flex: 1 1 160px;
   }
@@ -91,11 +97,11 @@ form:has([name="discipline"] [value="4way"]:checked) .eight-way-only:not(:has([a
     }
     tr {
       display: grid;
-      grid-template-columns: 40px 1fr 1fr;
+      grid-template-columns: 40px 1fr;
       padding-block: 6px;
     }
     th {
-      grid-row: span 2;
+      grid-row: span 4;
       padding-top: 20px;
     }
     td {
@@ -113,6 +119,10 @@ form:has([name="discipline"] [value="4way"]:checked) .eight-way-only:not(:has([a
       height: auto;
     }
   }
+  .gallery-row > div:not(.row-buttons) {
+    flex-basis: 100%;
+    order: 1;
+  }
   .chart tbody th {
     position: static;
   }
@@ -121,5 +131,16 @@ form:has([name="discipline"] [value="4way"]:checked) .eight-way-only:not(:has([a
 @media (width >= 900px) {
   .grid .field textarea {
     font-size: 14px;
+  }
+}
+
+@media (width >= 1100px) {
+  /* Save stays in view beside a long plan or gallery. */
+  form.columns > .stack:last-child {
+    align-self: stretch;
+    > .card:last-child {
+      position: sticky;
+      top: 16px;
+    }
   }
 }

@@ -25,14 +25,14 @@ main {
     inset: auto 0 0;
     display: flex;
     height: var(--tab-bar-height);
-    padding-bottom: env(safe-area-inset-bottom);
+    padding: 0 4px env(safe-area-inset-bottom);
     border-top: 1px solid var(--border);
     background: var(--surface);
   }
   nav a {
     position: relative;
     display: flex;
-    flex: 1;
+    flex: 1 1 auto;
     flex-direction: column;
     align-items: center;
     justify-content: center;
@@ -143,6 +143,7 @@ main {
     flex: 1;
     flex-direction: column;
     gap: 4px;
+    padding: 0;
     border: 0;
   }
   .sidebar nav a {

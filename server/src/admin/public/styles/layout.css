@@ -33,11 +33,9 @@
   &.spread {
     justify-content: space-between;
   }
-  &.end {
-    justify-content: end;
-  }
   &.fill > * {
     flex: 1 0 40%;
+    min-width: fit-content;
   }
 }
 .card {

@@ -51,14 +51,14 @@
   flex: none;
   place-items: center;
   width: 80px;
-  height: 52px;
+  aspect-ratio: 16 / 9;
   overflow: hidden;
-  border-radius: 10px;
+  border-radius: 8px;
   background: var(--input);
   color: var(--secondary);
   img {
-    width: 80px;
-    height: 52px;
+    width: 100%;
+    aspect-ratio: 16 / 9;
     object-fit: cover;
   }
 }
@@ -85,6 +85,9 @@
 }
 
 @media (width < 600px) {
+  .row:has(> .actions) .thumbnail:not(:has(img)) {
+    display: none;
+  }
   .row:has(> .badge) {
     display: grid;
     grid-template-columns: auto 1fr;
@@ -100,5 +103,11 @@
     .badge {
       justify-self: start;
     }
+  }
+}
+
+@media (width >= 900px) {
+  .thumbnail {
+    width: 96px;
   }
 }
