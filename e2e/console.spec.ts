@@ -1,81 +1,6 @@
 import { appendFile } from "node:fs/promises";
-import type { Page } from "@playwright/test";
-import {
-  createPhoneVideo,
-  createPictureFile,
-  expect,
-  pressAndConfirm,
-  pressButton,
-  PROCESSING_TIMEOUT,
-  sendQuestion,
-  test,
-} from "./console/fixtures";
-
-function getJobRow(page: Page, text: string) {
-  return page.getByRole("listitem").filter({ hasText: text });
-}
-
-test("what a coach publishes, answers and posts reaches the app, and a withdrawn video leaves it", async ({
-  page,
-  coachPage,
-  api,
-  signIn,
-}, testInfo) => {
-  test.slow();
-  const title = "Sunset dive A-13-K";
-  const { accessToken, email } = await signIn();
-  await sendQuestion(api, accessToken, { subject: "Who keys the donut?", body: "We all key it at once." });
-
-  await test.step("the coach uploads and publishes a phone video", async () => {
-    await coachPage.getByRole("link", { name: "Uploads" }).click();
-    await coachPage.getByLabel("Open to").selectOption("Everyone");
-    await coachPage
-      .getByLabel("Choose videos")
-      .setInputFiles(await createPhoneVideo(testInfo.outputPath(`${title}.MOV`)));
-    await expect(getJobRow(coachPage, title)).toContainText("Codes A 13 K", PROCESSING_TIMEOUT);
-    await pressButton(getJobRow(coachPage, title), "Publish");
-    await expect(coachPage.getByRole("status")).toContainText("Published");
-  });
-
-  await test.step("the coach answers the question and posts an event", async () => {
-    await coachPage.getByRole("link", { name: "Inbox" }).click();
-    await coachPage.getByRole("link", { name: "Who keys the donut?" }).click();
-    await coachPage.getByLabel("Your reply").fill("Inside Center, alone.");
-    await pressButton(coachPage, "Send reply");
-    await coachPage.getByRole("link", { name: "Events" }).click();
-    await coachPage.getByRole("link", { name: "Add event" }).click();
-    await coachPage.getByLabel("Title").fill("Winter scrambles");
-    await coachPage.getByLabel("First day").fill(`${new Date().getFullYear() + 1}-12-05`);
-    await coachPage.getByLabel("Location").fill("The tunnel");
-    await pressButton(coachPage, "Publish");
-    await expect(coachPage.getByRole("link", { name: "Winter scrambles" })).toBeVisible();
-  });
-
-  await test.step("the app shows all three", async () => {
-    await page.goto("/ask");
-    await page.getByRole("button", { name: /Who keys the donut/ }).click();
-    await expect(page.getByText("Inside Center, alone.").last()).toBeVisible();
-    expect(await api.listEmails(email)).toMatchObject([{ text: expect.stringContaining("Inside Center, alone.") }]);
-    await page.goto("/calendar");
-    await expect(page.getByText("Winter scrambles")).toBeVisible();
-    await page.goto("/");
-    await page.getByRole("button", { name: title }).click();
-    await pressButton(page, "Play");
-    await expect.poll(() => page.locator("video").evaluate((video: HTMLVideoElement) => video.videoHeight)).toBe(640);
-  });
-
-  await test.step("the coach withdraws the video, and it leaves the app", async () => {
-    await coachPage.getByRole("link", { name: "Library" }).click();
-    await coachPage.getByRole("link", { name: title }).click();
-    await pressAndConfirm(coachPage, "Withdraw");
-    await expect(coachPage.getByRole("status")).toContainText("Withdrawn");
-    await page.goto(`/item/${coachPage.url().match(/items\/([\w-]+)/)?.[1]}`);
-    await expect(page.getByText("This is no longer here")).toBeVisible();
-    await page.goto("/");
-    await expect(page.getByText("New in the library")).toBeVisible();
-    await expect(page.getByText(title)).toBeHidden();
-  });
-});
+import { getJobRow } from "./console/coachSteps";
+import { createPhoneVideo, createPictureFile, expect, pressButton, PROCESSING_TIMEOUT, sendQuestion, test } from "./console/fixtures";
 
 test("an upload of several chunks survives a lost reply, and a bad file does not stop the batch", async ({
   coachPage,
@@ -179,4 +104,17 @@ test("leaving a form with typed text asks first", async ({ coachPage }) => {
   await coachPage.getByRole("link", { name: "Events" }).click({ noWaitAfter: true });
   await expect.poll(() => dialogTypes).toEqual(["beforeunload"]);
   await expect(coachPage.getByLabel("Title")).toHaveValue("Unsaved");
+});
+
+test("leaving a reply still asks first after its confirmation was cancelled", async ({ coachPage, api }) => {
+  const { accessToken } = await api.send("POST", "/sessions", { email: "guarded@example.com" });
+  const questionId = await sendQuestion(api, accessToken, { subject: "Fall rate", body: "How much lead?" });
+  await coachPage.goto(`/admin/inbox/${questionId}`);
+  await coachPage.getByLabel("Your reply").fill("Unsent");
+  await pressButton(coachPage, "Send and close");
+  await pressButton(coachPage, "Go back");
+  const dialogTypes: string[] = [];
+  coachPage.on("dialog", (dialog) => (dialogTypes.push(dialog.type()), dialog.dismiss()));
+  await coachPage.getByRole("link", { name: "Events" }).click({ noWaitAfter: true });
+  await expect.poll(() => dialogTypes).toEqual(["beforeunload"]);
 });

@@ -58,11 +58,6 @@ export function pressButton(scope: Page | Locator, name: string): Promise<void> 
   return scope.getByRole("button", { name, exact: true }).click();
 }
 
-export async function pressAndConfirm(page: Page, name: string): Promise<void> {
-  await pressButton(page, name);
-  await pressButton(page.getByRole("dialog"), name);
-}
-
 /** Writes one second of video as an iPhone records it: upright 10-bit HLG HEVC at 59.94 fps, with sound. */
 export async function createPhoneVideo(path: string): Promise<string> {
   const options = [
