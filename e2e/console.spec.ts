@@ -1,6 +1,14 @@
 import { appendFile } from "node:fs/promises";
 import { getJobRow } from "./console/coachSteps";
-import { createPhoneVideo, createPictureFile, expect, pressButton, PROCESSING_TIMEOUT, sendQuestion, test } from "./console/fixtures";
+import {
+  createPhoneVideo,
+  createPictureFile,
+  expect,
+  pressButton,
+  PROCESSING_TIMEOUT,
+  sendQuestion,
+  test,
+} from "./console/fixtures";
 
 test("an upload of several chunks survives a lost reply, and a bad file does not stop the batch", async ({
   coachPage,
@@ -117,4 +125,19 @@ test("leaving a reply still asks first after its confirmation was cancelled", as
   coachPage.on("dialog", (dialog) => (dialogTypes.push(dialog.type()), dialog.dismiss()));
   await coachPage.getByRole("link", { name: "Events" }).click({ noWaitAfter: true });
   await expect.poll(() => dialogTypes).toEqual(["beforeunload"]);
+});
+
+test("one video's progress leaves the focus in another video's row", async ({ coachPage }) => {
+  let progressPercent = 5;
+  await coachPage.route("**/admin/uploads/jobs?*", (route) =>
+    route.fulfill({
+      body: `<ul><li data-job-id="a"><a href="#">Review</a></li><li data-job-id="b">${progressPercent}% done</li></ul>`,
+    }),
+  );
+  await coachPage.goto("/admin/uploads");
+  await expect(coachPage.getByText("5% done")).toBeVisible();
+  await coachPage.getByRole("link", { name: "Review" }).focus();
+  progressPercent = 10;
+  await expect(coachPage.getByText("10% done")).toBeVisible();
+  await expect(coachPage.getByRole("link", { name: "Review" })).toBeFocused();
 });

@@ -1,6 +1,7 @@
 import {
   expectNotice,
   fillFields,
+  getJobRow,
   openLink,
   openTab,
   pressAndConfirm,
@@ -27,13 +28,13 @@ test("a coach's monthly publishing reaches an athlete's app", async ({ page, coa
     const paths = await Promise.all(fileNames.map((name) => createPhoneVideo(testInfo.outputPath(name))));
     await openTab(coachPage, "Uploads");
     await coachPage.getByLabel("Choose videos").setInputFiles(paths);
-    await expect(coachPage.getByText("3 videos ready")).toBeVisible(PROCESSING_TIMEOUT);
+    await expect(getJobRow(coachPage, "Sunset dive")).toContainText("Ready", PROCESSING_TIMEOUT);
 
-    await openLink(coachPage, "Review");
+    await getJobRow(coachPage, "IMG 0011").getByRole("link", { name: "Review" }).click();
     await fillFields(coachPage, { Title: "Vertical 21", "Formation codes": "21" });
     const itemId = readItemId(coachPage);
     await pressButton(coachPage, "Publish now");
-    await expect(coachPage.getByRole("heading", { name: "IMG 0012" })).toBeVisible();
+    await expect(coachPage.getByLabel("Title")).toHaveValue("IMG 0012");
     await pressAndConfirm(coachPage, "Delete");
     await expect(coachPage.getByLabel("Formation codes")).toHaveValue("A 13 K");
     await pressButton(coachPage, "Publish now");

@@ -38,7 +38,10 @@ export function createEventRouter(context: ServerContext): Router {
   });
 
   router.post("/admin/events/:eventId", (request, response) => {
-    const { params: { eventId }, body } = request;
+    const {
+      params: { eventId },
+      body,
+    } = request;
     const isNew = !findEvent(context, eventId);
     if (isNew) assertNewId(eventId);
     const form = parseForm(eventInputSchema, { ...body, endDate: body?.endDate || body?.startDate }, DATE_MESSAGES);

@@ -11,10 +11,15 @@ test("a copied chart reads back as it was, whatever its corner cell and line end
     return fc.record({ nextExits: fc.constant(nextExits), chartRows });
   });
 
-  const property = fc.property(chartArbitrary, cellArbitrary, fc.constantFrom("\n", "\r\n"), (chart, corner, lineEnd) => {
-    const rows = [[corner, ...chart.nextExits], ...chart.chartRows.map(({ name, cells }) => [name, ...cells])];
-    expect(parsePastedChart(rows.map((row) => row.join("\t") + lineEnd).join(""))).toEqual(chart);
-  });
+  const property = fc.property(
+    chartArbitrary,
+    cellArbitrary,
+    fc.constantFrom("\n", "\r\n"),
+    (chart, corner, lineEnd) => {
+      const rows = [[corner, ...chart.nextExits], ...chart.chartRows.map(({ name, cells }) => [name, ...cells])];
+      expect(parsePastedChart(rows.map((row) => row.join("\t") + lineEnd).join(""))).toEqual(chart);
+    },
+  );
   fc.assert(property, { seed: 1 });
 });
 

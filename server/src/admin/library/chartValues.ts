@@ -37,7 +37,8 @@ export function parsePastedChart(text: string): ChartValues | undefined {
   if (rows.length < 2 || rows.length - 1 > MAX_ROW_COUNTS.chartRows) return undefined;
   if (columnCount < 1 || columnCount > MAX_ROW_COUNTS.nextExits) return undefined;
 
-  const readCells = (row: string[] = []): string[] => Array.from({ length: columnCount }, (_, index) => row[index + 1] ?? "");
+  const readCells = (row: string[] = []): string[] =>
+    Array.from({ length: columnCount }, (_, index) => row[index + 1] ?? "");
   return {
     nextExits: readCells(rows[0]),
     chartRows: rows.slice(1).map((row) => ({ name: row[0] ?? "", cells: readCells(row) })),

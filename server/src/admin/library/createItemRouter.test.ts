@@ -98,7 +98,7 @@ test.each([
     ...fields,
   });
   expect(readFieldError(text, field)).toContain(expectedError);
-  expect(text).toContain(field === "tags" ? 'value="Keys"' : 'value="typed"');
+  expect(text).toContain(field === "tags" ? 'value="Keys"' : ">typed</textarea>");
   expect(getItem()).toBeUndefined();
 });
 
@@ -158,7 +158,11 @@ test("Fill the grid shows pasted cells and saves nothing", async () => {
 });
 
 test("pasted text that is no table is refused beside its field, and the grid is kept", async () => {
-  const { text } = await createClient().submitItem("pasteChart", { type: "chart", nextExits: ["Donut"], pastedChart: "A" });
+  const { text } = await createClient().submitItem("pasteChart", {
+    type: "chart",
+    nextExits: ["Donut"],
+    pastedChart: "A",
+  });
   expect(readFieldError(text, "pastedChart")).toContain("from a spreadsheet");
   expect(text).toContain(">Donut</textarea>");
 });

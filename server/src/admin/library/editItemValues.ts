@@ -9,7 +9,9 @@ const PASTE_MESSAGE = `Copy the cells from a spreadsheet, with the row and the c
 export function editItemValues(values: ItemValues, action: unknown): { values: ItemValues; errors?: FieldErrors } {
   if (action === "pasteChart") {
     const chart = parsePastedChart(values.pastedChart);
-    return chart ? { values: { ...values, ...chart, pastedChart: "" } } : { values, errors: { pastedChart: PASTE_MESSAGE } };
+    return chart
+      ? { values: { ...values, ...chart, pastedChart: "" } }
+      : { values, errors: { pastedChart: PASTE_MESSAGE } };
   }
   const gridEdit = gridEditSchema.safeParse(action).data;
   return { values: gridEdit ? applyGridEdit(values, gridEdit) : values };

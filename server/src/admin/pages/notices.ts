@@ -5,7 +5,10 @@ export const NOTICES = {
   "replied-and-closed": { tone: "success", text: "Reply sent and thread closed. The athlete gets an email too." },
   closed: { tone: "success", text: "Thread closed." },
   saved: { tone: "success", text: "Saved." },
-  "saved-as-past": { tone: "warning", text: "Saved, but its last day has passed. Check the year if it is still to come." },
+  "saved-as-past": {
+    tone: "warning",
+    text: "Saved, but its last day has passed. Check the year if it is still to come.",
+  },
   published: { tone: "success", text: "Published. Athletes can see it now." },
   "not-all-published": {
     tone: "warning",

@@ -24,7 +24,14 @@ export function renderPage(response: Response, templateName: string, data: objec
   const { query } = response.req;
   const timeZone = getRequestTimeZone(response.req);
   const [noticeName, notice] = Object.entries(NOTICES).find(([name]) => name === query.notice) ?? [];
-  const sharedData = { ...response.locals, ...createFormatters(timeZone), labels: LABELS, timeZone, noticeName, notice };
+  const sharedData = {
+    ...response.locals,
+    ...createFormatters(timeZone),
+    labels: LABELS,
+    timeZone,
+    noticeName,
+    notice,
+  };
   response.send(renderTemplate(templateName, { ...sharedData, values: {}, ...data }));
 }
 

@@ -23,10 +23,14 @@ async function createTwoDrafts() {
   return { ...client, submitItem, firstId: await createDraft("IMG 1"), secondId: await createDraft("IMG 2") };
 }
 
-test.each(["save", "publish"])("%s on an uploaded draft opens the next one", async (action) => {
+test.each([
+  ["save", "saved"],
+  ["publish", "published"],
+])("%s on an uploaded draft opens the next one", async (action, outcome) => {
   const { submitItem, getPage, firstId } = await createTwoDrafts();
   const { text } = await getPage(String((await submitItem(firstId, action)).get("Location")));
-  expect(text).toMatch(/Here is the next upload.*<h1>IMG 2/s);
+  expect(text).toContain(`The previous video was ${outcome}.`);
+  expect(text).toContain("<h1>IMG 2</h1>");
 });
 
 test("the last uploaded draft leads back to the list", async () => {

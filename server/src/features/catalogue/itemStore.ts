@@ -70,7 +70,9 @@ function toItemRecord(row: ItemRow): ItemRecord {
 }
 
 export function findItemRecord({ database }: ServerContext, itemId: string): ItemRecord | undefined {
-  const row = getStatement<ItemRow>(database, "SELECT * FROM content_items WHERE id = ? AND NOT is_deleted").get(itemId);
+  const row = getStatement<ItemRow>(database, "SELECT * FROM content_items WHERE id = ? AND NOT is_deleted").get(
+    itemId,
+  );
   return row && toItemRecord(row);
 }
 

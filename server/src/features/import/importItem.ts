@@ -17,7 +17,10 @@ export type ImportOutcome =
 
 function findSkipOutcome(context: ServerContext, itemId: string, record?: ItemRecord): ImportOutcome | undefined {
   if (isItemDeleted(context, itemId)) {
-    return { status: "skipped", cause: "a coach deleted this item in the console; give the row a new id to add it again" };
+    return {
+      status: "skipped",
+      cause: "a coach deleted this item in the console; give the row a new id to add it again",
+    };
   }
   if (record?.status === "withdrawn") return { status: "skipped", cause: "a coach withdrew this item in the console" };
   if (record?.isCoachEdited) return { status: "skipped", cause: "a coach edited this item in the console" };

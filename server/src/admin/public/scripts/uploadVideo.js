@@ -42,7 +42,10 @@ export async function uploadVideo(file, { settings, replacedItemId, signal, onSt
     const url = `/admin/uploads/${job.id}?offset=${offset}`;
     const chunk = file.slice(offset, offset + CHUNK_SIZE_BYTES);
     job = await sendWithRetries(() =>
-      sendRequest("PUT", url, chunk, { signal, onProgress: (sentBytes) => onProgress((offset + sentBytes) / file.size) }),
+      sendRequest("PUT", url, chunk, {
+        signal,
+        onProgress: (sentBytes) => onProgress((offset + sentBytes) / file.size),
+      }),
     );
   }
 }
