@@ -2,7 +2,13 @@ import type { Arm, Arms } from "../arms";
 import { getBodyPoint, getPerspectiveScale, HELMET } from "../body";
 import type { FlyerPose, Point } from "../types";
 import { getDistance, interpolatePoint } from "../vectors";
-import { createCirclePath, createOutlinePath, createRoundedOutline, formatPoint, type PathNode } from "./pathData";
+import {
+  createCirclePath,
+  createOutlinePath,
+  createRoundedOutline,
+  formatCoordinates,
+  type PathNode,
+} from "./pathData";
 
 type Outline = readonly (readonly [x: number, y: number])[];
 
@@ -51,6 +57,11 @@ function getNormal(start: Point, end: Point): Point {
   return { x: (start.y - end.y) / length, y: (end.x - start.x) / length };
 }
 
+function formatOffsetPoint(point: Point, normal: Point, distance: number): string {
+  "worklet";
+  return formatCoordinates(point.x + normal.x * distance, point.y + normal.y * distance);
+}
+
 /** A tapered sleeve. The path stays open at the shoulder, so that no outline separates it from the suit. */
 function createSleevePath({ shoulder, elbow, hand }: Arm): string {
   "worklet";
@@ -58,16 +69,16 @@ function createSleevePath({ shoulder, elbow, hand }: Arm): string {
   const lowerNormal = getNormal(elbow, hand);
   const miterScale = 1 / Math.max(0.7, 1 + upperNormal.x * lowerNormal.x + upperNormal.y * lowerNormal.y);
   const miter = { x: (upperNormal.x + lowerNormal.x) * miterScale, y: (upperNormal.y + lowerNormal.y) * miterScale };
-  const offset = (point: Point, normal: Point, width: number): string =>
-    formatPoint({ x: point.x + normal.x * width, y: point.y + normal.y * width });
   const aboveElbow = interpolatePoint(elbow, shoulder, 0.3);
   const belowElbow = interpolatePoint(elbow, hand, 0.3);
   const { shoulder: top, elbow: middle, wrist } = SLEEVE_HALF_WIDTH;
   return (
-    `M${offset(shoulder, upperNormal, top)}L${offset(aboveElbow, upperNormal, middle)}` +
-    `Q${offset(elbow, miter, middle)} ${offset(belowElbow, lowerNormal, middle)}L${offset(hand, lowerNormal, wrist)} ` +
-    `${offset(hand, lowerNormal, -wrist)} ${offset(belowElbow, lowerNormal, -middle)}` +
-    `Q${offset(elbow, miter, -middle)} ${offset(aboveElbow, upperNormal, -middle)}L${offset(shoulder, upperNormal, -top)}`
+    `M${formatOffsetPoint(shoulder, upperNormal, top)}L${formatOffsetPoint(aboveElbow, upperNormal, middle)}` +
+    `Q${formatOffsetPoint(elbow, miter, middle)} ${formatOffsetPoint(belowElbow, lowerNormal, middle)}` +
+    `L${formatOffsetPoint(hand, lowerNormal, wrist)} ${formatOffsetPoint(hand, lowerNormal, -wrist)} ` +
+    `${formatOffsetPoint(belowElbow, lowerNormal, -middle)}` +
+    `Q${formatOffsetPoint(elbow, miter, -middle)} ${formatOffsetPoint(aboveElbow, upperNormal, -middle)}` +
+    `L${formatOffsetPoint(shoulder, upperNormal, -top)}`
   );
 }
 

@@ -1,7 +1,6 @@
 import { getGripHands, solveArms } from "../arms";
 import { getBodyPoint, HELMET } from "../body";
 import { getElement } from "../getElement";
-import { SLOTS, type Slot } from "../slots";
 import type { Discipline, FlyerPose, Frame } from "../types";
 import { createFigurePaths, createSuitPath, RIG_CENTER } from "./createFigurePaths";
 import { createLettersPath } from "./createLettersPath";
@@ -30,9 +29,8 @@ export function createLayerPaths(frame: Frame, discipline: Discipline, layers: r
   "worklet";
   const arms = solveArms(frame);
   const flyerPaths = frame.poses.map((pose, flyer): Record<LayerPart, string> => {
-    const slot = getElement<Slot>(SLOTS[discipline], flyer);
     const { suit, legGear, armsAndHelmet, gear } = createFigurePaths(pose, getElement(arms, flyer));
-    const letters = createLettersPath(slot.letters, getBodyPoint(pose, RIG_CENTER, "right"));
+    const letters = createLettersPath(discipline, flyer, getBodyPoint(pose, RIG_CENTER, "right"));
     const shadow = isRaised(pose) ? createShadowPath(pose) : "";
     return { shadow, suit, legGear, armsAndHelmet, gear, letters, markers: "" };
   });
@@ -43,7 +41,9 @@ export function createLayerPaths(frame: Frame, discipline: Discipline, layers: r
   }
 
   const raisedFlags = frame.poses.map((pose) => isRaised(pose));
+  const hasRaisedFlyer = raisedFlags.includes(true);
   return layers.map((layer) => {
+    if (layer.isRaised && !hasRaisedFlyer) return "";
     let path = "";
     for (const flyer of layer.flyers) {
       if (raisedFlags[flyer] === layer.isRaised) path += getElement(flyerPaths, flyer)[layer.part];

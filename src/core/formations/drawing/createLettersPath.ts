@@ -1,5 +1,7 @@
-import type { Point } from "../types";
-import { formatPoint } from "./pathData";
+import { getElement } from "../getElement";
+import { SLOTS, type Slot } from "../slots";
+import type { Discipline, Point } from "../types";
+import { formatCoordinates } from "./pathData";
 
 // Single-stroke glyphs in path units, 140 high, relative to the top left corner. Strokes need no font, and they move
 // with path data on every platform, which SVG text does not.
@@ -15,16 +17,28 @@ const GLYPHS: Record<string, { width: number; path: string }> = {
 const GLYPH_HEIGHT = 14;
 const LETTER_SPACING = 5;
 
-/** A slot's letters, upright and centred on `center`, as a path to be stroked. */
-export function createLettersPath(letters: string, center: Point): string {
-  "worklet";
+/** A glyph's path, and the x of its left edge in centimetres from the centre of the slot's letters. */
+interface PlacedGlyph {
+  path: string;
+  x: number;
+}
+
+function layOutLetters({ letters }: Slot): PlacedGlyph[] {
   const glyphs = letters.split("").flatMap((letter) => GLYPHS[letter] ?? []);
-  const width = glyphs.reduce((sum, glyph) => sum + glyph.width + LETTER_SPACING, -LETTER_SPACING);
-  let x = center.x - width / 2;
+  const getAdvance = (glyphCount: number): number =>
+    glyphs.slice(0, glyphCount).reduce((sum, { width }) => sum + width + LETTER_SPACING, 0);
+  const left = -(getAdvance(glyphs.length) - LETTER_SPACING) / 2;
+  return glyphs.map(({ path }, index) => ({ path, x: left + getAdvance(index) }));
+}
+
+const GLYPHS_BY_SLOT = { "4way": SLOTS["4way"].map(layOutLetters), "8way": SLOTS["8way"].map(layOutLetters) };
+
+/** The letters of `slot`, upright and centred on `center`, as a path to be stroked. */
+export function createLettersPath(discipline: Discipline, slot: number, center: Point): string {
+  "worklet";
   let path = "";
-  for (const glyph of glyphs) {
-    path += `M${formatPoint({ x, y: center.y - GLYPH_HEIGHT / 2 })}${glyph.path}`;
-    x += glyph.width + LETTER_SPACING;
+  for (const glyph of getElement(GLYPHS_BY_SLOT[discipline], slot)) {
+    path += `M${formatCoordinates(center.x + glyph.x, center.y - GLYPH_HEIGHT / 2)}${glyph.path}`;
   }
   return path;
 }

@@ -1,4 +1,4 @@
-import { findContact, LEVEL_SEPARATION, type Circle } from "../body";
+import { LEVEL_SEPARATION, type Circle } from "../body";
 import { getMotionFrame, getSubgroupCenter, sampleKeyframes } from "../motion/getMotionFrame";
 import type { Discipline, Motion, Point, Subgroup } from "../types";
 import { getHeading, movePoint } from "../vectors";
@@ -13,13 +13,20 @@ const ARROW_CLEARANCE = 14;
 const ARROW_HALF_SWEEP = 140;
 const ARROWHEAD_LENGTH = 16;
 
+function isClearOf(arrow: Circle, obstacles: readonly Circle[]): boolean {
+  return obstacles.every(({ x, y, radius }) => {
+    const minDistance = arrow.radius + radius + ARROW_CLEARANCE;
+    return (x - arrow.x) * (x - arrow.x) + (y - arrow.y) * (y - arrow.y) >= minDistance * minDistance;
+  });
+}
+
 /** The free position nearest to a subgroup's `center`, on its outer side where there is a choice. */
 function findArrowPosition(center: Point, obstacles: readonly Circle[]): Circle {
   const outwardHeading = getHeading({ x: 0, y: 0 }, center);
   for (let distance = 2 * ARROW_RADIUS; ; distance += 12) {
     for (const deviation of [0, 25, -25, 50, -50, 75, -75]) {
       const position = { ...movePoint(center, outwardHeading + deviation, distance), radius: ARROW_RADIUS };
-      if (findContact([position], obstacles).gap >= ARROW_CLEARANCE) return position;
+      if (isClearOf(position, obstacles)) return position;
     }
   }
 }

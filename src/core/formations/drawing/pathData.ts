@@ -4,16 +4,22 @@ import type { FlyerPose, Point } from "../types";
 import { interpolatePoint, rotatePoint } from "../vectors";
 
 /** Path data is in millimetres, because integers format faster than decimals. */
-export const PATH_UNITS_PER_CENTIMETER = 10;
+const PATH_UNITS_PER_CENTIMETER = 10;
 
 export function toPathUnits(centimeters: number): number {
   "worklet";
   return Math.round(centimeters * PATH_UNITS_PER_CENTIMETER);
 }
 
+/** Takes centimetres. Code that runs every frame calls it directly, to avoid allocating a point. */
+export function formatCoordinates(x: number, y: number): string {
+  "worklet";
+  return Math.round(x * PATH_UNITS_PER_CENTIMETER) + " " + Math.round(y * PATH_UNITS_PER_CENTIMETER);
+}
+
 export function formatPoint(point: Point): string {
   "worklet";
-  return Math.round(point.x * PATH_UNITS_PER_CENTIMETER) + " " + Math.round(point.y * PATH_UNITS_PER_CENTIMETER);
+  return formatCoordinates(point.x, point.y);
 }
 
 /** A point of a rigid outline in body coordinates and path units, with the path text that precedes it. */
@@ -21,14 +27,28 @@ export interface PathNode extends Point {
   prefix: string;
 }
 
-/** A closed quadratic B-spline with `points` as its control polygon. It ends on its first node. */
+/** Each reflection adds the rounding error of a midpoint, so every control point at this interval is written out. */
+const EXPLICIT_CONTROL_POINT_INTERVAL = 8;
+
+/**
+ * A closed quadratic B-spline with `points` as its control polygon. It ends on its first node. The `T` command derives
+ * a control point by reflecting the previous one, which almost halves the nodes that a frame must format.
+ */
 export function createRoundedOutline(points: readonly Point[]): PathNode[] {
-  const createNode = (prefix: string, { x, y }: Point): PathNode => ({ prefix, x: toPathUnits(x), y: toPathUnits(y) });
+  const createNode = (prefix: string, { x, y }: Point): PathNode => ({
+    prefix,
+    x: x * PATH_UNITS_PER_CENTIMETER,
+    y: y * PATH_UNITS_PER_CENTIMETER,
+  });
   const getMidpoint = (index: number): Point =>
     interpolatePoint(getElement(points, index), getElement(points, (index + 1) % points.length), 0.5);
   return [
     createNode("M", getMidpoint(points.length - 1)),
-    ...points.flatMap((point, index) => [createNode("Q", point), createNode(" ", getMidpoint(index))]),
+    ...points.flatMap((point, index) =>
+      index % EXPLICIT_CONTROL_POINT_INTERVAL === 0
+        ? [createNode("Q", point), createNode(" ", getMidpoint(index))]
+        : [createNode("T", getMidpoint(index))],
+    ),
   ];
 }
 
@@ -50,5 +70,5 @@ export function createCirclePath(center: Point, radius: number): string {
   "worklet";
   const size = toPathUnits(radius);
   const arc = `a${size} ${size} 0 1 1 `;
-  return `M${formatPoint({ x: center.x - radius, y: center.y })}${arc}${2 * size} 0${arc}${-2 * size} 0Z`;
+  return `M${formatCoordinates(center.x - radius, center.y)}${arc}${2 * size} 0${arc}${-2 * size} 0Z`;
 }

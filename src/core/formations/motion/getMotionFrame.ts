@@ -1,7 +1,7 @@
 import { getPerspectiveScale } from "../body";
 import { getElement } from "../getElement";
 import { isSameGrip } from "../grips";
-import type { FlyerPose, Frame, FrameGrip, Grip, Motion, Point, Shape, Subgroup } from "../types";
+import type { FlyerPose, Frame, FrameGrip, Motion, Point, Shape, Subgroup } from "../types";
 import {
   clamp,
   easeBetween,
@@ -54,10 +54,12 @@ function getMotionGrips(motion: Motion, progress: number): FrameGrip[] {
   "worklet";
   const isReleasing = progress < 0.5;
   const closure = 1 - easeBetween(isReleasing ? progress : 1 - progress, 0, GRIP_CHANGE_FRACTION);
-  const isHeld = (grip: Grip): boolean => motion.heldGrips.some((heldGrip) => isSameGrip(heldGrip, grip));
-  return (isReleasing ? motion.from : motion.to).grips
-    .map((grip) => ({ ...grip, closure: isHeld(grip) ? 1 : closure }))
-    .filter((grip) => grip.closure > 0);
+  const grips: FrameGrip[] = [];
+  for (const grip of (isReleasing ? motion.from : motion.to).grips) {
+    const isClosed = closure === 1 || motion.heldGrips.some((heldGrip) => isSameGrip(heldGrip, grip));
+    if (isClosed || closure > 0) grips.push({ ...grip, closure: isClosed ? 1 : closure });
+  }
+  return grips;
 }
 
 export function getShapeFrame(shape: Pick<Shape, "poses" | "grips">): Frame {
