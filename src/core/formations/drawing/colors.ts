@@ -6,7 +6,7 @@ export const INK_COLOR = "#0f172a";
 export const MARKER_COLOR = "#ffffff";
 export const SHADOW_COLOR = "#0f172a38";
 
-const TINT_FRACTION = 0.68;
+const TINT_FRACTION = 0.58;
 
 /** Mixes a `#rrggbb` colour with the plate. The result is opaque, so overlapping limbs do not darken. */
 export function tintColor(color: string): string {

@@ -1,6 +1,6 @@
 import { getSlot } from "../slots";
 import { STAR, SWITCHING_BLOCK } from "../testing/testFormations";
-import { SHADOW_COLOR, tintColor } from "./colors";
+import { INK_COLOR, MARKER_COLOR, SHADOW_COLOR, tintColor } from "./colors";
 import { drawFormation } from "./drawFormation";
 
 test("a highlighted slot keeps its colour while the others are tinted", () => {
@@ -8,6 +8,11 @@ test("a highlighted slot keeps its colour while the others are tinted", () => {
   expect(fills).toContain(getSlot("4way", 0).color);
   expect(fills).toContain(tintColor(getSlot("4way", 1).color));
   expect(fills).not.toContain(getSlot("4way", 1).color);
+});
+
+test("letters are dark on a tinted rig and light on the highlighted one", () => {
+  const letterPaths = drawFormation(STAR, { highlightedSlot: 0 }).paths.filter((path) => path.fill === "none");
+  expect(letterPaths.map((path) => path.stroke)).toEqual([INK_COLOR, MARKER_COLOR]);
 });
 
 test("the inter panel labels each subgroup's degrees", () => {

@@ -30,8 +30,8 @@ export function createLayers(discipline: Discipline, highlightedSlot?: number | 
   const isTinted = (flyer: number): boolean => typeof highlightedSlot === "number" && flyer !== highlightedSlot;
   const getColor = (flyer: number, color: string): string => (isTinted(flyer) ? tintColor(color) : color);
   const groups = [
-    { flyers: allFlyers.filter(isTinted), ink: tintColor(INK_COLOR) },
-    { flyers: allFlyers.filter((flyer) => !isTinted(flyer)), ink: INK_COLOR },
+    { flyers: allFlyers.filter(isTinted), ink: tintColor(INK_COLOR), letterColor: INK_COLOR },
+    { flyers: allFlyers.filter((flyer) => !isTinted(flyer)), ink: INK_COLOR, letterColor: MARKER_COLOR },
   ].filter((group) => group.flyers.length > 0);
 
   const createColoredLayers = (part: LayerPart): Omit<Layer, "isRaised">[] =>
@@ -47,11 +47,11 @@ export function createLayers(discipline: Discipline, highlightedSlot?: number | 
     ...createInkLayers("legGear"),
     ...createColoredLayers("armsAndHelmet"),
     ...createInkLayers("gear"),
-    {
-      part: "letters",
-      flyers: allFlyers,
-      paint: { fill: "none", stroke: MARKER_COLOR, strokeWidth: LETTER_STROKE_WIDTH },
-    },
+    ...groups.map(({ flyers, letterColor }) => ({
+      part: "letters" as const,
+      flyers,
+      paint: { fill: "none", stroke: letterColor, strokeWidth: LETTER_STROKE_WIDTH },
+    })),
     ...groups.map(({ flyers, ink }) => ({
       part: "markers" as const,
       flyers,
