@@ -1,6 +1,6 @@
 import type { Schemas } from "../../src/api/types";
 import { describeGrips } from "../../src/core/formations/describeGrips";
-import { describeTurn, getSlotSubgroup, getTurnDegrees } from "../../src/core/formations/describeTurn";
+import { describeInterTurn, getSlotSubgroup, getTurnDegrees } from "../../src/core/formations/describeTurn";
 import { getElement } from "../../src/core/formations/getElement";
 import type { Discipline, Shape } from "../../src/core/formations/types";
 import type { BlockTechnique } from "../library/listBlockTechniques";
@@ -85,7 +85,7 @@ export function createPlanRows(block: BlockTechnique, steps: readonly PlanStep[]
       key: "",
     };
   });
-  const move = describeTurn(motion, discipline, slot);
+  const move = describeInterTurn(motion, discipline, slot);
   return [
     createShapeRow(motion.from, `On the key, ${move.charAt(0).toLowerCase()}${move.slice(1)}`),
     ...interRows,

@@ -1,4 +1,4 @@
-import { describeTurn } from "./describeTurn";
+import { describeInterTurn, describeTurn } from "./describeTurn";
 import { mirrorFormation } from "./mirrorFormation";
 import { createTransition } from "./motion/createTransition";
 import { getInterMotion } from "./motion/getInterMotion";
@@ -23,4 +23,10 @@ test("a mirrored block turns the other way", () => {
 
 test("a flyer who does not turn holds their heading", () => {
   expect(describeTurn(createTransition(STAR_SHAPE, STAR_SHAPE), "4way", 0)).toBe("Hold your heading.");
+});
+
+test("an inter's turn without printed degrees is given as an estimate", () => {
+  const motion = getInterMotion(SWITCHING_BLOCK.geometry)!;
+  const subgroups = motion.subgroups.map((subgroup) => ({ ...subgroup, printedDegrees: null }));
+  expect(describeInterTurn({ ...motion, subgroups }, "4way", 0)).toBe("Turn about 360° left with Outside Center.");
 });

@@ -28,12 +28,22 @@ function describeLevel(motion: Motion, subgroup: Subgroup): string {
   return motion.subgroups.some(isOver) ? ", going under" : "";
 }
 
-/** The move of `slot` in an inter or a transition, as a sentence: "Turn 360° left with Point, going over." */
-export function describeTurn(motion: Motion, discipline: Discipline, slot: number): string {
+function formatMove(motion: Motion, discipline: Discipline, slot: number, qualifier: string): string {
   const subgroup = getSlotSubgroup(motion, slot);
   const degrees = getTurnDegrees(motion, slot);
-  const turn = degrees === 0 ? "Hold your heading" : `Turn ${Math.abs(degrees)}° ${degrees > 0 ? "right" : "left"}`;
+  const direction = degrees > 0 ? "right" : "left";
+  const turn = degrees === 0 ? "Hold your heading" : `Turn ${qualifier}${Math.abs(degrees)}° ${direction}`;
   const partners = subgroup.slots.filter((other) => other !== slot).map((other) => getSlot(discipline, other).name);
   const partnerList = [partners.slice(0, -1).join(", "), ...partners.slice(-1)].filter(Boolean).join(" and ");
   return `${turn}${partnerList && ` with ${partnerList}`}${describeLevel(motion, subgroup)}.`;
+}
+
+/** The move of `slot` in an inter or a transition, as a short cue: "Turn 360° left with Point, going over." */
+export function describeTurn(motion: Motion, discipline: Discipline, slot: number): string {
+  return formatMove(motion, discipline, slot, "");
+}
+
+/** As `describeTurn`, but a turn that the official diagram does not print is given as an estimate. */
+export function describeInterTurn(motion: Motion, discipline: Discipline, slot: number): string {
+  return formatMove(motion, discipline, slot, getSlotSubgroup(motion, slot).printedDegrees === null ? "about " : "");
 }

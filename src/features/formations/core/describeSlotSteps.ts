@@ -1,5 +1,5 @@
 import { describeGrips } from "../../../core/formations/describeGrips";
-import { describeTurn } from "../../../core/formations/describeTurn";
+import { describeInterTurn } from "../../../core/formations/describeTurn";
 import type { Panel } from "../../../core/formations/drawing/drawFormation";
 import { getInterMotion } from "../../../core/formations/motion/getInterMotion";
 import { getSlot } from "../../../core/formations/slots";
@@ -36,7 +36,7 @@ export function describeSlotSteps(
   const first = describeShape("first", geometry.first);
   const motion = getInterMotion(geometry, technique);
   if (!motion) return [first];
-  const inter: SlotStep = { panel: "inter", name: "Inter", text: describeTurn(motion, discipline, slot) };
+  const inter: SlotStep = { panel: "inter", name: "Inter", text: describeInterTurn(motion, discipline, slot) };
   return [first, inter, describeShape("second", motion.to)];
 }
 
