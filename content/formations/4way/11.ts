@@ -1,5 +1,6 @@
 import { takeCompressed } from "../pieces";
 import type { BlockSource, FourWaySlot, ShapeSource } from "../source";
+import { turnBothPieces } from "../techniques";
 
 const photon: ShapeSource<FourWaySlot> = {
   name: "Photon",
@@ -15,13 +16,6 @@ const photon: ShapeSource<FourWaySlot> = {
 
 export const source: BlockSource<FourWaySlot> = {
   first: photon,
-  inter: [
-    { slots: ["P", "OC"], turn: 360 },
-    { slots: ["IC", "T"], turn: 360 },
-  ],
-  vertical: [
-    { slots: ["P", "OC"], turn: 360, isOver: true },
-    { slots: ["IC", "T"], turn: 360 },
-  ],
+  ...turnBothPieces(360),
   second: photon,
 };

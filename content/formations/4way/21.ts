@@ -1,5 +1,6 @@
 import { takeBothWrists, takeCompressed, takeSidebody } from "../pieces";
 import type { BlockSource, FourWaySlot } from "../source";
+import { turnBothPieces } from "../techniques";
 
 const pieceGrips = [...takeSidebody("P", "OC", "left"), ...takeSidebody("T", "IC", "left")];
 
@@ -10,14 +11,7 @@ export const source: BlockSource<FourWaySlot> = {
     poses: { P: [-3, -6, 190], OC: [-3.5, -1, 105], IC: [3.5, 1, 285], T: [3, 6, 10] },
     grips: [...pieceGrips, ...takeBothWrists("OC", "IC")],
   },
-  inter: [
-    { slots: ["P", "OC"], turn: -360 },
-    { slots: ["IC", "T"], turn: -360 },
-  ],
-  vertical: [
-    { slots: ["P", "OC"], turn: -360, isOver: true },
-    { slots: ["IC", "T"], turn: -360 },
-  ],
+  ...turnBothPieces(-360),
   second: {
     name: "Marquis",
     keys: ["IC", "OC"],

@@ -1,4 +1,5 @@
 import type { BlockSource, FourWaySlot, ShapeSource } from "../source";
+import { turnBothPieces } from "../techniques";
 
 const stardian: ShapeSource<FourWaySlot> = {
   name: "Stardian",
@@ -9,13 +10,6 @@ const stardian: ShapeSource<FourWaySlot> = {
 
 export const source: BlockSource<FourWaySlot> = {
   first: stardian,
-  inter: [
-    { slots: ["P", "OC"], turn: -360 },
-    { slots: ["IC", "T"], turn: -360 },
-  ],
-  vertical: [
-    { slots: ["P", "OC"], turn: -360, isOver: true },
-    { slots: ["IC", "T"], turn: -360 },
-  ],
+  ...turnBothPieces(-360),
   second: stardian,
 };
