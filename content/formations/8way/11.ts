@@ -26,10 +26,10 @@ export const source: BlockSource<EightWaySlot> = {
     ],
   },
   inter: [
-    { slots: ["P", "OF"], turn: 160, isPrinted: false, waypoints: [{ at: 0.5, offset: [0, -60] }] },
-    { slots: ["IF", "IC"], turn: 160, isPrinted: false, waypoints: [{ at: 0.5, offset: [60, 0] }] },
-    { slots: ["OC", "OR"], turn: 160, isPrinted: false, waypoints: [{ at: 0.5, offset: [-60, 0] }] },
-    { slots: ["IR", "T"], turn: 160, isPrinted: false, waypoints: [{ at: 0.5, offset: [0, 60] }] },
+    { slots: ["P", "OF"], turn: 180, isPrinted: false, waypoints: [{ at: 0.5, offset: [0, -60] }] },
+    { slots: ["IF", "IC"], turn: 180, isPrinted: false, waypoints: [{ at: 0.5, offset: [60, 0] }] },
+    { slots: ["OC", "OR"], turn: 180, isPrinted: false, waypoints: [{ at: 0.5, offset: [-60, 0] }] },
+    { slots: ["IR", "T"], turn: 180, isPrinted: false, waypoints: [{ at: 0.5, offset: [0, 60] }] },
   ],
   second: {
     name: "Norwegian Donut",
@@ -52,4 +52,6 @@ export const source: BlockSource<EightWaySlot> = {
       "IC left > OF left leg",
     ],
   },
+  // Each pair turns half a circle, so the partners end in each other's positions.
+  nextSlots: { P: "OF", OF: "P", IF: "IC", IC: "IF", OC: "OR", OR: "OC", IR: "T", T: "IR" },
 };

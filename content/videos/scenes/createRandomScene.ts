@@ -8,14 +8,11 @@ import type { CaptionPanel, Scene, Shot, TitlePanel } from "./Scene";
 import { alignPosterShot, createPlaythrough, getReadingFrameCount, sampleMotion } from "./shots";
 
 const BUILD_DURATION_SEC = { "4way": 2.2, "8way": 4 };
-/** At the very start of an approach, flyers who end side by side can overlap. */
-const SKIPPED_FRACTION = 0.12;
 
 /** The random being built, then each slot's grips, then the key. */
 export function createRandomScene({ discipline, code, name, geometry: { first } }: Formation): Scene {
   const slots = getSlots(discipline);
-  const approachFrames = sampleMotion(createApproach(first), BUILD_DURATION_SEC[discipline]);
-  const frames = approachFrames.slice(Math.round(approachFrames.length * SKIPPED_FRACTION));
+  const frames = sampleMotion(createApproach(first), BUILD_DURATION_SEC[discipline]);
   const titlePanel: TitlePanel = { kind: "title", codes: [code], activeIndex: 0, name, label: "Random" };
   const playthrough = createPlaythrough(frames, { panel: titlePanel });
 

@@ -1,13 +1,14 @@
+import { findContact, getBodyCircles } from "../body";
 import { findRotation } from "../findRotation";
 import { getElement } from "../getElement";
-import type { Motion, Shape } from "../types";
+import type { Motion, Pose, Shape } from "../types";
 import { getHeading, normalizeDegrees, rotatePose } from "../vectors";
 import { planAvoidance } from "./avoidCollisions";
 import { createSubgroup } from "./createSubgroup";
 import { completePlanning, type Planning } from "./planning";
 
-/** Coarser than for inters, because transitions are planned on the phone. */
-const AVOIDANCE_OPTIONS = { sampleCount: 16, maxIterationCount: 16 };
+/** Coarser than for inters, because the phone plans transitions. With fewer samples, flyers can cross between two. */
+const AVOIDANCE_OPTIONS = { sampleCount: 25, maxIterationCount: 48 };
 /** How far, as a fraction of the distance from the centre, flyers back off to show the release. */
 const RELEASE_SPREAD = 0.12;
 const APPROACH_SPREAD = 1.45;
@@ -28,13 +29,20 @@ export function createTransition(from: Shape, to: Shape): Motion {
   return completePlanning(planTransition(from, to));
 }
 
-/** Builds `shape` from an open start, in which the flyers are apart and face the centre. */
+function hasOverlap(poses: readonly Pose[]): boolean {
+  const bodies = poses.map(getBodyCircles);
+  return bodies.some((body, slot) => bodies.slice(0, slot).some((other) => findContact(body, other).gap < 0));
+}
+
+/** Builds `shape` from an open start, in which the flyers are apart and, if they have room to, face the centre. */
 export function planApproach(shape: Shape): Planning<Motion> {
-  const poses = shape.poses.map(({ x, y }) => ({
-    x: x * APPROACH_SPREAD,
-    y: y * APPROACH_SPREAD,
-    heading: getHeading({ x, y }, { x: 0, y: 0 }),
+  const spreadPoses = shape.poses.map((pose) => ({
+    ...pose,
+    x: pose.x * APPROACH_SPREAD,
+    y: pose.y * APPROACH_SPREAD,
   }));
+  const facingPoses = spreadPoses.map((pose) => ({ ...pose, heading: getHeading(pose, { x: 0, y: 0 }) }));
+  const poses = hasOverlap(facingPoses) ? spreadPoses : facingPoses;
   const rotation = findRotation(poses, shape.poses);
   const start = { name: "Approach", poses: poses.map((pose) => rotatePose(pose, rotation)), grips: [], keySlots: [] };
   return planTransition(start, shape);

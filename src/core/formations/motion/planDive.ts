@@ -28,7 +28,7 @@ export function permute<Element>(elements: readonly Element[], newSlots: readonl
 }
 
 /** The last shape of a formation, indexed by the slots that its flyers continue in. */
-function getExitShape({ first, block }: Geometry): Shape {
+export function getExitShape({ first, block }: Geometry): Shape {
   if (!block) return first;
   const { second, nextSlots } = block;
   const grips = second.grips.map((grip) => reassignGrip(grip, nextSlots));
