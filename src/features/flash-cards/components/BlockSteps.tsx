@@ -3,7 +3,7 @@ import { View } from "react-native";
 import type { Formation } from "../../../api/types";
 import { FormationDiagram } from "../../../components/formations/FormationDiagram";
 import { Text } from "../../../components/Text";
-import { describeSlotSteps } from "../../formations/core/describeSlotSteps";
+import { describeSlotSteps, describeSlotSwitch } from "../../formations/core/describeSlotSteps";
 
 /** The words keep this width, and the diagram takes the rest. */
 const TEXT_WIDTH = 176;
@@ -19,6 +19,7 @@ interface BlockStepsProps {
 /** A block's panels, one to a row, each beside the job of `slot`. */
 export function BlockSteps({ formation, slot, width, height }: BlockStepsProps): ReactElement {
   const steps = describeSlotSteps(formation, slot);
+  const switchText = describeSlotSwitch(formation, slot);
   const diagramHeight = Math.max(0, height / steps.length - 2 * ROW_PADDING - 1);
   return (
     <View className="grow">
@@ -40,6 +41,7 @@ export function BlockSteps({ formation, slot, width, height }: BlockStepsProps):
             <Text variant="caption" color="secondary">
               {text}
             </Text>
+            {panel === "second" && switchText !== undefined && <Text variant="captionStrong">{switchText}</Text>}
           </View>
         </View>
       ))}

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import type { UserScope } from "../../../composition/createUserScope";
 import { renderScreen } from "../../../testing/renderScreen";
@@ -8,7 +8,7 @@ import { STANDARD_DECKS, type Deck } from "../core/decks";
 import { createFlashCardStore } from "../createFlashCardStore";
 import { DeckScreen } from "./DeckScreen";
 
-const [RANDOMS_DECK, , EIGHT_WAY_DECK] = STANDARD_DECKS;
+const [RANDOMS_DECK, BLOCKS_DECK, EIGHT_WAY_DECK] = STANDARD_DECKS;
 const STAR_DECK: Deck = { title: "Round 1", discipline: "4way", codes: ["M"] };
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -99,6 +99,32 @@ test("knowing a 4-way code leaves the same 8-way code due", async () => {
 test("a deck of given codes includes retired cards", async () => {
   await renderDeck((await completeRandoms()).scope, STAR_DECK);
   expect(getCardLabel()).toMatch(/^Random M/);
+});
+
+test("Again ends a streak even when Known follows before it is saved", async () => {
+  const { scope } = await launchWithPool();
+  const store = scope.getService(createFlashCardStore);
+  const progressByCard = { "4way/M": { known: true, lastSeen: "2020-01-01T12:00:00.000Z", streak: 5 } };
+  await store.update((record) => ({ ...record, progressByCard }));
+  await renderDeck(scope, STAR_DECK);
+  fireEvent.press(screen.getByRole("button", { name: "Again" }));
+  await pressControl("Known");
+  expect(store.getState().value.progressByCard["4way/M"]?.streak).toBe(1);
+});
+
+test("a deck that the class filter empties can be studied without the filter", async () => {
+  const { scope } = await launchWithPool();
+  const classIdByDiscipline = { "4way": "rookie" };
+  await scope.getService(createFlashCardStore).update((record) => ({ ...record, classIdByDiscipline }));
+  await renderDeck(scope, BLOCKS_DECK);
+  await pressControl("Study all classes");
+  expect(getCardLabel()).toMatch(/^Block 3/);
+});
+
+test("the back of a slot-switching block names the user's next slot", async () => {
+  await openDeck({ ...STAR_DECK, codes: ["3"] }, { preferences: { slotIndexByDiscipline: { "4way": 0 } } });
+  await pressControl("Show answer");
+  expect(screen.getByText("You continue the dive as Outside Center.")).toBeOnTheScreen();
 });
 
 test("a failed save is shown and the session continues", async () => {

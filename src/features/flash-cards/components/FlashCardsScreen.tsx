@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Screen } from "../../../components/Screen";
 import { SegmentedControl, type Option } from "../../../components/SegmentedControl";
+import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { Text } from "../../../components/Text";
 import { DISCIPLINE_LABELS, DISCIPLINES } from "../../../core/disciplines";
 import { useCatalogue } from "../../catalogue/hooks/useCatalogue";
@@ -18,10 +19,25 @@ const FRONT_OPTIONS: Option<CardFront>[] = [
   { value: "picture", label: "Picture first" },
 ];
 
+function DecksSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-11" />
+      <SkeletonBlock className="my-3 h-5 w-16" />
+      <SkeletonBlock className="h-[106px]" />
+      <SkeletonBlock className="h-[106px]" />
+      <SkeletonBlock className="my-3 h-5 w-16" />
+      <SkeletonBlock className="h-[106px]" />
+    </Skeleton>
+  );
+}
+
 export function FlashCardsScreen(): ReactElement {
   const { formations } = useCatalogue();
-  const { status, front, classIdByDiscipline, save } = useFlashCards();
-  if (status !== "ready" || formations.length === 0) return <CardsUnavailable title="Flash cards" />;
+  const { status, front, classIdByDiscipline, save, saveClass } = useFlashCards();
+  if (status !== "ready" || formations.length === 0) {
+    return <CardsUnavailable title="Flash cards" skeleton={<DecksSkeleton />} />;
+  }
 
   return (
     <Screen title="Flash cards">
@@ -40,9 +56,7 @@ export function FlashCardsScreen(): ReactElement {
             <ClassFilterChip
               discipline={discipline}
               classId={classIdByDiscipline[discipline]}
-              onChange={(classId) =>
-                save((record) => ({ classIdByDiscipline: { ...record.classIdByDiscipline, [discipline]: classId } }))
-              }
+              onChange={(classId) => saveClass(discipline, classId)}
             />
           </View>
           {STANDARD_DECKS.filter((deck) => deck.discipline === discipline).map((deck) => (

@@ -1,6 +1,6 @@
 import { getSlot } from "../../../core/formations/slots";
 import type { Discipline, FormationModel, Shape } from "../../../core/formations/types";
-import { describeSlotSteps } from "../../formations/core/describeSlotSteps";
+import { describeSlotSteps, describeSlotSwitch } from "../../formations/core/describeSlotSteps";
 import { getFormationTitle } from "../../formations/core/getFormationTitle";
 
 /** What the front of a card shows. */
@@ -26,13 +26,13 @@ export function getQuestionLabel(formation: FormationModel, front: CardFront): s
     : `Which formation is this? ${describePicture(formation)}`;
 }
 
+function describeJob(formation: FormationModel, slot: number): string {
+  const stepTexts = describeSlotSteps(formation, slot).map(({ text }) => text);
+  return [...stepTexts, describeSlotSwitch(formation, slot)].filter(Boolean).join(" ");
+}
+
 /** The screen-reader label of a card's back: the job of `slot`, or every grip when there is no slot. */
 export function getAnswerLabel(formation: FormationModel, slot: number | undefined): string {
-  const details =
-    slot === undefined
-      ? describePicture(formation)
-      : describeSlotSteps(formation, slot)
-          .map(({ text }) => text)
-          .join(" ");
+  const details = slot === undefined ? describePicture(formation) : describeJob(formation, slot);
   return `${getFormationTitle(formation)}, ${formation.name}. ${details}`;
 }

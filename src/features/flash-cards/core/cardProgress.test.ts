@@ -6,17 +6,29 @@ const NOW = new Date(2027, 2, 1, 20);
 const OPTIONS = { seed: 3 };
 const gradesArbitrary = fc.array(fc.constantFrom<Grade>("again", "known"), { maxLength: 40 });
 
+/** Gives one grade a day, the last of them now. */
 function applyGrades(grades: Grade[]) {
-  return grades.reduce<CardProgress | undefined>((progress, grade) => gradeCard(progress, grade, NOW), undefined);
+  return grades.reduce<CardProgress | undefined>(
+    (progress, grade, index) => gradeCard(progress, grade, addDays(NOW, index + 1 - grades.length)),
+    undefined,
+  );
 }
 
 test("a new card is due", () => {
   expect(getDaysUntilDue(undefined, NOW)).toBe(0);
 });
 
-test("consecutive known grades retire a card for 1, 3, 7 and 15 days", () => {
+test("known grades on different days retire a card for 1, 3, 7 and 15 days", () => {
   const dayCounts = [1, 2, 3, 4].map((streak) => getDaysUntilDue(applyGrades(Array(streak).fill("known")), NOW));
   expect(dayCounts).toEqual([1, 3, 7, 15]);
+});
+
+test("a second known on the same day does not lengthen the interval", () => {
+  expect(getDaysUntilDue(gradeCard(applyGrades(["known"]), "known", NOW), NOW)).toBe(1);
+});
+
+test("known after again on the same day retires a card for one day", () => {
+  expect(getDaysUntilDue(gradeCard(applyGrades(["again"]), "known", NOW), NOW)).toBe(1);
 });
 
 test("known lengthens the interval after any history, up to a year", () => {

@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { isSameDay } from "date-fns/isSameDay";
 import type { Formation } from "../../../api/types";
 
 export type Grade = "again" | "known";
@@ -6,7 +7,7 @@ export type Grade = "again" | "known";
 export interface CardProgress {
   known: boolean;
   lastSeen: string;
-  /** Consecutive `known` grades. */
+  /** The number of days with a `known` grade since the last `again`. */
   streak: number;
 }
 
@@ -22,9 +23,12 @@ export function getCardKey({ discipline, code }: CardIdentity): string {
   return `${discipline}/${code}`;
 }
 
+/** A streak grows once a day, so that repeating a deck in one evening does not retire its cards for weeks. */
 export function gradeCard(progress: CardProgress | undefined, grade: Grade, now: Date): CardProgress {
-  const known = grade === "known";
-  return { known, lastSeen: now.toISOString(), streak: known ? (progress?.streak ?? 0) + 1 : 0 };
+  const lastSeen = now.toISOString();
+  if (grade === "again") return { known: false, lastSeen, streak: 0 };
+  if (progress?.known && isSameDay(progress.lastSeen, now)) return { ...progress, lastSeen };
+  return { known: true, lastSeen, streak: (progress?.streak ?? 0) + 1 };
 }
 
 /** Calendar days until the card is due, or 0 if it is due. A streak retires it for 1, 3, 7, 15, ... days. */

@@ -1,5 +1,6 @@
 import { useStore } from "zustand";
 import { getErrorMessage } from "../../../api/getErrorMessage";
+import type { Discipline } from "../../../api/types";
 import { useToast } from "../../../components/Toast";
 import { useUserService } from "../../../composition/UserScopeContext";
 import type { RecordState } from "../../../services/storage/createRecordStore";
@@ -8,6 +9,8 @@ import { createFlashCardStore, type FlashCardRecord } from "../createFlashCardSt
 interface FlashCards extends FlashCardRecord, Omit<RecordState<FlashCardRecord>, "value"> {
   /** Saves the fields that `getChanges` returns, and shows a failed save. */
   save: (getChanges: (record: FlashCardRecord) => Partial<FlashCardRecord>) => void;
+  /** An undefined `classId` selects all classes. */
+  saveClass: (discipline: Discipline, classId: string | undefined) => void;
   reload: () => void;
 }
 
@@ -16,10 +19,14 @@ export function useFlashCards(): FlashCards {
   const { value, ...state } = useStore(store);
   const showToast = useToast();
   const showError = (error: unknown): void => showToast(getErrorMessage(error));
+  const save: FlashCards["save"] = (getChanges) =>
+    void store.update((record) => ({ ...record, ...getChanges(record) })).catch(showError);
   return {
     ...value,
     ...state,
-    save: (getChanges) => void store.update((record) => ({ ...record, ...getChanges(record) })).catch(showError),
+    save,
+    saveClass: (discipline, classId) =>
+      save((record) => ({ classIdByDiscipline: { ...record.classIdByDiscipline, [discipline]: classId } })),
     reload: () => void store.load().catch(showError),
   };
 }

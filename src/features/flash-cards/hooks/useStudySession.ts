@@ -28,17 +28,20 @@ export function useStudySession(initialCards: readonly Formation[]): StudyContro
   const [session, setSession] = useState(() => createStudySession(initialCards, getRandomInt));
   const [undoEntries, setUndoEntries] = useState<UndoEntry[]>([]);
 
-  function saveProgress(card: Formation, progress: CardProgress | undefined): void {
-    save((record) => ({ progressByCard: { ...record.progressByCard, [getCardKey(card)]: progress } }));
+  // The record is read inside the save, because `progressByCard` lags while an earlier save is being written.
+  function saveProgress(card: Formation, getProgress: (progress?: CardProgress) => CardProgress | undefined): void {
+    const key = getCardKey(card);
+    save((record) => ({
+      progressByCard: { ...record.progressByCard, [key]: getProgress(record.progressByCard[key]) },
+    }));
   }
 
   function gradeCurrentCard(grade: Grade): void {
     const [card] = session.queue;
     if (!card) return;
-    const progress = progressByCard[getCardKey(card)];
-    setUndoEntries([...undoEntries, { session, card, progress }]);
+    setUndoEntries([...undoEntries, { session, card, progress: progressByCard[getCardKey(card)] }]);
     setSession(advanceSession(session, grade));
-    saveProgress(card, gradeCard(progress, grade, getCurrentTime()));
+    saveProgress(card, (progress) => gradeCard(progress, grade, getCurrentTime()));
   }
 
   function undoGrade(): void {
@@ -46,7 +49,7 @@ export function useStudySession(initialCards: readonly Formation[]): StudyContro
     if (!entry) return;
     setUndoEntries(undoEntries.slice(0, -1));
     setSession(entry.session);
-    saveProgress(entry.card, entry.progress);
+    saveProgress(entry.card, () => entry.progress);
   }
 
   function restartSession(cards: readonly Formation[]): void {
