@@ -69,6 +69,7 @@ export function BlockPanels({
         return (
           <Touchable
             key={panel}
+            className="flex-row"
             accessibilityLabel={`Enlarge: diagram of ${formation.code}, ${name}`}
             onPress={() => onEnlargePanel(index)}
           >

@@ -19,7 +19,7 @@ export function EnlargeablePanels({ height, captions, ...diagram }: EnlargeableP
   const [width, handleLayout] = useContentWidth();
   const [openIndex, setOpenIndex] = useState<number>();
   return (
-    <View onLayout={handleLayout}>
+    <View onLayout={handleLayout} className="overflow-hidden rounded-card">
       <BlockPanels {...diagram} width={width} height={height} captions={captions} onEnlargePanel={setOpenIndex} />
       {openIndex !== undefined && (
         <PictureViewer

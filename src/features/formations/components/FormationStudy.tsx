@@ -43,20 +43,15 @@ export function FormationStudy({ formation }: { formation: Formation }): ReactEl
           onChange={setTechnique}
         />
       )}
-      {block && <EnlargeablePanels {...diagram} captions="name" />}
       <SlotSection
         discipline={formation.discipline}
         slot={slot}
         onChange={(value) => setSelection({ userSlot, slot: value })}
-      >
-        {slot !== undefined && (
-          <SlotGuide
-            formation={isMirrored ? mirrorFormation(formation) : formation}
-            slot={slot}
-            technique={technique}
-          />
-        )}
-      </SlotSection>
+      />
+      {block && <EnlargeablePanels {...diagram} captions="name" />}
+      {slot !== undefined && (
+        <SlotGuide formation={isMirrored ? mirrorFormation(formation) : formation} slot={slot} technique={technique} />
+      )}
     </>
   );
 }

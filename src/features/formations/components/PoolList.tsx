@@ -4,39 +4,23 @@ import { View } from "react-native";
 import type { Discipline } from "../../../api/types";
 import { Chip } from "../../../components/Chip";
 import { List } from "../../../components/List";
-import { Skeleton, SkeletonBlock } from "../../../components/Skeleton";
 import { usePullToRefresh } from "../../../components/usePullToRefresh";
 import { getSlot } from "../../../core/formations/slots";
+import { usePreferences } from "../../../services/usePreferences";
 import { SyncFailureNotice } from "../../catalogue/components/SyncFailureNotice";
 import { useCatalogue } from "../../catalogue/hooks/useCatalogue";
-import { listPoolRows, RANDOM_COLUMN_COUNT } from "../core/listPoolRows";
+import { listPoolRows } from "../core/listPoolRows";
 import { useClassFormations } from "../hooks/useClassFormations";
 import { useDiagramOptions } from "../hooks/useDiagramOptions";
 import { ClassFilterChip } from "./ClassFilterChip";
 import { PoolRowView } from "./PoolRowView";
-import { PoolUnavailable } from "./PoolUnavailable";
 import { SlotSheet } from "./SlotSheet";
-
-const SKELETON_ROW_COUNT = 5;
-
-function GridSkeleton(): ReactElement {
-  return (
-    <Skeleton>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
-        <View key={rowIndex} className="flex-row gap-2">
-          {Array.from({ length: RANDOM_COLUMN_COUNT }, (_, columnIndex) => (
-            <SkeletonBlock key={columnIndex} className="aspect-square flex-1" />
-          ))}
-        </View>
-      ))}
-    </Skeleton>
-  );
-}
 
 export function PoolList({ discipline }: { discipline: Discipline }): ReactElement {
   const [classId, setClassId] = useState<string>();
   const [isSlotSheetOpen, setIsSlotSheetOpen] = useState(false);
-  const { highlightedSlot } = useDiagramOptions(discipline);
+  const { highlightedSlot, isMirrored } = useDiagramOptions(discipline);
+  const [, savePreferences] = usePreferences();
   const formations = useClassFormations(discipline, classId);
   const rows = useMemo(() => listPoolRows(formations), [formations]);
   const refreshControl = usePullToRefresh(useCatalogue().refresh);
@@ -44,18 +28,21 @@ export function PoolList({ discipline }: { discipline: Discipline }): ReactEleme
 
   const header = (
     <View className="gap-1 py-2">
-      {(rows.length > 0 || classId !== undefined) && (
-        <View className="flex-row flex-wrap gap-x-2">
-          <ClassFilterChip discipline={discipline} classId={classId} onChange={setClassId} />
-          <Chip
-            label={slotName ?? "My slot"}
-            accessibilityLabel={`My slot: ${slotName ?? "not chosen"}`}
-            isSelected={slotName !== undefined}
-            trailingIcon={ChevronDown}
-            onPress={() => setIsSlotSheetOpen(true)}
-          />
-        </View>
-      )}
+      <View className="flex-row flex-wrap gap-x-2">
+        <ClassFilterChip discipline={discipline} classId={classId} onChange={setClassId} />
+        <Chip
+          label={slotName ?? "My slot"}
+          accessibilityLabel={`My slot: ${slotName ?? "not chosen"}`}
+          isSelected={slotName !== undefined}
+          trailingIcon={ChevronDown}
+          onPress={() => setIsSlotSheetOpen(true)}
+        />
+        <Chip
+          label={isMirrored ? "Mirrored" : "Mirror"}
+          isSelected={isMirrored}
+          onPress={() => savePreferences({ isMirrored: !isMirrored })}
+        />
+      </View>
       <SyncFailureNotice />
     </View>
   );
@@ -68,7 +55,6 @@ export function PoolList({ discipline }: { discipline: Discipline }): ReactEleme
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         ListHeaderComponent={header}
-        ListEmptyComponent={<PoolUnavailable skeleton={<GridSkeleton />} />}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingHorizontal: 16 }}
       />

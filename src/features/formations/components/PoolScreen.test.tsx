@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { createPreferencesStore } from "../../../services/createPreferencesStore";
 import { createTestPhone } from "../../../testing/createTestPhone";
 import { renderScreen } from "../../../testing/renderScreen";
 import { launchWithPool } from "../testing/launchWithPool";
@@ -21,6 +22,13 @@ test("a class hides the formations that it does not draw", async () => {
   await pressControl("4-way class: All classes");
   await pressControl("Rookie", "radio");
   expect(listTileLabels()).toEqual(["Random A, Unipod", "Random M, Star"]);
+});
+
+test("Mirror saves the setting that every diagram follows", async () => {
+  const { scope } = await launchWithPool();
+  await renderScreen(<PoolScreen />, scope);
+  await pressControl("Mirror");
+  expect(scope.getService(createPreferencesStore).getState().value.isMirrored).toBe(true);
 });
 
 test("the toggle shows the other discipline's pool", async () => {

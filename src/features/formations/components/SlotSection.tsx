@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import type { Discipline } from "../../../api/types";
 import { SlotMarker } from "../../../components/formations/SlotMarker";
@@ -14,11 +14,10 @@ interface SlotSectionProps {
   /** The slot being viewed, which need not be the user's. */
   slot: number | undefined;
   onChange: (slot: number | undefined) => void;
-  children: ReactNode;
 }
 
 /** Selects the slot to view. Tapping the selected slot again shows the whole team. */
-export function SlotSection({ discipline, slot, onChange, children }: SlotSectionProps): ReactElement {
+export function SlotSection({ discipline, slot, onChange }: SlotSectionProps): ReactElement {
   const { highlightedSlot: userSlot } = useDiagramOptions(discipline);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = slot === undefined ? "Slots" : `${slot === userSlot ? "You:" : "As"} ${getSlot(discipline, slot).name}`;
@@ -42,7 +41,7 @@ export function SlotSection({ discipline, slot, onChange, children }: SlotSectio
           </View>
         ))}
       </View>
-      {children || (
+      {slot === undefined && (
         <Text variant="caption" color="secondary">
           Tap a slot to see its job in words.
         </Text>
