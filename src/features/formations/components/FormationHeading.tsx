@@ -1,17 +1,16 @@
-import FlipVertical2 from "lucide-react-native/icons/flip-vertical-2";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Formation } from "../../../api/types";
 import { Badge } from "../../../components/Badge";
-import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { DISCIPLINE_LABELS } from "../../../core/disciplines";
 import { formatCount } from "../../../core/formatCount";
 import { usePreferences } from "../../../services/usePreferences";
 import { isSlotSwitching } from "../core/describeSlotSteps";
+import { MirrorButton } from "./MirrorButton";
 
 export function FormationHeading({ formation }: { formation: Formation }): ReactElement {
-  const [{ isMirrored }, savePreferences] = usePreferences();
+  const [{ isMirrored }] = usePreferences();
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 gap-1">
@@ -26,14 +25,7 @@ export function FormationHeading({ formation }: { formation: Formation }): React
           {isMirrored && <Badge label="Mirrored" />}
         </View>
       </View>
-      <IconButton
-        role="switch"
-        aria-checked={isMirrored}
-        accessibilityLabel="Mirror diagrams"
-        icon={FlipVertical2}
-        variant={isMirrored ? "active" : "filled"}
-        onPress={() => savePreferences({ isMirrored: !isMirrored })}
-      />
+      <MirrorButton />
     </View>
   );
 }

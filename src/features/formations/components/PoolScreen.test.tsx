@@ -27,7 +27,7 @@ test("a class hides the formations that it does not draw", async () => {
 test("Mirror saves the setting that every diagram follows", async () => {
   const { scope } = await launchWithPool();
   await renderScreen(<PoolScreen />, scope);
-  await pressControl("Mirror");
+  await pressControl("Mirror diagrams", "switch");
   expect(scope.getService(createPreferencesStore).getState().value.isMirrored).toBe(true);
 });
 

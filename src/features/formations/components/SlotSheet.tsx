@@ -10,9 +10,9 @@ import { useSaveSlot } from "../hooks/useSaveSlot";
 /** By slot index. 8-way has no single convention to describe. */
 const SLOT_DESCRIPTIONS: Record<Discipline, string[]> = {
   "4way": [
-    "Often faces out and presents grips",
+    "Often faces outwards",
     "Links Point to the middle",
-    "Gives most keys and sets the pace",
+    "Gives most of the keys",
     "Faces in and takes many grips",
   ],
   "8way": [],
