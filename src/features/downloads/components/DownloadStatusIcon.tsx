@@ -30,7 +30,13 @@ function ProgressRing({ progress }: { progress: number | null }): ReactElement {
           />
         </>
       )}
-      <Rect x={8.5} y={8.5} width={7} height={7} rx={1.5} fill={progress === null ? colors.secondary : colors.accent} />
+      <Rect
+        transform="translate(8.5 8.5)"
+        width={7}
+        height={7}
+        rx={1.5}
+        fill={progress === null ? colors.secondary : colors.accent}
+      />
     </Svg>
   );
 }

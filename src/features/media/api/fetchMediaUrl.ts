@@ -23,7 +23,7 @@ export function fetchMediaUrl(
   const queryKey = ["mediaUrl", mediaKey];
   const cachedUrl = queryClient.getQueryData<MediaUrl>(queryKey);
   const isReusable = !isForced && cachedUrl !== undefined && !isMediaUrlExpiring(cachedUrl, getCurrentTime());
-  return queryClient.fetchQuery({
+  return queryClient.query({
     queryKey,
     queryFn: () => getResponseData(api.GET("/media/{key}", { params: { path: { key: mediaKey } } })),
     staleTime: isReusable ? "static" : 0,
