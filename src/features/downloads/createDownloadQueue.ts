@@ -4,6 +4,7 @@ import type { UserScope } from "../../composition/createUserScope";
 import { createPreferencesStore } from "../../services/createPreferencesStore";
 import { createCatalogueStore } from "../catalogue/createCatalogueStore";
 import { createEntitlementStore } from "../subscription/createEntitlementStore";
+import { createCatalogueApplier } from "./core/createCatalogueApplier";
 import type { Download } from "./core/Download";
 import {
   addDownloads,
@@ -38,6 +39,7 @@ function collectPaths(downloads: readonly Download[]): Set<string> {
 export function createDownloadQueue(scope: UserScope): DownloadQueue {
   const catalogueStore = scope.getService(createCatalogueStore);
   const index = createDownloadIndex(scope);
+  const applyCatalogue = createCatalogueApplier();
   const transferStore = startDownloadWorker(scope, index);
 
   async function extendQueue(getNextDownloads: (downloads: Download[]) => Download[]): Promise<void> {
@@ -51,26 +53,25 @@ export function createDownloadQueue(scope: UserScope): DownloadQueue {
     });
   }
 
-  // A failed write here loses nothing, because the next sync or reconnect repeats it.
+  // A failed background write loses nothing, because the next sync or reconnect repeats it.
   const applyInBackground: (...input: Parameters<DownloadIndex["applyEvents"]>) => void = (getEvent) =>
     void index.applyEvents(getEvent).catch(() => undefined);
 
-  function applyCatalogue(): void {
+  function handleCatalogueChange(): void {
     const { items, hasSynced } = catalogueStore.getState();
     // An item that is absent from a cached catalogue may only have been evicted.
     if (!hasSynced) return;
-    const itemsById = new Map(items.map((item) => [item.id, item]));
-    applyInBackground(({ itemId }) => ({ type: "catalogueSynced", item: itemsById.get(itemId) }));
+    index.update((downloads) => applyCatalogue(downloads, items)).catch(() => undefined);
   }
 
-  scope.onDispose(catalogueStore.subscribe(applyCatalogue));
+  scope.onDispose(catalogueStore.subscribe(handleCatalogueChange));
   scope.onDispose(scope.connectivity.subscribeToReconnect(() => applyInBackground(() => ({ type: "reconnected" }))));
   scope.onDispose(
     scope.getService(createEntitlementStore).subscribe((state, previous) => {
       if (state.hasAccess && !previous.hasAccess) applyInBackground(() => ({ type: "accessGranted" }));
     }),
   );
-  applyCatalogue();
+  handleCatalogueChange();
 
   return {
     store: index.store,
