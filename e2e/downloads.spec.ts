@@ -43,6 +43,8 @@ test("Download all saves the videos of a round and no others", async ({ page, si
   await signIn({ plan: "four_way", path: "/videos?discipline=4way&codes=J-21&title=Round%201" });
   await page.getByRole("button", { name: /^Download all · / }).click();
   await page.getByRole("button", { name: "Download 2 videos" }).click();
+  // Rows that change group on screen are recycled, after which the DOM order is not the visible order.
+  await expect(page.getByText("Saved. Ready to watch with no signal.")).toBeVisible();
   await page.getByRole("button", { name: "Open Downloads" }).last().click();
 
   await expect(page.getByText(/^2 videos · [\d.]+ GB free$/)).toBeVisible();
