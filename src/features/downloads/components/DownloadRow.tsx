@@ -1,7 +1,7 @@
 import Trash2 from "lucide-react-native/icons/trash-2";
 import X from "lucide-react-native/icons/x";
 import { memo, type ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
@@ -10,6 +10,7 @@ import { formatBytes } from "../../../core/formatBytes";
 import { openPlayer } from "../../item/components/video/openPlayer";
 import { ItemThumbnail } from "../../library/components/ItemThumbnail";
 import { useOpenItem } from "../../library/hooks/useOpenItem";
+import { useRowThumbnailWidth } from "../../library/hooks/useRowThumbnailWidth";
 import { useCanAccessItem } from "../../subscription/hooks/useCanAccessItem";
 import { toContentItem, type Download } from "../core/Download";
 import { getDownloadNote } from "../core/downloadLabels";
@@ -26,7 +27,7 @@ interface DownloadRowProps {
 export const DownloadRow = memo(function DownloadRow({ download, onDelete }: DownloadRowProps): ReactElement {
   const { retry, remove } = useDownloadActions();
   const openItem = useOpenItem();
-  const isNarrowScreen = useWindowDimensions().width < 360;
+  const thumbnailWidth = useRowThumbnailWidth();
   const item = toContentItem(download);
   const isWithdrawn = download.publication === "withdrawn";
   const isLocked = !useCanAccessItem()(item) && !isWithdrawn;
@@ -49,11 +50,9 @@ export const DownloadRow = memo(function DownloadRow({ download, onDelete }: Dow
         onPress={handlePress}
         className="flex-1 flex-row items-center gap-3 py-1.5"
       >
-        <ItemThumbnail item={item} width={isNarrowScreen ? 96 : 124} />
+        <ItemThumbnail item={item} width={thumbnailWidth} />
         <View className="flex-1 gap-0.5">
-          <Text variant="label" numberOfLines={2}>
-            {item.title}
-          </Text>
+          <Text variant="label">{item.title}</Text>
           <DownloadStatusLine
             download={download}
             facts={facts.join(" · ")}

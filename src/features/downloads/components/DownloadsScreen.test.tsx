@@ -221,6 +221,12 @@ describe("a round's videos", () => {
     expect(screen.getByText("Saved. Ready to watch with no signal.")).toBeOnTheScreen();
   });
 
+  it("play with one tap", async () => {
+    await restartWith(round, createDownloadPhone(videos));
+    await press(/^J · Donut/);
+    expect(router.push).toHaveBeenCalledWith("/player/donut");
+  });
+
   it("name the formations that have no video", async () => {
     await restartWith(round, createDownloadPhone(videos));
     expect(screen.getByText("No video of K yet.")).toBeOnTheScreen();

@@ -28,7 +28,7 @@ export function DownloadsScreen(): ReactElement {
       <EmptyState
         title="Nothing saved for the dropzone yet"
         message="Download a video and it plays here, frame by frame, with no signal."
-        action={{ label: "Browse videos", icon: Library, onPress: () => router.dismissTo("/library") }}
+        action={{ label: "Browse videos", icon: Library, onPress: () => router.dismissTo("/library?type=video") }}
       />
     );
   }

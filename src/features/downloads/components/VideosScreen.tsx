@@ -11,6 +11,7 @@ import { SwitchRow } from "../../../components/SwitchRow";
 import { Text } from "../../../components/Text";
 import { formatCount } from "../../../core/formatCount";
 import { useCatalogue } from "../../catalogue/hooks/useCatalogue";
+import { openPlayer } from "../../item/components/video/openPlayer";
 import { ItemRow } from "../../library/components/ItemRow";
 import { selectFormationVideos } from "../core/selectFormationVideos";
 import { BatchStatus } from "./BatchStatus";
@@ -23,9 +24,10 @@ interface VideosScreenProps {
   title: string;
 }
 
-const renderRow = ({ item }: { item: ContentItem }): ReactElement => <ItemRow item={item} />;
+const playItem = ({ id }: ContentItem): void => openPlayer(id);
+const renderRow = ({ item }: { item: ContentItem }): ReactElement => <ItemRow item={item} onOpen={playItem} />;
 
-/** The videos of a draw, a round or a formation, with one action that downloads them all. */
+/** The videos of a draw, a round or a formation, with one action that downloads them all. A tap plays one. */
 export function VideosScreen({ discipline, codes, title }: VideosScreenProps): ReactElement {
   const { items, hasData, isLoading, error, refresh } = useCatalogue();
   const [hasTrainingDives, setHasTrainingDives] = useState(false);
