@@ -5,16 +5,18 @@ import type { ContentItem } from "../../../api/types";
 import { Icon } from "../../../components/Icon";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { Text } from "../../../components/Text";
+import { useCanAccessItem } from "../../subscription/hooks/useCanAccessItem";
 import { WAIT_LABELS } from "../core/downloadLabels";
 import { useBatchPlan } from "../hooks/useBatchPlan";
 import { useWaitReason } from "../hooks/useWaitReason";
 
-/** The progress of `videos` as a whole while any is queued, and a confirmation once all are saved. */
+/** The progress of `videos` as a whole while any is queued, and a confirmation once all are saved and unlocked. */
 export function BatchStatus({ videos }: { videos: readonly ContentItem[] }): ReactElement | null {
   const { savedCount, queuedCount } = useBatchPlan(videos);
   const waitReason = useWaitReason();
+  const canAccessItem = useCanAccessItem();
 
-  if (savedCount === videos.length) {
+  if (savedCount === videos.length && videos.every((video) => canAccessItem(video))) {
     return (
       <View className="flex-row items-center justify-center gap-1.5">
         <Icon icon={CircleCheck} size={16} color="accent" />

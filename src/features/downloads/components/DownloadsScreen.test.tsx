@@ -221,6 +221,13 @@ describe("a round's videos", () => {
     expect(screen.getByText("Saved. Ready to watch with no signal.")).toBeOnTheScreen();
   });
 
+  it("are not called ready while a saved one is locked", async () => {
+    const phone = await createPhoneWith(videos.map((video) => ({ ...video, free: false })));
+    serveEntitlement(phone.api, FREE_ENTITLEMENT);
+    await restartWith(round, phone);
+    expect(screen.queryByText(/Ready to watch/)).toBeNull();
+  });
+
   it("play with one tap", async () => {
     await restartWith(round, createDownloadPhone(videos));
     await press(/^J · Donut/);
