@@ -58,6 +58,7 @@ function formatImage({ text, title }: Tokens.Image, mediaKey: string): string {
 
 /** Points each image whose source is in `mediaKeyBySource` at `media:<key>`, and leaves all other text as written. */
 export function replaceArticleImageSources(markdown: string, mediaKeyBySource: ReadonlyMap<string, string>): string {
+  if (mediaKeyBySource.size === 0) return markdown;
   const replacementByRaw = new Map(
     listImageTokens(markdown).map((image) => {
       const mediaKey = mediaKeyBySource.get(image.href);
