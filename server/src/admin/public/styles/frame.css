@@ -37,6 +37,7 @@ main {
     align-items: center;
     justify-content: center;
     gap: 2px;
+    min-width: 44px;
     color: var(--secondary);
     font-size: 11px;
     font-weight: 600;
