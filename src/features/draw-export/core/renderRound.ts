@@ -6,7 +6,7 @@ import { drawFormation } from "../../../core/formations/drawing/drawFormation";
 import { renderSvg } from "../../../core/formations/drawing/renderSvg";
 import type { DrawRound } from "../../draw/core/drawHistory";
 import { packDiagramRows } from "../../draw/core/packDiagramRows";
-import { findFormations, getRoundLabel, sumPoints } from "../../draw/core/rounds";
+import { countRoundPoints, findFormations, getRoundLabel } from "../../draw/core/rounds";
 import { isSlotSwitching } from "../../formations/core/describeSlotSteps";
 import { chooseGrid, type Grid } from "./chooseGrid";
 import { escapeHtml } from "./escapeHtml";
@@ -78,7 +78,7 @@ export function renderRound({ draw, roundIndex }: DrawRound, { formationPool, is
       return `<g transform="translate(${x} ${y})">${renderTile(tile, grid, isMirrored)}</g>`;
     }),
   );
-  const points = formatCount(sumPoints(findFormations(codes, formationPool)), "point");
+  const points = formatCount(countRoundPoints(codes), "point");
   const heading =
     `<path d="M0 5H${CONTENT_WIDTH}" stroke="${RULE_COLOR}" stroke-width="0.6"/>` +
     `<text y="21" font-size="12" font-weight="700">${getRoundLabel(draw, roundIndex)}</text>` +

@@ -5,7 +5,7 @@ import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";
 import { formatCount } from "../../../core/formatCount";
 import { MAX_ROUND_LENGTH, type PoolFormation } from "../core/Draw";
-import { findFormations, sumPoints } from "../core/rounds";
+import { countRoundPoints } from "../core/rounds";
 
 interface RoundKeypadSheetProps {
   isOpen: boolean;
@@ -26,7 +26,7 @@ export function RoundKeypadSheet({ codes, formationPool, onChange, ...sheet }: R
           {isEmpty ? "Tap the codes in order" : codes.join(" - ")}
         </Text>
         <Text variant="captionStrong" color="secondary" isTabular>
-          {formatCount(sumPoints(findFormations(codes, formationPool)), "point")}
+          {formatCount(countRoundPoints(codes), "point")}
         </Text>
       </View>
       <CodeKeypad

@@ -2,7 +2,7 @@ import type { CompetitionClass } from "../../../api/types";
 import { formatCount } from "../../../core/formatCount";
 import type { PoolFormation } from "./Draw";
 import { listLegalTotals } from "./drawPool";
-import { findFormations, sumPoints } from "./rounds";
+import { countRoundPoints } from "./rounds";
 
 export interface RoundWarning {
   /** In the user's words. */
@@ -18,8 +18,9 @@ export interface WarningContext {
 }
 
 function describeCodeProblem(context: WarningContext, roundIndex: number, code: string): string | undefined {
-  const { rounds, competitionClass } = context;
+  const { rounds, formationPool, competitionClass } = context;
   const codes = rounds[roundIndex] ?? [];
+  if (!formationPool.some((formation) => formation.code === code)) return `${code} is not in the dive pool.`;
   if (!competitionClass.formationCodes.includes(code)) return `${code} is not in the ${competitionClass.name} class.`;
   if (codes.indexOf(code) !== codes.lastIndexOf(code)) return `${code} is repeated in this round.`;
 
@@ -31,18 +32,16 @@ function describeCodeProblem(context: WarningContext, roundIndex: number, code: 
   return isPoolExhausted ? undefined : `${code} is also in round ${firstRoundIndex + 1}.`;
 }
 
-function describeLengthProblem(formations: PoolFormation[], competitionClass: CompetitionClass): string | undefined {
+function describeLengthProblem(codes: string[], competitionClass: CompetitionClass): string | undefined {
   const { name, minPoints } = competitionClass;
-  const points = sumPoints(formations);
+  const points = countRoundPoints(codes);
   const legalTotals = listLegalTotals(competitionClass);
   if (!legalTotals.includes(points)) {
     return `This round has ${formatCount(points, "point")}. ${name} rounds have ${legalTotals.join(" or ")}.`;
   }
   // A round stops on reaching the minimum, so only a closing block takes it one point further.
-  const isCompleteEarlier = sumPoints(formations.slice(0, -1)) >= minPoints;
-  return isCompleteEarlier
-    ? `This round already has ${minPoints} points before ${formations.at(-1)?.code}.`
-    : undefined;
+  const isCompleteEarlier = countRoundPoints(codes.slice(0, -1)) >= minPoints;
+  return isCompleteEarlier ? `This round already has ${minPoints} points before ${codes.at(-1)}.` : undefined;
 }
 
 /** Lists how a round departs from the rules of its class. None of these prevents saving it. */
@@ -53,6 +52,6 @@ export function listRoundWarnings(context: WarningContext, roundIndex: number): 
     return message === undefined ? [] : [{ code, message }];
   });
 
-  const message = describeLengthProblem(findFormations(codes, context.formationPool), context.competitionClass);
+  const message = describeLengthProblem(codes, context.competitionClass);
   return message === undefined ? warnings : [...warnings, { message }];
 }

@@ -4,7 +4,7 @@ import { findDoubtfulColumn, type DoubtfulColumn } from "./text/findDoubtfulColu
 import { isColumnHeader, readHeading, readSharedHeading, type Heading } from "./text/heading";
 import { readLines, type Line } from "./text/readLines";
 import { readNumber, type Token } from "./text/readTokens";
-import { suggestCodes } from "./text/suggestCodes";
+import { formatSuggestion, suggestCodes } from "./text/suggestCodes";
 
 export const MAX_DRAW_TEXT_LENGTH = 10_000;
 const MAX_QUOTED_LENGTH = 24;
@@ -45,7 +45,10 @@ export function quoteText(text: string): string {
 
 function createTokenError(token: Token, roundIndex: number, poolCodes: ReadonlySet<string>): DrawTextError {
   const suggestions = suggestCodes(token.text, poolCodes);
-  const advice = suggestions.length > 0 ? `Did you mean ${suggestions.join(" or ")}?` : "Use A to Q and 1 to 22.";
+  const advice =
+    suggestions.length > 0
+      ? `Did you mean ${suggestions.map(formatSuggestion).join(" or ")}?`
+      : "Use A to Q and 1 to 22.";
   return { message: `${quoteText(token.text)} is not a formation. ${advice}`, roundIndex, token, suggestions };
 }
 
@@ -93,7 +96,7 @@ export function parseDrawText(
   const lines = readLines(text, sharedHeading?.endOffset ?? 0, poolCodes);
   const { headingLines, roundLines, commentLines, hasBareNumberLabels } = classifyLines(lines);
   const { title, discipline, className } = sharedHeading ?? readHeading(headingLines.map((line) => line.text));
-  const column = sharedHeading || areNumbersBlocks ? undefined : findDoubtfulColumn(roundLines, formationPool);
+  const column = sharedHeading || areNumbersBlocks ? undefined : findDoubtfulColumn(roundLines);
 
   return {
     rounds: roundLines.map(({ tokens }) => tokens.flatMap(({ code }) => code ?? [])),

@@ -28,6 +28,12 @@ test("of the published draws, only the one that repeats block 15 has a warning",
   expect(warnings).toEqual([[], [], [], [], ["15 is also in round 6."]]);
 });
 
+test("a withdrawn formation gets a warning and still counts towards the total", () => {
+  const formations = pool.formations.filter(({ code }) => code !== "Q");
+  const { rounds } = reviewPostedDraw(parseDrawText("Q 4 21", FULL_POOL), { ...pool, formations });
+  expect(rounds[0]?.warnings).toEqual([{ code: "Q", message: "Q is not in the dive pool." }]);
+});
+
 test("a repeat is legal once the class's pool is used up", () => {
   expect(listWarnings("A B C;D E F;G H J;K L M;N O P;Q A B", "rookie")).toEqual([]);
 });

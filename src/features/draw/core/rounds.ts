@@ -1,4 +1,5 @@
 import { formatCount } from "../../../core/formatCount";
+import { CODE_POOL } from "./codePool";
 import type { Draw, PoolFormation } from "./Draw";
 
 type Schedule = Pick<Draw, "rounds" | "hasTieBreak">;
@@ -27,4 +28,9 @@ export function findFormations<Item extends PoolFormation>(
   formationPool: readonly Item[],
 ): Item[] {
   return codes.flatMap((code) => formationPool.find((formation) => formation.code === code) ?? []);
+}
+
+/** The point total of `codes`. A formation that the coaches have withdrawn still counts. */
+export function countRoundPoints(codes: readonly string[]): number {
+  return sumPoints(findFormations(codes, CODE_POOL));
 }

@@ -10,7 +10,7 @@ import { Text } from "../../../../components/Text";
 import { formatSequence } from "../../../../core/codeSequence";
 import { formatCount } from "../../../../core/formatCount";
 import type { DrawRound } from "../../core/drawHistory";
-import { findFormations, getRoundLabel, sumPoints } from "../../core/rounds";
+import { countRoundPoints, getRoundLabel } from "../../core/rounds";
 import { useOpenRound } from "../../hooks/useOpenRound";
 import { RoundDiagrams } from "./RoundDiagrams";
 
@@ -35,7 +35,7 @@ export function RoundCard({ round, formationPool, onOpenMenu }: RoundCardProps):
               {label}
             </Text>
             <Text variant="caption" color="secondary">
-              {formatCount(sumPoints(findFormations(codes, formationPool)), "point")} · {formatSequence(codes)}
+              {formatCount(countRoundPoints(codes), "point")} · {formatSequence(codes)}
             </Text>
           </View>
           <IconButton

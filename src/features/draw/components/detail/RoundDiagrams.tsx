@@ -47,7 +47,11 @@ export const RoundDiagrams = memo(function RoundDiagrams({
             {row.map(({ code, formation, panelCount }, index) => (
               <Touchable
                 key={index}
-                accessibilityLabel={[code, formation?.name, formation && isSlotSwitching(formation) && "slot switch"]
+                accessibilityLabel={[
+                  code,
+                  formation?.name ?? "withdrawn",
+                  formation && isSlotSwitching(formation) && "slot switch",
+                ]
                   .filter(Boolean)
                   .join(", ")}
                 onPress={() => openFormation({ discipline, code })}
@@ -64,7 +68,7 @@ export const RoundDiagrams = memo(function RoundDiagrams({
                 />
                 <View className="flex-row items-start gap-2 px-0.5">
                   <Text variant="caption" color="secondary" numberOfLines={2} className="flex-1">
-                    <Text variant="label">{code}</Text> {formation?.name}
+                    <Text variant="label">{code}</Text> {formation?.name ?? "Withdrawn"}
                   </Text>
                   {formation && isSlotSwitching(formation) && <Badge label="Slot switch" tone="warning" />}
                 </View>

@@ -1,4 +1,4 @@
-import { useForm, useStore } from "@tanstack/react-form";
+import { useForm, useSelector } from "@tanstack/react-form";
 import { router } from "expo-router";
 import Dices from "lucide-react-native/icons/dices";
 import { useState, type ReactElement } from "react";
@@ -39,7 +39,7 @@ export function GeneratorScreen(): ReactElement {
       if (pool) saveDraw(createPracticeDraw(pool, value, getRandomInt), ({ id }) => router.replace(`/draws/${id}`));
     },
   });
-  const { classId, constraints } = useStore(form.store, (state) => state.values);
+  const { classId, constraints } = useSelector(form.store, (state) => state.values);
   const conflict = pool && describeConflict(createDrawRules(pool, classId, constraints), getClass(pool, classId).name);
 
   const footer = pool && (

@@ -6,6 +6,7 @@ import { STYLE_BY_TONE, type Tone } from "../../../../components/tones";
 import type { DrawTextError } from "../../core/parseDrawText";
 import type { ReviewedRound } from "../../core/reviewPostedDraw";
 import type { Token } from "../../core/text/readTokens";
+import { formatSuggestion } from "../../core/text/suggestCodes";
 
 export type ReplaceToken = (token: Token, replacement: string) => void;
 
@@ -37,7 +38,7 @@ function ErrorAdvice({ error, onReplaceToken }: { error: DrawTextError; onReplac
           suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
-              label={`Use ${suggestion}`}
+              label={`Use ${formatSuggestion(suggestion)}`}
               accessibilityLabel={`Replace ${token.text} with ${suggestion}`}
               onPress={() => onReplaceToken(token, suggestion)}
             />

@@ -1,5 +1,5 @@
-import { MAX_POSTED_ROUND_COUNT, type PoolFormation } from "../Draw";
-import { findFormations, sumPoints } from "../rounds";
+import { MAX_POSTED_ROUND_COUNT } from "../Draw";
+import { countRoundPoints } from "../rounds";
 import { isRoundNumbering } from "./isRoundNumbering";
 import type { Line } from "./readLines";
 import { readNumber, type Token } from "./readTokens";
@@ -17,9 +17,9 @@ export interface DoubtfulColumn {
   tokens: Token[];
 }
 
-function countPoints(tokens: Token[], formationPool: readonly PoolFormation[]): number {
+function countPoints(tokens: Token[]): number {
   const codes = tokens.flatMap(({ code }) => code ?? []);
-  return sumPoints(findFormations(codes, formationPool));
+  return countRoundPoints(codes);
 }
 
 /** `columnIndex` -1 is each line's last token. One line may have an empty cell there. */
@@ -31,18 +31,15 @@ function findRoundNumbers(lines: Line[], columnIndex: number): Token[] {
   return columns.find(isRoundNumbers) ?? [];
 }
 
-function findPointTotals(lines: Line[], formationPool: readonly PoolFormation[]): Token[] {
+function findPointTotals(lines: Line[]): Token[] {
   const totals = lines.flatMap(({ tokens }) =>
-    tokens.slice(-1).filter((token) => readNumber(token) === countPoints(tokens.slice(0, -1), formationPool)),
+    tokens.slice(-1).filter((token) => readNumber(token) === countPoints(tokens.slice(0, -1))),
   );
   return totals.length === lines.length ? totals : [];
 }
 
 /** Finds round numbers that are moved, have a gap or do not start at 1, and a last column of point totals. */
-export function findDoubtfulColumn(
-  roundLines: Line[],
-  formationPool: readonly PoolFormation[],
-): DoubtfulColumn | undefined {
+export function findDoubtfulColumn(roundLines: Line[]): DoubtfulColumn | undefined {
   if (roundLines.length > MAX_POSTED_ROUND_COUNT) return undefined;
   const unlabelledLines = roundLines.filter(({ label }) => label === undefined);
   const columnIndexes = [0, -1, ...Array.from({ length: MAX_COLUMN_COUNT - 1 }, (_, index) => index + 1)];
@@ -51,8 +48,8 @@ export function findDoubtfulColumn(
       meaning: "roundNumbers",
       tokens: findRoundNumbers(unlabelledLines, index),
     })),
-    { meaning: "pointTotals", tokens: findPointTotals(roundLines, formationPool) },
+    { meaning: "pointTotals", tokens: findPointTotals(roundLines) },
   ];
-  const hasOverlongRound = roundLines.some(({ tokens }) => countPoints(tokens, formationPool) > MAX_LEGAL_POINTS);
+  const hasOverlongRound = roundLines.some(({ tokens }) => countPoints(tokens) > MAX_LEGAL_POINTS);
   return columns.find(({ tokens }) => tokens.length >= (hasOverlongRound ? MIN_ROW_COUNT : CONCLUSIVE_ROW_COUNT));
 }

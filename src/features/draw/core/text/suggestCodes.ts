@@ -1,3 +1,4 @@
+import { formatSequence } from "../../../../core/codeSequence";
 import { normalizeCode } from "./readTokens";
 
 const MAX_SPLIT_LENGTH = 6;
@@ -29,4 +30,9 @@ export function suggestCodes(tokenText: string, poolCodes: ReadonlySet<string>):
     .sort((first, second) => first.length - second.length)
     .slice(0, MAX_SUGGESTION_COUNT)
     .map((codes) => codes.join(" "));
+}
+
+/** "12-1" for the suggestion "12 1", whose space is easy to miss in a sentence. */
+export function formatSuggestion(suggestion: string): string {
+  return formatSequence(suggestion.split(" "));
 }
