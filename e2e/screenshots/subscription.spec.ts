@@ -1,3 +1,4 @@
+import { addDays } from "date-fns/addDays";
 import { captureScreen } from "../support/captureScreen";
 import { PAID_VIDEO_ID } from "../support/downloadsPage";
 import { expect, test } from "../support/fixtures";
@@ -53,6 +54,16 @@ test("the release build's Paywall", async ({ page, signIn }) => {
   await signIn({ path: PAYWALL_PATH });
   await expect(page.getByText("Buying in the app is unavailable")).toBeVisible();
   await captureScreen(page, "paywall-unavailable");
+});
+
+test("a subscriber whose offline days are over", async ({ page, signIn, setNetwork }) => {
+  await signIn({ path: "/paywall", plan: "eight_way", days: 1 });
+  await expect(page.getByText("The library is yours")).toBeVisible();
+  await setNetwork("offline");
+  await page.clock.setSystemTime(addDays(Date.now(), 5));
+  await page.reload();
+  await expect(page.getByText("Your plan was due to renew")).toBeVisible();
+  await captureScreen(page, "paywall-unconfirmed");
 });
 
 test("an unsent purchase", async ({ page, signIn, api }) => {

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { createUnavailableBilling } from "../../../adapters/createUnavailableBilling";
+import { OFFLINE_GRACE_MS } from "../../../core/entitlement/hasSubscriberAccess";
 import { createErrorResponse } from "../../../testing/createFakeApi";
 import { createTestVideo } from "../../../testing/createTestItem";
+import { TEST_START_TIME } from "../../../testing/createTestPhone";
 import { renderScreen } from "../../../testing/renderScreen";
 import {
   ACTIVE_ENTITLEMENT,
@@ -10,6 +12,7 @@ import {
   serveCatalogue,
   serveEntitlement,
 } from "../../../testing/serveCatalogue";
+import { createEntitlementStore } from "../createEntitlementStore";
 import { createBillingPhone, PROOF } from "../testing/createBillingPhone";
 import { PaywallScreen } from "./PaywallScreen";
 
@@ -100,6 +103,17 @@ test("offers Buy again after the store fails", async () => {
   await pressButton(/^Buy/);
   expect(screen.getByText(/The store didn't answer/)).toBeOnTheScreen();
   expect(queryBuyButton()).toBeEnabled();
+});
+
+test("asks a subscriber whose offline days are over to connect, not to buy", async () => {
+  const phone = createBillingPhone();
+  serveEntitlement(phone.api, ACTIVE_ENTITLEMENT);
+  await (await phone.launchSignedIn()).getService(createEntitlementStore).refresh();
+  phone.setNetwork("offline");
+  phone.advanceClock(Date.parse(ACTIVE_ENTITLEMENT.expiresAt!) - Date.parse(TEST_START_TIME) + OFFLINE_GRACE_MS);
+  await openPaywall(phone);
+  expect(screen.getByText(/Your plan was due to renew/)).toBeOnTheScreen();
+  expect(queryBuyButton()).toBeNull();
 });
 
 test("says that buying is unavailable in the release build", async () => {

@@ -3,6 +3,7 @@ import type { Tone } from "../../../components/tones";
 export type PaywallStatus =
   | "unavailable"
   | "offline"
+  | "unconfirmed"
   | "prices_failed"
   | "awaiting_payment"
   | "paid"
@@ -23,6 +24,10 @@ export const NOTICE_BY_STATUS: Record<PaywallStatus, PaywallNotice> = {
     message: "Buying in the app is unavailable. The coaches can add a plan to your account.",
   },
   offline: { tone: "neutral", message: "You need a connection to buy or restore a plan." },
+  unconfirmed: {
+    tone: "warning",
+    message: "Your plan was due to renew. Connect once to confirm it and unlock the library.",
+  },
   prices_failed: { tone: "danger", message: "Couldn't get the prices from the store." },
   awaiting_payment: {
     tone: "warning",

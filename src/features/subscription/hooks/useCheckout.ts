@@ -34,10 +34,12 @@ export function useCheckout(): Checkout {
   const queue = useUserService(createPurchaseQueue);
   const pendingStatus = useStore(queue.store, (state) => state.value.status);
   const isOffline = useStore(scope.connectivity.store, (state) => state.isOffline);
+  const entitlementStore = useUserService(createEntitlementStore);
+  const isUnconfirmed = useStore(entitlementStore, ({ entitlement, hasAccess }) => entitlement?.active && !hasAccess);
   const offers = useQuery({ queryKey: ["plans"], queryFn: () => scope.billing.getPlans() });
 
   async function checkAgain(): Promise<AttemptStatus> {
-    await Promise.all([offers.refetch(), scope.getService(createEntitlementStore).refresh(), queue.resume()]);
+    await Promise.all([offers.refetch(), entitlementStore.refresh(), queue.resume()]);
     return undefined;
   }
 
@@ -52,6 +54,7 @@ export function useCheckout(): Checkout {
   function getBlocker(): PaywallStatus | undefined {
     if (runningAction === "buy") return undefined;
     if (pendingStatus === "paid" || pendingStatus === "awaiting_payment") return pendingStatus;
+    if (isUnconfirmed) return "unconfirmed";
     if (offers.data?.length === 0) return "unavailable";
     if (isOffline) return "offline";
     return !offers.data && offers.errorUpdateCount > 0 ? "prices_failed" : undefined;
