@@ -33,7 +33,7 @@ export function FakeSubscriptionsSheet({ billing, purchases }: FakeSubscriptions
   }
 
   return (
-    <Sheet isOpen title="Fake store: subscriptions" onClose={returnToApp}>
+    <Sheet isOpen title="Fake store: plans" onClose={returnToApp}>
       {purchases.length === 0 && <Notice message="Nothing has been bought on this phone." />}
       {purchases.map(({ proof, plan, status, expiresAt }) => (
         <Card key={proof}>

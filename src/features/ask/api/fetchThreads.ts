@@ -25,7 +25,7 @@ async function prefetchReplies(scope: UserScope, questions: Question[]): Promise
     const cacheKey = `replies/${question.id}` as const;
     if (hasLatestReplies(question, [])) continue;
     if (hasLatestReplies(question, (await scope.storage.readCache<Reply[]>(cacheKey)) ?? [])) continue;
-    const replies = await scope.queryClient.fetchQuery({
+    const replies = await scope.queryClient.query({
       queryKey: [cacheKey],
       queryFn: () => fetchReplies(scope, question.id),
       staleTime: 0,

@@ -1,4 +1,4 @@
-import { useForm, useStore } from "@tanstack/react-form";
+import { useForm, useSelector } from "@tanstack/react-form";
 import { useState } from "react";
 import { hasErrorCode } from "../../../api/ApiError";
 import { useServices } from "../../../composition/ServicesContext";
@@ -28,7 +28,7 @@ export function useCodeStep(email: string): CodeStepState {
   const cooldown = useCooldown(RESEND_COOLDOWN_SEC);
   const [isResent, setIsResent] = useState(false);
   const form = useForm({ defaultValues: { code: "" }, onSubmit: ({ value }) => verifyCode(value.code) });
-  const code = useStore(form.store, (state): string => state.values.code);
+  const code = useSelector(form.store, (state): string => state.values.code);
 
   async function verifyCode(submittedCode: string): Promise<void> {
     const outcome = await verification.send((signal) =>
