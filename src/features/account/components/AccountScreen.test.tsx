@@ -117,7 +117,7 @@ test("the warning before deletion opens the store's subscription page", async ()
   const { phone } = await openAccount();
   await pressControl("button", "Delete account");
 
-  await pressControl("button", "Manage");
+  await pressControl("button", "Manage subscription");
 
   expect(phone.adapters.openSubscriptionSettings).toHaveBeenCalled();
 });

@@ -1,8 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
+import ExternalLink from "lucide-react-native/icons/external-link";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState, type ReactElement } from "react";
 import { hasErrorCode } from "../../../api/ApiError";
 import { getErrorMessage } from "../../../api/getErrorMessage";
+import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
@@ -47,7 +49,13 @@ export function DeleteAccountRow(): ReactElement {
         <Notice
           tone="warning"
           message="This does not cancel your subscription. To stop paying, manage it in the store."
-          action={{ label: "Manage", onPress: manageSubscription }}
+        />
+        <Button
+          label="Manage subscription"
+          icon={ExternalLink}
+          variant="plain"
+          className="-my-2"
+          onPress={manageSubscription}
         />
         <Text color="secondary">
           Your questions, progress, timer results, draws and downloads will be deleted for good.

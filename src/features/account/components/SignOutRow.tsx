@@ -10,7 +10,10 @@ import { createOutboxStore } from "../../ask/services/stores";
 
 export function SignOutRow(): ReactElement {
   const { sessionManager } = useUserScope();
-  const unsentCount = useStore(useUserService(createOutboxStore), ({ value }) => value.length);
+  const queuedCount = useStore(
+    useUserService(createOutboxStore),
+    ({ value }) => value.filter(({ failure }) => !failure).length,
+  );
   const [status, setStatus] = useState<"closed" | "confirming" | "pending" | "failed">("closed");
 
   function signOut(): void {
@@ -31,10 +34,10 @@ export function SignOutRow(): ReactElement {
         onConfirm={signOut}
         onClose={() => setStatus("closed")}
       >
-        {unsentCount > 0 && (
+        {queuedCount > 0 && (
           <Notice
             tone="warning"
-            message={`${formatCount(unsentCount, "message")} to the coaches won't be sent until you sign back in.`}
+            message={`${formatCount(queuedCount, "message")} to the coaches won't be sent until you sign back in.`}
           />
         )}
         {status === "failed" && <Notice tone="danger" message="Couldn't sign you out. Please try again." />}
