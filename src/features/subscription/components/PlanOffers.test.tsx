@@ -121,6 +121,7 @@ test("says that buying is unavailable in the release build", async () => {
   phone.adapters.billing = createUnavailableBilling();
   await openPaywall(phone);
   expect(screen.getByText(/Buying in the app is unavailable/)).toBeOnTheScreen();
+  expect(screen.queryByRole("radio")).toBeNull();
   expect(queryBuyButton()).toBeNull();
 });
 

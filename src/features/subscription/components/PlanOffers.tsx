@@ -24,6 +24,7 @@ export function PlanOffers({ item }: { item: ContentItem | undefined }): ReactEl
   const getPrice = (plan: Plan): string | undefined => checkout.offers?.find((offer) => offer.plan === plan)?.price;
   // On a short screen both plans must fit above the Buy button.
   const isShortScreen = useWindowDimensions().height < 700;
+  const isForSale = checkout.offers?.length !== 0;
   const itemCard = item && <PaywallItem item={item} />;
 
   return (
@@ -39,7 +40,7 @@ export function PlanOffers({ item }: { item: ContentItem | undefined }): ReactEl
         </Text>
         <Text color="secondary">Both plans unlock the same 4-way and 8-way content.</Text>
       </View>
-      <View role="radiogroup" aria-label="Plan" className="gap-2">
+      <View role={isForSale ? "radiogroup" : "group"} aria-label="Plan" className="gap-2">
         {PLANS.map((plan) => (
           <PlanOption
             key={plan}
@@ -47,13 +48,13 @@ export function PlanOffers({ item }: { item: ContentItem | undefined }): ReactEl
             price={getPrice(plan)}
             isLoadingPrice={checkout.isLoadingOffers}
             isSelected={plan === selectedPlan}
-            onSelect={() => setChosenPlan(plan)}
+            onSelect={isForSale ? () => setChosenPlan(plan) : undefined}
           />
         ))}
       </View>
       {isShortScreen && itemCard}
       <PlanBenefits />
-      {checkout.blocker !== "unavailable" && (
+      {isForSale && (
         <Text variant="caption" color="secondary">
           Your store account is charged each year, unless you cancel at least 24 hours before the renewal.
         </Text>

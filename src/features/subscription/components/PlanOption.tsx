@@ -11,6 +11,7 @@ import { Touchable } from "../../../components/Touchable";
 import { PLAN_LABELS, type Plan } from "../../../core/entitlement/plans";
 import { useFormations } from "../../catalogue/hooks/useFormations";
 
+const ROW_CLASS = "flex-row items-center gap-3 rounded-card border p-2.5 pr-4";
 const DISCIPLINE_BY_PLAN: Record<Plan, Discipline> = { four_way: "4way", eight_way: "8way" };
 
 interface PlanOptionProps {
@@ -18,20 +19,15 @@ interface PlanOptionProps {
   price: string | undefined;
   isLoadingPrice: boolean;
   isSelected: boolean;
-  onSelect: () => void;
+  /** Undefined when the plan is only described. */
+  onSelect: (() => void) | undefined;
 }
 
 export function PlanOption({ plan, price, isLoadingPrice, isSelected, onSelect }: PlanOptionProps): ReactElement {
   const star = useFormations(DISCIPLINE_BY_PLAN[plan]).find(({ geometry }) => geometry.first.name === "Star");
   const priceText = price === undefined ? undefined : `${price} a year`;
-  return (
-    <Touchable
-      role="radio"
-      accessibilityLabel={[PLAN_LABELS[plan], priceText].filter(Boolean).join(", ")}
-      aria-checked={isSelected}
-      onPress={onSelect}
-      className={`flex-row items-center gap-3 rounded-card border p-2.5 pr-4 ${isSelected ? "border-accent bg-accent-soft" : "border-border bg-surface"}`}
-    >
+  const summary = (
+    <>
       {star && <FormationDiagram formation={star} size={60} />}
       <View className="min-h-14 flex-1 justify-center pl-1">
         <Text variant="subheading">{PLAN_LABELS[plan]}</Text>
@@ -42,9 +38,22 @@ export function PlanOption({ plan, price, isLoadingPrice, isSelected, onSelect }
         )}
         {priceText && <Text variant="label">{priceText}</Text>}
         <Text variant="caption" color="secondary">
-          Renews yearly
+          {onSelect ? "Renews yearly" : "Unlocks every video"}
         </Text>
       </View>
+    </>
+  );
+  if (!onSelect) return <View className={`${ROW_CLASS} border-border bg-surface`}>{summary}</View>;
+
+  return (
+    <Touchable
+      role="radio"
+      accessibilityLabel={[PLAN_LABELS[plan], priceText].filter(Boolean).join(", ")}
+      aria-checked={isSelected}
+      onPress={onSelect}
+      className={`${ROW_CLASS} ${isSelected ? "border-accent bg-accent-soft" : "border-border bg-surface"}`}
+    >
+      {summary}
       <Icon icon={isSelected ? CircleCheck : Circle} size={24} color={isSelected ? "accent" : "control"} />
     </Touchable>
   );
