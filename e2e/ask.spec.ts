@@ -163,5 +163,6 @@ test("markup in a question and in its answer shows as text", async ({ page, api,
 
   await page.goto(`/ask/${question?.id}`);
 
-  for (const text of [subject, body, answer]) await expect(page.getByText(text, { exact: true })).toBeVisible();
+  await expect(page.getByRole("heading", { name: subject, exact: true })).toBeVisible();
+  for (const text of [body, answer]) await expect(page.getByText(text, { exact: true })).toBeVisible();
 });
