@@ -12,7 +12,7 @@ export function createIpRateLimiter(maxRequestCount: number): RequestHandler {
     standardHeaders: true,
     legacyHeaders: false,
     // These checks react to headers that a client chooses, and print the client's address outside the log.
-    validate: { forwardedHeader: false, xForwardedForHeader: false, ip: false },
+    validate: { forwardedHeader: false, ip: false },
     handler: (_request, _response, next) => {
       const message = `This IP address exceeded ${maxRequestCount} requests in ${WINDOW_MINUTES} minutes`;
       next(new ApplicationError("rate_limited", message));
