@@ -75,3 +75,12 @@ it("refuses a directory that holds files", async () => {
   writeFileSync(join(outputDirectory, "onlevel.sqlite"), "earlier backup");
   await expect(createBackup(createTestServer().context, outputDirectory)).rejects.toThrow("must be new or empty");
 });
+
+it("fails on a mistyped DATA_DIRECTORY", async () => {
+  const dataDirectory = join(createTemporaryDirectory(), "mistyped");
+  const environment = { ...createProductionEnvironment("smtp://127.0.0.1:1"), DATA_DIRECTORY: dataDirectory };
+
+  const { result } = spawnEntryPoint(["src/cli.ts", "create-backup", createTemporaryDirectory()], environment);
+
+  expect(await result).toEqual({ exitCode: 1, output: expect.stringContaining("holds no users and no files") });
+});
