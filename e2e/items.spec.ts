@@ -107,7 +107,7 @@ test("a continuity plan keeps the chosen slot first after a restart", async ({ p
 });
 
 test("the chart's headings stay pinned while it scrolls both ways", async ({ page, signIn }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize({ width: 320, height: 400 });
   await signIn({ path: "/item/4way-exit-chart" });
   const lastHeadings = page.getByText("P · Sidebody", { exact: true });
   const lastCell = page.getByLabel(/^P · Sidebody to P · Sidebody/);

@@ -80,9 +80,7 @@ test("exit chart", async ({ page, signIn }) => {
   await signIn({ path: "/item/4way-exit-chart" });
   await expect(page.getByText("Next exit")).toBeVisible();
   await captureScreen(page, "item-chart");
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.getByTestId("chart-rows").evaluate((element) => (element.scrollTop = 90));
-  await page.getByTestId("chart-columns").evaluate((element) => (element.scrollLeft = 260));
+  await page.getByTestId("chart-columns").evaluate((element) => (element.scrollLeft = 224));
   await captureScreen(page, "item-chart-scrolled");
 });
 

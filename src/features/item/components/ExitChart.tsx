@@ -41,7 +41,7 @@ export function ExitChart({ chart }: { chart: Schemas["ExitChart"] }): ReactElem
       contentContainerStyle={{ flexGrow: 1 }}
       style={{ flex: 1 }}
     >
-      <View className="grow border-t border-border">
+      <View className="grow">
         {renderRow(
           <Text variant="caption" color="secondary" aria-label="Rows are entering exits and columns are next exits">
             {"Next exit →\nEntering ↓"}

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import type { ContentItem } from "../../../api/types";
 import { Screen } from "../../../components/Screen";
 import { getTypeLabel } from "../../library/core/itemLabels";
@@ -51,9 +50,9 @@ export function ItemContent({ item }: { item: ContentItem }): ReactElement {
     );
   }
   if (item.chart) {
+    // The title is in the header, because a heading could not scroll away from above the pinned columns.
     return (
-      <Screen title={title} isScrollable={false}>
-        <View className="p-4">{heading}</View>
+      <Screen title={item.title} isScrollable={false}>
         <ExitChart chart={item.chart} />
       </Screen>
     );

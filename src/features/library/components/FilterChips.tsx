@@ -6,17 +6,15 @@ import type { Discipline } from "../../../api/types";
 import { Chip } from "../../../components/Chip";
 import { OptionSheet } from "../../../components/OptionSheet";
 import { useFormation } from "../../catalogue/hooks/useFormation";
-import { LEVEL_LABELS, TYPE_LABELS, TYPES, type ItemLevel } from "../core/itemLabels";
+import { LEVEL_LABELS, TYPE_LABELS, TYPES } from "../core/itemLabels";
 import type { LibraryFilterControls } from "../hooks/useLibraryFilters";
 import { FormationFilterSheet } from "./FormationFilterSheet";
 
 type ChipName = "type" | "level" | "formationCode";
 
 const TYPE_OPTIONS = TYPES.map((value) => ({ value, label: TYPE_LABELS[value] }));
-const LEVEL_OPTIONS = (Object.keys(LEVEL_LABELS) as ItemLevel[]).map((value) => ({
-  value,
-  label: LEVEL_LABELS[value],
-}));
+/** Level `all` is not offered, because an option named "All levels" reads as no filter. */
+const LEVEL_OPTIONS = (["beginner", "advanced"] as const).map((value) => ({ value, label: LEVEL_LABELS[value] }));
 
 interface FilterChipsProps extends Omit<LibraryFilterControls, "onClear"> {
   discipline: Discipline;

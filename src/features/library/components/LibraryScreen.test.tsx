@@ -101,6 +101,12 @@ test.each([
   expectTitles([expectedTitle]);
 });
 
+test("offers no level that reads as no filter", async () => {
+  await renderLibrary();
+  await pressControl("Filter by level");
+  expect(screen.getAllByRole("radio", { name: /Beginner|Advanced|All levels/ })).toHaveLength(2);
+});
+
 test("removes a linked formation filter when its chip is pressed", async () => {
   await renderLibrary({ formationCode: "j" });
   await pressControl("Remove filter: J · Donut");
