@@ -23,8 +23,8 @@ export function FirstSteps(): ReactElement | null {
       <RowGroup>
         <ListRow
           icon={BookOpen}
-          title="New here? Read the Basics"
-          subtitle="Free articles and block plans"
+          title="Read the Basics"
+          subtitle="New here? Start with these"
           onPress={() => router.navigate({ pathname: "/library", params: { section: "basics" } })}
         />
         <ListRow

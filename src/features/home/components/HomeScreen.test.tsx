@@ -60,7 +60,7 @@ test("a new user chooses a slot from Home", async () => {
 });
 
 test.each([
-  ["New here? Read the Basics", { pathname: "/library", params: { section: "basics" } }],
+  ["Read the Basics", { pathname: "/library", params: { section: "basics" } }],
   ["See all", { pathname: "/library", params: { section: "all" } }],
   ["Calendar", "/calendar"],
   ["All news", "/news"],

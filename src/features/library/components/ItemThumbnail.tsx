@@ -14,6 +14,8 @@ import { ICON_BY_TYPE } from "./typeIcons";
 
 const ASPECT_RATIO = 16 / 9;
 const BORDER_WIDTH = 1;
+/** Moves a diagram clear of the duration, in points. */
+const DURATION_INSET = 26;
 /** On the left, where an animation's poster has its text panel and no flyer. */
 const BADGE_CLASS = "absolute bottom-1 left-1 rounded-md bg-background";
 
@@ -29,6 +31,7 @@ export function ItemThumbnail({ item, width }: ItemThumbnailProps): ReactElement
   const formation = useFormation(item.discipline, getCoverFormationCode(item));
   const innerWidth = width - 2 * BORDER_WIDTH;
   const innerHeight = Math.round(innerWidth / ASPECT_RATIO);
+  const diagramInset = item.durationSec === null ? 0 : DURATION_INSET;
   const hasPicture = !poster.isUnavailable || formation !== undefined;
 
   return (
@@ -39,7 +42,9 @@ export function ItemThumbnail({ item, width }: ItemThumbnailProps): ReactElement
       >
         <View className="items-center justify-center" style={{ height: innerHeight }}>
           {poster.isUnavailable && formation && (
-            <FormationDiagram formation={formation} size={innerHeight} width={innerWidth} />
+            <View className="self-end">
+              <FormationDiagram formation={formation} size={innerHeight} width={innerWidth - diagramInset} />
+            </View>
           )}
           {!hasPicture && (
             <Icon icon={ICON_BY_TYPE[item.type]} size={Math.min(56, Math.round(innerHeight * 0.42))} color="accent" />

@@ -18,7 +18,7 @@ interface ResultSummaryProps {
 export function ResultSummary({ items, isFiltered, onClear }: ResultSummaryProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <View className="-my-1.5 min-h-11 flex-row flex-wrap items-center gap-x-4">
+    <View className="-my-1.5 min-h-11 flex-row flex-wrap content-center items-center gap-x-4">
       <Text variant="caption" color="secondary" aria-live="polite" className="grow">
         {formatCount(items.length, isFiltered ? "result" : "item")}
       </Text>
