@@ -5,16 +5,17 @@ import { ActivityIndicator } from "react-native";
 import { IconButton } from "../../../components/IconButton";
 import { useToast } from "../../../components/Toast";
 import { useUserScope } from "../../../composition/UserScopeContext";
+import { waitForNextTask } from "../../../core/waitForNextTask";
 import { useTheme } from "../../../theme/ThemeScope";
 import type { TimerSession } from "../../timer/core/TimerSession";
 import { generateResultsCsv } from "../core/generateResultsCsv";
 
-/** Years of results take seconds to format, so the JavaScript thread is released after each part. */
+/** Years of results take longer than a frame to format, so the JavaScript thread is released after each part. */
 async function createCsvText(sessions: TimerSession[]): Promise<string> {
   const parts: string[] = [];
   for (const part of generateResultsCsv(sessions)) {
     parts.push(part);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForNextTask();
   }
   return parts.join("");
 }

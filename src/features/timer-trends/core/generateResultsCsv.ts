@@ -5,7 +5,7 @@ import { listResultRows, type ResultRow } from "../../timer/core/listResultRows"
 import { calculateTotal } from "../../timer/core/scoring";
 import type { TimerSession } from "../../timer/core/TimerSession";
 
-type Cell = string | number | boolean | null;
+type Cell = string | number | boolean;
 
 const SESSIONS_PER_PART = 50;
 const SESSION_COLUMNS = ["result_id", "date", "title", "discipline", "venue", "counting_mode", "source"];
@@ -17,14 +17,21 @@ const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 /** Without it Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";
 
-function listRowCells(row: ResultRow): Cell[] {
-  if (row.kind === "omission") return [null, row.code, row.part, null, null, "omission"];
-  const status = row.isBust ? "bust" : "scored";
-  return [row.tapIndex + 1, row.code, row.part, row.splitMs / 1000, row.cumulativeMs / 1000, status];
+function formatCells(cells: Cell[]): string {
+  return unparse([cells], { escapeFormulae: FORMULA_PATTERN });
 }
 
-function listSessionLines(session: TimerSession): Cell[][] {
-  const sessionCells: Cell[] = [
+/** These cells hold only numbers, formation codes and fixed words, so none needs escaping. */
+function formatRowCells(row: ResultRow): string {
+  const step = `${row.code ?? ""},${row.part}`;
+  if (row.kind === "omission") return `,${step},,,omission`;
+  const status = row.isBust ? "bust" : "scored";
+  return `${row.tapIndex + 1},${step},${row.splitMs / 1000},${row.cumulativeMs / 1000},${status}`;
+}
+
+/** Escaping is the slow step, so the cells that repeat on each line are escaped once. */
+function formatSessionLines(session: TimerSession): string {
+  const sessionText = formatCells([
     session.id,
     format(session.createdAt, "yyyy-MM-dd HH:mm:ss"),
     session.title,
@@ -37,10 +44,11 @@ function listSessionLines(session: TimerSession): Cell[][] {
     session.sequence.join(" > "),
     calculateTotal(session),
     session.isInterrupted,
-  ];
-  const rowCells = listResultRows(session).map(listRowCells);
-  if (rowCells.length === 0) rowCells.push(ROW_COLUMNS.map(() => null));
-  return rowCells.map((cells, index) => [...sessionCells, ...cells, index === 0 ? session.note : null]);
+  ]);
+  const noteText = formatCells([session.note]);
+  const rowTexts = listResultRows(session).map(formatRowCells);
+  if (rowTexts.length === 0) rowTexts.push(",".repeat(ROW_COLUMNS.length - 1));
+  return rowTexts.map((rowText, index) => `\r\n${sessionText},${rowText},${index === 0 ? noteText : ""}`).join("");
 }
 
 /**
@@ -48,9 +56,8 @@ function listSessionLines(session: TimerSession): Cell[][] {
  * It has one line per point or omission; docs/timer.md lists the columns.
  */
 export function* generateResultsCsv(sessions: readonly TimerSession[]): Generator<string> {
-  yield BYTE_ORDER_MARK + unparse([[...SESSION_COLUMNS, ...DIVE_COLUMNS, ...ROW_COLUMNS, "note"]]);
+  yield BYTE_ORDER_MARK + formatCells([...SESSION_COLUMNS, ...DIVE_COLUMNS, ...ROW_COLUMNS, "note"]);
   for (let index = 0; index < sessions.length; index += SESSIONS_PER_PART) {
-    const lines = sessions.slice(index, index + SESSIONS_PER_PART).flatMap(listSessionLines);
-    yield `\r\n${unparse(lines, { escapeFormulae: FORMULA_PATTERN })}`;
+    yield sessions.slice(index, index + SESSIONS_PER_PART).map(formatSessionLines).join("");
   }
 }

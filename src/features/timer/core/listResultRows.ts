@@ -1,5 +1,5 @@
 import { calculateTimerPoints, type TimerPoint } from "./calculateTimerPoints";
-import { getStep, getTapStepIndex, listSequenceSteps, type SequenceStep } from "./sequenceSteps";
+import { getStep, listSequenceSteps, type SequenceStep } from "./sequenceSteps";
 import type { TimerSession } from "./TimerSession";
 
 export interface PointRow extends TimerPoint {
@@ -23,16 +23,18 @@ export type ResultRow = PointRow | OmissionRow;
 export function listResultRows(session: TimerSession): ResultRow[] {
   const { bustTapIndexes, omissionTapIndexes } = session;
   const steps = listSequenceSteps(session);
+  const rows: ResultRow[] = [];
 
-  return calculateTimerPoints(session).flatMap((point, tapIndex): ResultRow[] => {
-    const stepIndex = getTapStepIndex(tapIndex, omissionTapIndexes);
-    const omissionRows = omissionTapIndexes
-      .filter((index) => index === tapIndex)
-      .map((_, offset, omissions): OmissionRow => {
-        const step = getStep(steps, stepIndex - omissions.length + offset);
-        return { kind: "omission", tapIndex, code: step?.code ?? null, part: step?.part ?? "whole" };
-      });
-    const part = getStep(steps, stepIndex)?.part ?? "whole";
-    return [...omissionRows, { kind: "point", ...point, tapIndex, part, isBust: bustTapIndexes.includes(tapIndex) }];
+  // Each row uses one step of the sequence, so the row count is the index of the next step.
+  calculateTimerPoints(session).forEach(({ code, cumulativeMs, splitMs }, tapIndex) => {
+    for (const omissionTapIndex of omissionTapIndexes) {
+      if (omissionTapIndex !== tapIndex) continue;
+      const step = getStep(steps, rows.length);
+      rows.push({ kind: "omission", tapIndex, code: step?.code ?? null, part: step?.part ?? "whole" });
+    }
+    const part = getStep(steps, rows.length)?.part ?? "whole";
+    const isBust = bustTapIndexes.includes(tapIndex);
+    rows.push({ kind: "point", tapIndex, code, part, cumulativeMs, splitMs, isBust });
   });
+  return rows;
 }
