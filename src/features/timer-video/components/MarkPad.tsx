@@ -40,7 +40,12 @@ export function MarkPad({ run, playback, setup }: MarkPadProps): ReactElement {
   const color = isGuarded ? "background" : "on-accent";
 
   return (
-    <TapArea accessibilityLabel={action} onTap={run.logMark} className={isShortScreen ? "h-[76px]" : "h-[140px]"}>
+    <TapArea
+      accessibilityLabel={action}
+      onTap={run.logMark}
+      onActivate={run.logMark}
+      className={isShortScreen ? "h-[76px]" : "h-[140px]"}
+    >
       <View
         className={`flex-1 items-center justify-center rounded-card px-2 ${isGuarded ? "bg-primary" : "bg-accent"}`}
       >

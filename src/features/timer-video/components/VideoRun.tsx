@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { View, type GestureResponderEvent } from "react-native";
 import { useStore } from "zustand";
 import { Button } from "../../../components/Button";
 import { IconButton } from "../../../components/IconButton";
@@ -38,6 +38,11 @@ export function VideoRun({ request, playback, failureMessage }: VideoRunProps): 
     router.replace(getResultHref(run.sessionId));
   }
 
+  function observeTouch({ nativeEvent }: GestureResponderEvent): false {
+    run.observeTouch(nativeEvent.timestamp);
+    return false;
+  }
+
   const undoButton = (
     <IconButton
       icon={Undo2}
@@ -66,7 +71,7 @@ export function VideoRun({ request, playback, failureMessage }: VideoRunProps): 
       {failureMessage ?? (
         <>
           <VideoSurface playback={playback} />
-          <View className="gap-2 px-4 pb-3 pt-1">
+          <View className="gap-2 px-4 pb-3 pt-1" onStartShouldSetResponderCapture={observeTouch}>
             <View className="-mb-2">
               <VideoClock playback={playback} exitSec={exitSec} workingTimeSec={setup.workingTimeSec} />
               <ScrubBar playback={playback} />

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { createTestPhone } from "../../../testing/createTestPhone";
 import { getFakePlayer, setFakeVideoFile } from "../../../testing/fakeExpoVideo";
 import { renderScreen } from "../../../testing/renderScreen";
@@ -11,7 +12,17 @@ import { VideoRunScreen } from "./VideoRunScreen";
 jest.mock("expo-video", () => jest.requireActual("../../../testing/fakeExpoVideo"));
 
 const FRAME_MS = 1000 / 30;
-const tapPad = () => landFinger(/^(Mark exit|Log )/, performance.now());
+const PAD_LABEL = /^(Mark exit|Log )/;
+/** The touch clock counts from boot, unlike the fake `performance.now()`. */
+const TOUCH_CLOCK_OFFSET_MS = 987_654;
+
+/** Delivers a tap that landed `delayMs` ago. */
+const tapPad = (delayMs = 0) => landFinger(PAD_LABEL, TOUCH_CLOCK_OFFSET_MS + performance.now() - delayMs);
+
+function expectWithinFrame(taps: number[], expectedMs: number) {
+  expect(taps).toHaveLength(1);
+  expect(Math.abs((taps[0] ?? NaN) - expectedMs)).toBeLessThan(FRAME_MS);
+}
 
 /** Opens a 10 s clip with 5 s of working time and marks the exit on its third frame. */
 async function startVideoRun() {
@@ -54,6 +65,76 @@ test("the same clip at 1× and at 0.25× gives the same splits within one frame"
     expect(Math.abs((fullSpeedSplits[index] ?? NaN) - (quarterSpeedSplits[index] ?? NaN))).toBeLessThan(FRAME_MS);
   });
 }, 30_000);
+
+describe("a tap that is delivered late", () => {
+  test.each([
+    ["1×", 1000],
+    ["0.25×", 250],
+  ])("at %s is logged where the video was when the finger landed", async (speedLabel, expectedMs) => {
+    const getTaps = await startVideoRun();
+    await pressButton(speedLabel);
+    await pressButton("Play");
+    await advanceTime(3000);
+
+    tapPad(2000);
+
+    expectWithinFrame(getTaps(), expectedMs);
+  });
+
+  test("counts when it landed before the freeze at time", async () => {
+    const getTaps = await startVideoRun();
+    await pressButton("Play");
+    await advanceTime(5500);
+
+    tapPad(700);
+
+    expectWithinFrame(getTaps(), 4800);
+  });
+
+  test("is not moved back while the video is buffering", async () => {
+    const getTaps = await startVideoRun();
+    await pressButton("Play");
+    await advanceTime(1000);
+    getFakePlayer().setStatus("loading");
+    await advanceTime(1000);
+
+    tapPad(500);
+
+    expectWithinFrame(getTaps(), 1000);
+  });
+
+  test("is not moved back to before playback began", async () => {
+    const getTaps = await startVideoRun();
+    await stepFrames("Next frame", 15);
+    await advanceTime(2000);
+    await pressButton("Play");
+
+    tapPad(400);
+
+    expectWithinFrame(getTaps(), 500);
+  });
+});
+
+test("a touch clock that fell behind while the app was away does not move a point", async () => {
+  const getTaps = await startVideoRun();
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener("active")));
+  await pressButton("Play");
+  await advanceTime(1000);
+
+  landFinger(PAD_LABEL, TOUCH_CLOCK_OFFSET_MS + performance.now() - 60_000);
+
+  expectWithinFrame(getTaps(), 1000);
+});
+
+test("a screen reader logs the present position", async () => {
+  const getTaps = await startVideoRun();
+  await pressButton("Play");
+  await advanceTime(1000);
+
+  fireEvent(screen.getByLabelText(PAD_LABEL), "accessibilityAction", { nativeEvent: { actionName: "activate" } });
+
+  expectWithinFrame(getTaps(), 1000);
+});
 
 test("points logged while stepping back are kept in dive order", async () => {
   const getTaps = await startVideoRun();

@@ -1,3 +1,4 @@
+import { AppState } from "react-native";
 import { createStore, type StoreApi } from "zustand";
 import type { UserScope } from "../../../composition/createUserScope";
 import { getFrameIndex } from "../../player/core/frames";
@@ -14,6 +15,8 @@ import {
   type MarkRefusal,
   type VideoMarks,
 } from "../core/videoMarks";
+import { createPlaybackHistory } from "./createPlaybackHistory";
+import { createTouchClock } from "./createTouchClock";
 import type { VideoRequest } from "./createVideoRequestStore";
 
 interface VideoRunState {
@@ -26,10 +29,13 @@ interface VideoRunState {
 
 export interface VideoRunStore extends StoreApi<VideoRunState> {
   sessionId: string;
-  logMark: () => void;
+  /** Marks the position at the touch's `timestampMs`, however late it is delivered. Without one, the present position. */
+  logMark: (timestampMs?: number) => void;
+  /** Any touch shows how soon touches are delivered, and so how late a later one is. */
+  observeTouch: (timestampMs: number) => void;
   undoMark: () => void;
   finishRun: () => void;
-  /** Starts watching for the freeze at time. Returns the function that stops it. */
+  /** Starts following the playback. Returns the function that stops it. */
   connect: () => () => void;
 }
 
@@ -42,6 +48,8 @@ export function createVideoRunStore(
   const unsavedSessions = scope.getService(createUnsavedSessionsStore);
   const session = createTimerSession(setup, scope.createUuid(), scope.getCurrentTime());
   const { workingTimeSec } = setup;
+  const touchClock = createTouchClock();
+  const playbackHistory = createPlaybackHistory(playback);
   let guardTimeout: ReturnType<typeof setTimeout> | undefined;
 
   function storeSession(isInterrupted: boolean): void {
@@ -57,14 +65,16 @@ export function createVideoRunStore(
     storeSession(true);
   }
 
-  function logMark(): void {
+  function logMark(timestampMs?: number): void {
     const { status, frameRate } = playback.store.getState();
-    if (status !== "ready" || store.getState().isGuarded) return;
-    const result = addMark(store.getState().marks, {
-      positionSec: playback.getPositionSec(),
-      workingTimeSec,
-      frameRate,
-    });
+    const { marks, isGuarded } = store.getState();
+    if (status !== "ready") return;
+    const tapTimeMs = timestampMs === undefined ? performance.now() : touchClock.convertTimestamp(timestampMs);
+    const movingPositionSec = playbackHistory.findMovingPositionSec(tapTimeMs);
+    if (isGuarded && movingPositionSec === undefined) return;
+
+    const positionSec = movingPositionSec ?? playback.getPositionSec();
+    const result = addMark(marks, { positionSec, workingTimeSec, frameRate });
     if (typeof result === "string") return store.setState({ refusal: result });
     signalTap();
     setMarks(result);
@@ -82,18 +92,25 @@ export function createVideoRunStore(
     guardTimeout = setTimeout(() => store.setState({ isGuarded: false }), TAP_GUARD_MS);
   }
 
+  function connect(): () => void {
+    const disconnectHistory = playbackHistory.connect();
+    const unsubscribe = playback.store.subscribe(detectFreeze);
+    const subscription = AppState.addEventListener("change", touchClock.resetOffset);
+    return () => {
+      disconnectHistory();
+      unsubscribe();
+      subscription.remove();
+      clearTimeout(guardTimeout);
+    };
+  }
+
   return {
     ...store,
     sessionId: session.id,
     logMark,
+    observeTouch: touchClock.convertTimestamp,
     undoMark: () => setMarks(undoMark(store.getState().marks)),
     finishRun: () => storeSession(false),
-    connect: () => {
-      const unsubscribe = playback.store.subscribe(detectFreeze);
-      return () => {
-        unsubscribe();
-        clearTimeout(guardTimeout);
-      };
-    },
+    connect,
   };
 }

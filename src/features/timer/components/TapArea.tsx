@@ -8,12 +8,14 @@ interface TapAreaProps {
   accessibilityLabel: string;
   /** `timestampMs` is when the finger landed, however late the event is delivered. */
   onTap: (timestampMs: number) => void;
+  /** A screen reader activates the area without a touch, so with no timestamp. */
+  onActivate: () => void;
   className: string;
   children: ReactNode;
 }
 
 /** Reports every touch-down. A Pressable would miss a finger that lands before the previous one has lifted. */
-export function TapArea({ accessibilityLabel, onTap, className, children }: TapAreaProps): ReactElement {
+export function TapArea({ accessibilityLabel, onTap, onActivate, className, children }: TapAreaProps): ReactElement {
   const previousTimestampMs = useRef(-Infinity);
 
   function handleTouchStart({ nativeEvent }: GestureResponderEvent): void {
@@ -29,8 +31,7 @@ export function TapArea({ accessibilityLabel, onTap, className, children }: TapA
       role="button"
       aria-label={accessibilityLabel}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      // A screen reader sends no touches, so all taps of its run are on this one clock.
-      onAccessibilityAction={() => onTap(performance.now())}
+      onAccessibilityAction={() => onActivate()}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       // The responder receives the touch-start event of each finger, the first included.

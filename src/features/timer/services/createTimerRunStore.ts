@@ -10,7 +10,7 @@ export interface TimerRunStore extends StoreApi<TimerRun> {
   sessionId: string;
   logTap: (timestampMs: number) => void;
   finishRun: () => void;
-  /** For display only: it counts from when the exit tap was delivered, and decides no point. */
+  /** For display only; it decides no point. */
   getElapsedMs: () => number;
   /** Starts the signals, the expiry and the copy in storage. Returns the function that stops them. */
   connect: () => () => void;
@@ -21,18 +21,24 @@ export function createTimerRunStore(scope: UserScope, setup: TimerSetup): TimerR
   const unsavedSessions = scope.getService(createUnsavedSessionsStore);
   const workingTimeMs = setup.workingTimeSec * 1000;
   let session = createTimerSession(setup, scope.createUuid(), scope.getCurrentTime());
-  let clockStartMs = 0;
+  let clockStartMs = Infinity;
   let expiryTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  function startClock(): void {
-    clockStartMs = performance.now();
-    session = { ...session, createdAt: scope.getCurrentTime().toISOString() };
-    expiryTimeout = setTimeout(() => store.setState((run) => stopRun(run, "expired")), workingTimeMs);
+  /** At least `tapMs` have passed since the exit, so any prompt tap corrects a clock that a late exit tap started. */
+  function adjustClock(tapMs: number): void {
+    const nowMs = performance.now();
+    clockStartMs = Math.min(clockStartMs, nowMs - tapMs);
+    clearTimeout(expiryTimeout);
+    const remainingMs = clockStartMs + workingTimeMs - nowMs;
+    expiryTimeout = setTimeout(() => store.setState((run) => stopRun(run, "expired")), remainingMs);
   }
 
   function handleChange({ phase, taps }: TimerRun, previous: TimerRun): void {
-    if (previous.phase === "ready") startClock();
-    if (phase === "running") signalTap();
+    if (previous.phase === "ready") session = { ...session, createdAt: scope.getCurrentTime().toISOString() };
+    if (phase === "running") {
+      adjustClock(taps.at(-1) ?? 0);
+      signalTap();
+    }
     if (phase === "expired" && previous.phase === "running") signalExpiry();
     // A run in progress is stored as interrupted, which is what it is if the process ends before the run does.
     const isInterrupted = phase === "running" || phase === "interrupted";

@@ -42,13 +42,14 @@ export function RunControl({ run }: { run: TimerRunStore }): ReactElement | null
   const phase = useStore(run, (state) => state.phase);
   const hasPoints = useStore(run, ({ taps }) => taps.length > 0);
   const [hasGuardEnded, setHasGuardEnded] = useState(false);
+  const isGuarded = phase === "expired" && !hasGuardEnded;
   const leaveRun = useCallback(
     () => (hasPoints ? router.replace(getResultHref(run.sessionId)) : goBack()),
     [hasPoints, run],
   );
 
   // A tapping thumb can start Android's back gesture at the edge of the screen.
-  usePreventRemove(phase === "running", () => undefined);
+  usePreventRemove(phase === "running" || isGuarded, () => undefined);
 
   useEffect(() => {
     if (phase === "finished") leaveRun();
@@ -60,7 +61,7 @@ export function RunControl({ run }: { run: TimerRunStore }): ReactElement | null
     return () => clearTimeout(timeout);
   }, [phase]);
 
-  if (phase === "expired" && !hasGuardEnded) return null;
+  if (isGuarded) return null;
   if (phase === "running" || phase === "finished") {
     return <ControlButton label="Finish" icon={Square} onPress={run.finishRun} />;
   }

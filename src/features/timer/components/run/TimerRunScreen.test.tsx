@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { useKeepAwake } from "expo-keep-awake";
 import { router } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { AppState, Vibration } from "react-native";
 import { createTestPhone } from "../../../../testing/createTestPhone";
 import { renderScreen } from "../../../../testing/renderScreen";
@@ -83,14 +84,36 @@ test("vibrates once and shows TIME at the working time", async () => {
 
 test("offers no button for a second after time ends", async () => {
   await startRun();
+  await advanceTime(2000);
   tapAt(2000);
 
-  await advanceTime(35_000);
+  await advanceTime(33_000);
   await advanceTime(999);
   expect(screen.queryByLabelText(/Finish|See result|Close/)).toBeNull();
 
   await advanceTime(1);
   expect(screen.getByLabelText("See result")).toBeOnTheScreen();
+});
+
+test("the back gesture does nothing for a second after time ends", async () => {
+  await startRun();
+  await advanceTime(35_000);
+  expect(jest.mocked(usePreventRemove).mock.lastCall?.[0]).toBe(true);
+
+  await advanceTime(1000);
+  expect(jest.mocked(usePreventRemove).mock.lastCall?.[0]).toBe(false);
+});
+
+test("time is called 35 s after the exit even if the exit tap was delivered 2 s late", async () => {
+  await startRun();
+  await advanceTime(1000);
+  tapAt(3000);
+
+  await advanceTime(31_999);
+  expect(screen.queryByText("TIME")).toBeNull();
+
+  await advanceTime(1);
+  expect(screen.getByText("TIME")).toBeOnTheScreen();
 });
 
 test("Finish logs nothing and opens the result", async () => {

@@ -39,7 +39,13 @@ function TimerRunView({ setup }: { setup: TimerSetup }): ReactElement {
   return (
     <ThemeScope scheme={isInverted ? "dark" : "light"} className="flex-1 bg-background">
       <StatusBar style={isInverted ? "light" : "dark"} />
-      <TapArea accessibilityLabel="Log the exit or a point" onTap={run.logTap} className="flex-1">
+      <TapArea
+        accessibilityLabel="Log the exit or a point"
+        onTap={run.logTap}
+        // A screen reader sends no touches, so all taps of its run are on this one clock.
+        onActivate={() => run.logTap(performance.now())}
+        className="flex-1"
+      >
         <View
           className="flex-1 px-4"
           style={{ paddingTop: controlTop + CONTROL_HEIGHT + CONTROL_MARGIN, paddingBottom: insets.bottom + 12 }}
