@@ -1,6 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { TimerHistoryScreen } from "../../../src/features/timer-trends/components/TimerHistoryScreen";
 
 export default function TimerHistoryRoute(): ReactElement {
-  return <TimerHistoryScreen />;
+  const { trendSessionId } = useLocalSearchParams<{ trendSessionId?: string }>();
+  return <TimerHistoryScreen trendSessionId={trendSessionId} />;
 }

@@ -9,3 +9,8 @@ export function getSetupHref(pathname: "/timer/run" | "/timer/video", setup: Tim
 export function getResultHref(sessionId: string): Href {
   return `/timer/result/${sessionId}`;
 }
+
+/** Opens the trends that the session counts towards. */
+export function getTrendsHref(sessionId: string): Href {
+  return { pathname: "/timer/history", params: { trendSessionId: sessionId } };
+}

@@ -21,10 +21,11 @@ const VIEW_OPTIONS = [
   { value: "trends", label: "Trends" },
 ] as const;
 
-export function TimerHistoryScreen(): ReactElement {
+/** With `trendSessionId` it opens on the trends of that result's group. */
+export function TimerHistoryScreen({ trendSessionId }: { trendSessionId?: string }): ReactElement {
   const store = useUserService(createSavedSessionsStore);
   const { isLoading, sessions, error } = useStore(store);
-  const [view, setView] = useState<"results" | "trends">("results");
+  const [view, setView] = useState<"results" | "trends">(trendSessionId ? "trends" : "results");
   const reload = (): void => void store.reload();
 
   if (isLoading) return <LoadingScreen title={TITLE} />;
@@ -56,7 +57,11 @@ export function TimerHistoryScreen(): ReactElement {
         )}
         <SegmentedControl accessibilityLabel="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
       </View>
-      {view === "results" ? <HistoryList sessions={sessions} /> : <TrendsView sessions={sessions} />}
+      {view === "results" ? (
+        <HistoryList sessions={sessions} />
+      ) : (
+        <TrendsView sessions={sessions} initialGroup={sessions.find(({ id }) => id === trendSessionId)} />
+      )}
     </Screen>
   );
 }

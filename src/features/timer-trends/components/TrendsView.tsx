@@ -1,14 +1,17 @@
 import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 import { ScrollView } from "react-native";
+import { Button } from "../../../components/Button";
 import { Chip } from "../../../components/Chip";
 import { EmptyState } from "../../../components/EmptyState";
+import { Notice } from "../../../components/Notice";
 import { RowGroup } from "../../../components/RowGroup";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";
 import { DISCIPLINE_LABELS } from "../../../core/disciplines";
 import { useFormation } from "../../catalogue/hooks/useFormation";
+import { openFormation } from "../../formations/openFormation";
 import type { TimerSession } from "../../timer/core/TimerSession";
 import { calculateTrends, listSlowestBlocks } from "../core/calculateTrends";
 import { getGroupLabel, isSameGroup, listTrendGroups, type TrendGroup } from "../core/trendGroups";
@@ -21,13 +24,21 @@ function GroupTrends({ sessions, group }: { sessions: TimerSession[]; group: Tre
   const slowestBlocks = listSlowestBlocks(trends);
   const [sheet, setSheet] = useState({ code: "", isOpen: false });
   const openedTrend = trends.find(({ code }) => code === sheet.code);
-  const openedName = useFormation(group.discipline, sheet.code)?.name;
+  const openedFormation = useFormation(group.discipline, sheet.code);
+  const closeSheet = (): void => setSheet({ ...sheet, isOpen: false });
+
+  function studyFormation(): void {
+    closeSheet();
+    openFormation({ discipline: group.discipline, code: sheet.code });
+  }
 
   return (
     <>
       {slowestBlocks.length > 0 && <WorkOnTheseCard discipline={group.discipline} blocks={slowestBlocks} />}
       <SectionHeader title="Median by formation" />
-      {trends.length > 0 && (
+      {trends.length === 0 ? (
+        <Notice message="No point of these dives counts towards a trend yet." />
+      ) : (
         <RowGroup>
           {trends.map((trend) => (
             <TrendRow key={trend.code} trend={trend} onPress={() => setSheet({ code: trend.code, isOpen: true })} />
@@ -40,8 +51,11 @@ function GroupTrends({ sessions, group }: { sessions: TimerSession[]; group: Tre
       </Text>
       <Sheet
         isOpen={sheet.isOpen}
-        title={openedName ? `${sheet.code} · ${openedName}` : sheet.code}
-        onClose={() => setSheet({ ...sheet, isOpen: false })}
+        title={openedFormation ? `${sheet.code} · ${openedFormation.name}` : sheet.code}
+        footer={
+          openedFormation && <Button label={`Study ${sheet.code}`} variant="secondary" onPress={studyFormation} />
+        }
+        onClose={closeSheet}
       >
         {openedTrend && <TrendCard trend={openedTrend} group={group} />}
       </Sheet>
@@ -49,10 +63,15 @@ function GroupTrends({ sessions, group }: { sessions: TimerSession[]; group: Tre
   );
 }
 
-/** Opens on the group of the latest result. */
-export function TrendsView({ sessions }: { sessions: TimerSession[] }): ReactElement {
+interface TrendsViewProps {
+  sessions: TimerSession[];
+  /** Defaults to the group of the latest result. */
+  initialGroup: TrendGroup | undefined;
+}
+
+export function TrendsView({ sessions, initialGroup }: TrendsViewProps): ReactElement {
   const groups = useMemo(() => listTrendGroups(sessions), [sessions]);
-  const [chosenGroup, setChosenGroup] = useState<TrendGroup>();
+  const [chosenGroup, setChosenGroup] = useState(initialGroup);
   const group = groups.find((candidate) => chosenGroup && isSameGroup(candidate, chosenGroup)) ?? groups[0];
 
   if (!group) {

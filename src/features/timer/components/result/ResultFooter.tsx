@@ -1,13 +1,15 @@
 import { router } from "expo-router";
+import ChartLine from "lucide-react-native/icons/chart-line";
 import Check from "lucide-react-native/icons/check";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "../../../../components/Button";
+import { isTrendSession } from "../../../timer-trends/core/trendGroups";
 import { useStartVideoRun } from "../../../timer-video/hooks/useStartVideoRun";
 import type { TimerSession } from "../../core/TimerSession";
 import type { SessionActions } from "../../hooks/useSessionActions";
-import { getSetupHref } from "../../timerRoutes";
+import { getSetupHref, getTrendsHref } from "../../timerRoutes";
 
 interface ResultFooterProps {
   session: TimerSession;
@@ -47,6 +49,15 @@ export function ResultFooter({ session, isSaved, actions }: ResultFooterProps): 
           className="flex-1"
           isLoading={isSaving}
           onPress={() => void saveSession()}
+        />
+      )}
+      {isSaved && isTrendSession(session) && (
+        <Button
+          label="See trends"
+          icon={ChartLine}
+          variant="secondary"
+          className="flex-1"
+          onPress={() => router.push(getTrendsHref(session.id))}
         />
       )}
     </View>

@@ -100,6 +100,21 @@ test("Time again saves the result and starts the same setup", async () => {
   expect(router.replace).toHaveBeenCalledWith({ pathname: "/timer/run", params });
 });
 
+test("a saved result leads to its trends", async () => {
+  await renderResult();
+  await pressButton("Save result");
+
+  await pressButton("See trends");
+
+  expect(router.push).toHaveBeenCalledWith({ pathname: "/timer/history", params: { trendSessionId: "session-1" } });
+});
+
+test("a result without a sequence offers no trends", async () => {
+  await renderResult({ sequence: [] });
+  await pressButton("Save result");
+  expect(screen.queryByLabelText("See trends")).toBeNull();
+});
+
 test("a row of a video result seeks to its frame", async () => {
   setFakeVideoFile({ frameRate: 60, frameCount: 1200 });
   await renderResult({ video: CLIP, taps: [2017] });
