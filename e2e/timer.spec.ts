@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { createTestTimerSession } from "../src/features/timer/testing/createTestTimerSession";
+import { savePostedDraw } from "./draw/drawSteps";
 import { pressButton } from "./player/fixtures";
 import { expect, test } from "./support/fixtures";
 import {
@@ -122,6 +123,29 @@ test("Time again saves the result and is ready for the next exit, offline", asyn
   await expect(page.getByText("Tap anywhere at the exit")).toBeVisible();
   await page.goto("/timer/history");
   await expect(page.getByRole("button", { name: /^Round 3, Score 1/ })).toBeVisible();
+});
+
+test("offline, a draw's round leads through its result and trends to the slow block", async ({
+  page,
+  signIn,
+  setNetwork,
+}) => {
+  await signIn({ path: "/draws/paste" });
+  await savePostedDraw(page, "Rd 1: B 21\nRd 2: 7 B 9");
+  await setNetwork("offline");
+  await pressButton(page, "Time Round 1");
+  await pressButton(page, "Start timer");
+  await (await createTouchscreen(page)).tapAt(0, 2000, 3000, 6000, 7000, 8000, 13_000);
+  await pressButton(page, "Finish");
+  await getPointRows(page).last().click();
+  await page.getByRole("button", { name: /^Mark as bust/ }).click();
+  await pressButton(page, "Save result");
+
+  await pressButton(page, "See trends");
+  await pressButton(page, "Block 21, 3.00 s");
+  await pressButton(page, "Study 21");
+
+  await expect(page).toHaveURL("/formation/4way/21");
 });
 
 test("a marked bust and a note reach the shared text", async ({ page, signIn }) => {

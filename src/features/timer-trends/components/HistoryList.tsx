@@ -7,18 +7,21 @@ import { TouchableCard } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { List } from "../../../components/List";
 import { Text } from "../../../components/Text";
+import { formatSequence } from "../../../core/codeSequence";
 import { DISCIPLINE_LABELS } from "../../../core/disciplines";
 import { formatTotal, getSetupTitle, VENUE_LABELS } from "../../timer/core/labels";
 import { calculateTotal } from "../../timer/core/scoring";
-import type { TimerSession } from "../../timer/core/TimerSession";
+import { WORKING_TIMES_SEC, type TimerSession } from "../../timer/core/TimerSession";
 import { getResultHref } from "../../timer/timerRoutes";
 import { listHistoryEntries, type HistoryEntry } from "../core/listHistoryEntries";
 
 function SessionCard({ session }: { session: TimerSession }): ReactElement {
+  const total = calculateTotal(session);
   const facts = [
     format(session.createdAt, "HH:mm"),
     DISCIPLINE_LABELS[session.discipline],
     VENUE_LABELS[session.venue],
+    session.workingTimeSec !== WORKING_TIMES_SEC[session.discipline].standard && `${session.workingTimeSec} s`,
     session.video && "Video",
     session.isInterrupted && "Interrupted",
   ].filter(Boolean);
@@ -30,16 +33,21 @@ function SessionCard({ session }: { session: TimerSession }): ReactElement {
     >
       <View className="min-h-14 min-w-14 items-center justify-center rounded-control bg-accent-soft px-1">
         <Text variant="title" color="accent" isTabular maxFontSizeMultiplier={1.3}>
-          {calculateTotal(session)}
+          {total}
         </Text>
         <Text variant="caption" color="accent" maxFontSizeMultiplier={1.3} className="-mt-1">
-          {session.countingMode === "judge" ? "score" : "points"}
+          {session.countingMode === "judge" ? "score" : total === 1 ? "point" : "points"}
         </Text>
       </View>
       <View className="flex-1 gap-0.5">
         <Text variant="label" numberOfLines={1}>
           {getSetupTitle(session)}
         </Text>
+        {session.title !== "" && session.sequence.length > 0 && (
+          <Text variant="captionStrong" color="secondary" numberOfLines={1}>
+            {formatSequence(session.sequence)}
+          </Text>
+        )}
         <Text variant="caption" color="secondary">
           {facts.join(" · ")}
         </Text>

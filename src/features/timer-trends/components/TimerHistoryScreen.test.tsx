@@ -21,6 +21,18 @@ async function renderHistory(sessions: TimerSession[], trendSessionId?: string) 
   await renderScreen(<TimerHistoryScreen trendSessionId={trendSessionId} />, scope);
 }
 
+test("a result names its working time only when that is not the standard one", async () => {
+  await renderHistory([SKY_SESSION, createTestTimerSession({ workingTimeSec: 20 })]);
+  expect(screen.getByLabelText("A-13, 4 points, 12:00, 4-way, Sky")).toBeOnTheScreen();
+  expect(screen.getByLabelText("A-13, 4 points, 12:00, 4-way, Sky, 20 s")).toBeOnTheScreen();
+});
+
+test("a block to work on opens its trend", async () => {
+  await renderHistory([SKY_SESSION], "sky");
+  await pressButton("Block 13, 3.25 s");
+  expect(screen.getByLabelText("Best: 3.00 s")).toBeOnTheScreen();
+});
+
 test("trends open on the group of the latest result", async () => {
   await renderHistory([OLDER_TUNNEL_SESSION, SKY_SESSION]);
   await pressButton("Trends");

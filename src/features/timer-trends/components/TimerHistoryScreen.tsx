@@ -8,8 +8,8 @@ import { ErrorState } from "../../../components/ErrorState";
 import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { SegmentedControl } from "../../../components/SegmentedControl";
+import { SkeletonList } from "../../../components/Skeleton";
 import { useUserService } from "../../../composition/UserScopeContext";
-import { LoadingScreen } from "../../timer/components/LoadingScreen";
 import { createSavedSessionsStore } from "../../timer/services/createSavedSessionsStore";
 import { ExportCsvButton } from "./ExportCsvButton";
 import { HistoryList } from "./HistoryList";
@@ -28,7 +28,13 @@ export function TimerHistoryScreen({ trendSessionId }: { trendSessionId?: string
   const [view, setView] = useState<"results" | "trends">(trendSessionId ? "trends" : "results");
   const reload = (): void => void store.reload();
 
-  if (isLoading) return <LoadingScreen title={TITLE} />;
+  if (isLoading) {
+    return (
+      <Screen title={TITLE}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
   if (sessions.length === 0) {
     return (
       <Screen title={TITLE}>

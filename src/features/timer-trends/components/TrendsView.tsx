@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Chip } from "../../../components/Chip";
 import { EmptyState } from "../../../components/EmptyState";
@@ -25,6 +25,7 @@ function GroupTrends({ sessions, group }: { sessions: TimerSession[]; group: Tre
   const [sheet, setSheet] = useState({ code: "", isOpen: false });
   const openedTrend = trends.find(({ code }) => code === sheet.code);
   const openedFormation = useFormation(group.discipline, sheet.code);
+  const openSheet = (code: string): void => setSheet({ code, isOpen: true });
   const closeSheet = (): void => setSheet({ ...sheet, isOpen: false });
 
   function studyFormation(): void {
@@ -34,14 +35,16 @@ function GroupTrends({ sessions, group }: { sessions: TimerSession[]; group: Tre
 
   return (
     <>
-      {slowestBlocks.length > 0 && <WorkOnTheseCard discipline={group.discipline} blocks={slowestBlocks} />}
+      {slowestBlocks.length > 0 && (
+        <WorkOnTheseCard discipline={group.discipline} blocks={slowestBlocks} onPressBlock={openSheet} />
+      )}
       <SectionHeader title="Median by formation" />
       {trends.length === 0 ? (
         <Notice message="No point of these dives counts towards a trend yet." />
       ) : (
         <RowGroup>
           {trends.map((trend) => (
-            <TrendRow key={trend.code} trend={trend} onPress={() => setSheet({ code: trend.code, isOpen: true })} />
+            <TrendRow key={trend.code} trend={trend} onPress={() => openSheet(trend.code)} />
           ))}
         </RowGroup>
       )}
@@ -78,19 +81,14 @@ export function TrendsView({ sessions, initialGroup }: TrendsViewProps): ReactEl
     return (
       <EmptyState
         title="No trends yet"
-        message="Time one of your own dives with its sequence, and each formation shows up here."
+        message="Time your own dive with its sequence to compare its formations."
         action={{ label: "Time a dive", onPress: () => router.navigate("/timer") }}
       />
     );
   }
   return (
     <ScrollView contentContainerStyle={{ gap: 12, padding: 16, paddingTop: 4 }}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -16 }}
-        contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
-      >
+      <View className="flex-row flex-wrap gap-x-2">
         {groups.map((candidate) => {
           const label = `${DISCIPLINE_LABELS[candidate.discipline]} · ${getGroupLabel(candidate)}`;
           return (
@@ -102,7 +100,7 @@ export function TrendsView({ sessions, initialGroup }: TrendsViewProps): ReactEl
             />
           );
         })}
-      </ScrollView>
+      </View>
       <GroupTrends sessions={sessions} group={group} />
     </ScrollView>
   );

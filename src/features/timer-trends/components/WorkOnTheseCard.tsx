@@ -5,18 +5,19 @@ import type { Discipline } from "../../../api/types";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Text } from "../../../components/Text";
+import { Touchable } from "../../../components/Touchable";
 import { useCreateTrainingDraw } from "../../draw/hooks/useCreateTrainingDraw";
 import { StepDiagram } from "../../timer/components/StepDiagram";
 import { formatSeconds } from "../../timer/core/labels";
 import type { FormationTrend } from "../core/calculateTrends";
 
-export function WorkOnTheseCard({
-  discipline,
-  blocks,
-}: {
+interface WorkOnTheseCardProps {
   discipline: Discipline;
   blocks: FormationTrend[];
-}): ReactElement {
+  onPressBlock: (code: string) => void;
+}
+
+export function WorkOnTheseCard({ discipline, blocks, onPressBlock }: WorkOnTheseCardProps): ReactElement {
   const createTrainingDraw = useCreateTrainingDraw();
   const blockCodes = blocks.map(({ code }) => code);
   return (
@@ -31,10 +32,10 @@ export function WorkOnTheseCard({
       </View>
       <View className="flex-row justify-around gap-2">
         {blocks.map(({ code, medianMs }) => (
-          <View
+          <Touchable
             key={code}
-            accessible
-            aria-label={`Block ${code}, ${formatSeconds(medianMs)} s`}
+            onPress={() => onPressBlock(code)}
+            accessibilityLabel={`Block ${code}, ${formatSeconds(medianMs)} s`}
             className="shrink items-center"
           >
             <StepDiagram discipline={discipline} code={code} size={78} />
@@ -44,7 +45,7 @@ export function WorkOnTheseCard({
             <Text variant="caption" color="secondary" isTabular>
               {formatSeconds(medianMs)} s
             </Text>
-          </View>
+          </Touchable>
         ))}
       </View>
       <Button label="Make a training draw" icon={Dices} onPress={() => createTrainingDraw(discipline, blockCodes)} />

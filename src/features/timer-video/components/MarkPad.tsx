@@ -5,7 +5,7 @@ import { Text } from "../../../components/Text";
 import { formatCount } from "../../../core/formatCount";
 import type { Playback } from "../../player/services/createPlayback";
 import { TapArea } from "../../timer/components/TapArea";
-import { getStepLabel } from "../../timer/core/labels";
+import { PART_SUFFIXES } from "../../timer/core/labels";
 import { getStep, listSequenceSteps } from "../../timer/core/sequenceSteps";
 import type { TimerSetup } from "../../timer/core/TimerSession";
 import type { MarkRefusal } from "../core/videoMarks";
@@ -33,9 +33,10 @@ export function MarkPad({ run, playback, setup }: MarkPadProps): ReactElement {
     return loggedTaps.filter((tapMs) => tapMs < frameEndMs).length;
   });
   const nextStep = getStep(listSequenceSteps(setup), earlierTapCount);
-  const action = exitSec === null ? "Mark exit" : `Log ${nextStep ? getStepLabel(nextStep) : "point"}`;
+  const action =
+    exitSec === null ? "Mark exit" : `Log ${nextStep ? nextStep.code + PART_SUFFIXES[nextStep.part] : "point"}`;
   const status =
-    exitSec === null ? "Step to the frame where the clock starts" : `${formatCount(loggedTaps.length, "point")} so far`;
+    exitSec === null ? "On the frame where the clock starts" : `${formatCount(loggedTaps.length, "point")} so far`;
   const isShortScreen = useWindowDimensions().height < 700;
   const color = isGuarded ? "background" : "on-accent";
 

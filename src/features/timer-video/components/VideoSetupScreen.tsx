@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 import { Notice } from "../../../components/Notice";
 import { formatSequence } from "../../../core/codeSequence";
 import { useCatalogueItem } from "../../catalogue/hooks/useCatalogueItem";
-import { LoadingScreen } from "../../timer/components/LoadingScreen";
 import { SetupForm } from "../../timer/components/setup/SetupForm";
+import { SetupLoadingScreen } from "../../timer/components/setup/SetupLoadingScreen";
 import type { TimerParameters } from "../../timer/core/timerParameters";
 import { useTimerSetup } from "../../timer/hooks/useTimerSetup";
 import { VideoChoiceButtons } from "./VideoChoiceButtons";
 
 const TITLE = "Time a video";
-const CLIP_ADVICE = "Your clip stays on this phone. One recorded in slow motion gives slowed times.";
+const CLIP_ADVICE = "Clips stay on this phone. A clip shot in slow motion gives slowed times.";
 
 interface VideoSetupScreenProps {
   parameters: TimerParameters;
@@ -23,10 +23,10 @@ export function VideoSetupScreen({ parameters, itemId }: VideoSetupScreenProps):
   const initialSetup = useTimerSetup(
     item ? { discipline: item.discipline, codes: formatSequence(item.formationCodes), title: item.title } : parameters,
   );
-  if (!initialSetup || (itemId && catalogueItem.isLoading)) return <LoadingScreen title={TITLE} />;
+  if (!initialSetup || (itemId && catalogueItem.isLoading)) return <SetupLoadingScreen title={TITLE} />;
 
   function getAdvice(): string {
-    if (item) return `${item.title}. Library videos stay out of your trends.`;
+    if (item) return "Library videos stay out of your trends.";
     return itemId ? `That library video isn't available. Choose another. ${CLIP_ADVICE}` : CLIP_ADVICE;
   }
 

@@ -3,10 +3,17 @@ import { DISCIPLINE_LABELS } from "../../../core/disciplines";
 import { formatCount } from "../../../core/formatCount";
 import type { ResultRow } from "./listResultRows";
 import { calculateTotal } from "./scoring";
+import type { SequenceStep } from "./sequenceSteps";
 import type { CountingMode, TimerSession, TimerSetup, Venue } from "./TimerSession";
 
 export const COUNTING_MODE_LABELS: Record<CountingMode, string> = { formation: "Per formation", judge: "Judge" };
 export const VENUE_LABELS: Record<Venue, string> = { sky: "Sky", tunnel: "Tunnel" };
+/** Tells which of a block's formations the next tap logs. */
+export const PART_SUFFIXES: Record<SequenceStep["part"], string> = {
+  whole: "",
+  first: " · 1 of 2",
+  second: " · 2 of 2",
+};
 
 /** `formatSeconds(1520)` is "1.52". */
 export function formatSeconds(durationMs: number): string {

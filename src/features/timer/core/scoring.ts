@@ -11,8 +11,15 @@ export function calculateTotal({ taps, bustTapIndexes, omissionTapIndexes }: Tim
 export interface SplitSummary {
   medianMs: number;
   slowestPoint: PointRow;
+  /** Absent unless `rows` hold a block's first formation in Judge mode. */
+  medianBuildMs?: number;
   /** Absent unless `rows` hold a block's second formation. */
   medianInterMs?: number;
+}
+
+function calculatePartMedian(points: readonly PointRow[], part: PointRow["part"]): number | undefined {
+  const splits = points.filter((point) => point.part === part).map(({ splitMs }) => splitMs);
+  return splits.length > 0 ? calculateMedian(splits) : undefined;
 }
 
 /** Returns undefined when `rows` hold no point. */
@@ -20,10 +27,10 @@ export function summarizeSplits(rows: readonly ResultRow[]): SplitSummary | unde
   const points = rows.filter((row) => row.kind === "point");
   if (points.length === 0) return undefined;
 
-  const interSplits = points.filter(({ part }) => part === "second").map(({ splitMs }) => splitMs);
   return {
     medianMs: calculateMedian(points.map(({ splitMs }) => splitMs)),
     slowestPoint: points.reduce((slowest, point) => (point.splitMs > slowest.splitMs ? point : slowest)),
-    medianInterMs: interSplits.length > 0 ? calculateMedian(interSplits) : undefined,
+    medianBuildMs: calculatePartMedian(points, "first"),
+    medianInterMs: calculatePartMedian(points, "second"),
   };
 }

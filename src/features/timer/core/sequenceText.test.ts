@@ -28,6 +28,14 @@ test("any keys pressed are read back as that sequence", () => {
 });
 
 test.each([
+  ["", "B"],
+  ["A-13", "A-13-B"],
+  ["A, ", "A-B"],
+])("the B key turns %p into %p", (text, expectedText) => {
+  expect(appendCode(text, "B")).toBe(expectedText);
+});
+
+test.each([
   ["A 13", "A"],
   ["A-13-K ", "A-13"],
   ["A13", "A"],

@@ -1,3 +1,4 @@
+import { formatSequence } from "../../../core/codeSequence";
 import { BLOCK_CODES, RANDOM_CODES } from "../../../core/formationCodes";
 import type { PoolFormation } from "../../draw/core/Draw";
 import { parseDrawText } from "../../draw/core/parseDrawText";
@@ -10,6 +11,7 @@ const CODE_POOL: readonly PoolFormation[] = [
 ];
 
 const LAST_CODE_PATTERN = /(\d+|\S)[\s,-]*$/u;
+const TRAILING_SEPARATORS_PATTERN = /[\s,-]+$/;
 
 export interface ParsedSequence {
   sequence: string[];
@@ -33,9 +35,10 @@ export function parseSequenceText(text: string): ParsedSequence {
 }
 
 export function appendCode(text: string, code: string): string {
-  return `${text.trimEnd()} ${code}`.trimStart();
+  const previousText = text.replace(TRAILING_SEPARATORS_PATTERN, "");
+  return previousText === "" ? code : formatSequence([previousText, code]);
 }
 
 export function deleteLastCode(text: string): string {
-  return text.replace(LAST_CODE_PATTERN, "").replace(/[\s,-]+$/, "");
+  return text.replace(LAST_CODE_PATTERN, "").replace(TRAILING_SEPARATORS_PATTERN, "");
 }

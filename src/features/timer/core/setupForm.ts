@@ -21,7 +21,7 @@ export function createSetupFormValues(setup: TimerSetup): SetupFormValues {
     venue,
     workingTime: preset ?? "custom",
     customWorkingTimeText: preset ? "" : String(workingTimeSec),
-    sequenceText: sequence.join(" "),
+    sequenceText: formatSequence(sequence),
   };
 }
 

@@ -19,7 +19,7 @@ export function DeleteResultButton({ actions }: { actions: SessionActions }): Re
       <Dialog
         isOpen={isOpen}
         title="Delete this result?"
-        message="It leaves your history and trends. This can't be undone."
+        message="It will be removed from your history and trends. This can't be undone."
         confirmLabel="Delete"
         isDestructive
         onConfirm={() => void deleteAndLeave()}

@@ -5,7 +5,6 @@ import { listResultRows, type ResultRow } from "../../core/listResultRows";
 import { summarizeSplits } from "../../core/scoring";
 import type { TimerSession } from "../../core/TimerSession";
 import { FormationFilter } from "./FormationFilter";
-import { NoteRow } from "./NoteRow";
 import { ResultSummaryCard } from "./ResultSummaryCard";
 import { ResultTable } from "./ResultTable";
 import { RowActionSheet } from "./RowActionSheet";
@@ -34,7 +33,12 @@ export function ResultDetails({ session, onEdit, selectedTapMs, onSelectTap }: R
       {session.isInterrupted && (
         <Notice tone="warning" message="This run was interrupted. These are its taps so far." />
       )}
-      <ResultSummaryCard session={session} rows={rows} filterCode={filterCode} />
+      <ResultSummaryCard
+        session={session}
+        rows={rows}
+        filterCode={filterCode}
+        onChangeNote={(note) => onEdit({ ...session, note })}
+      />
       {codes.length > 1 && <FormationFilter codes={codes} selectedCode={filterCode} onChange={setChosenCode} />}
       {rows.length > 0 && (
         <ResultTable
@@ -45,7 +49,6 @@ export function ResultDetails({ session, onEdit, selectedTapMs, onSelectTap }: R
           onEditRow={openMenu}
         />
       )}
-      <NoteRow note={session.note} onChange={(note) => onEdit({ ...session, note })} />
       {menu && (
         <RowActionSheet
           {...menu}

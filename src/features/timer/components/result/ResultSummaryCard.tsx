@@ -1,31 +1,23 @@
-import { format } from "date-fns/format";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card } from "../../../../components/Card";
 import { Text } from "../../../../components/Text";
-import {
-  formatSeconds,
-  formatTally,
-  formatTotal,
-  getSetupTitle,
-  getStepLabel,
-  listSetupFacts,
-} from "../../core/labels";
+import { formatTally, formatTotal, getSetupTitle, listSetupFacts } from "../../core/labels";
 import type { ResultRow } from "../../core/listResultRows";
-import { calculateTotal, summarizeSplits } from "../../core/scoring";
+import { calculateTotal } from "../../core/scoring";
 import type { TimerSession } from "../../core/TimerSession";
-import { Statistic } from "../Statistic";
+import { NoteButton } from "./NoteButton";
+import { SplitStatistics } from "./SplitStatistics";
 
 interface ResultSummaryCardProps {
   session: TimerSession;
   /** The rows that the filter shows. The times describe these, and the total the whole dive. */
   rows: ResultRow[];
   filterCode: string | null;
+  onChangeNote: (note: string) => void;
 }
 
-export function ResultSummaryCard({ session, rows, filterCode }: ResultSummaryCardProps): ReactElement {
-  const summary = summarizeSplits(rows);
-  const slowestLabel = summary && (getStepLabel(summary.slowestPoint) ?? `#${summary.slowestPoint.tapIndex + 1}`);
+export function ResultSummaryCard({ session, rows, filterCode, onChangeNote }: ResultSummaryCardProps): ReactElement {
   return (
     <Card>
       <View className="flex-row justify-between gap-3 p-4">
@@ -40,33 +32,19 @@ export function ResultSummaryCard({ session, rows, filterCode }: ResultSummaryCa
             {formatTally(session, "\n")}
           </Text>
         </View>
-        {summary && (
-          <View className="max-w-[60%] justify-between gap-2">
-            <Statistic
-              label={filterCode ? `Median of ${filterCode}` : "Median split"}
-              value={`${formatSeconds(summary.medianMs)} s`}
-              className="items-end"
-            />
-            {summary.medianInterMs !== undefined && (
-              <Statistic
-                label="Median inter"
-                value={`${formatSeconds(summary.medianInterMs)} s`}
-                className="items-end"
-              />
-            )}
-            <Statistic
-              label="Slowest"
-              value={`${slowestLabel} · ${formatSeconds(summary.slowestPoint.splitMs)} s`}
-              className="items-end"
-            />
-          </View>
-        )}
+        <SplitStatistics rows={rows} filterCode={filterCode} />
       </View>
-      <View className="gap-0.5 border-t border-border px-4 py-2.5">
-        <Text variant="label">{getSetupTitle(session)}</Text>
-        <Text variant="caption" color="secondary">
-          {[format(session.createdAt, "d MMM"), ...listSetupFacts(session)].join(" · ")}
-        </Text>
+      <View className="gap-2 border-t border-border py-2.5 pl-4 pr-2">
+        <View className="flex-row items-center gap-1">
+          <View className="flex-1 gap-0.5">
+            <Text variant="label">{getSetupTitle(session)}</Text>
+            <Text variant="caption" color="secondary">
+              {listSetupFacts(session).join(" · ")}
+            </Text>
+          </View>
+          <NoteButton note={session.note} onChange={onChangeNote} />
+        </View>
+        {session.note !== "" && <Text className="pr-2">{session.note}</Text>}
       </View>
     </Card>
   );

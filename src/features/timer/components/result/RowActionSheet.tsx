@@ -4,7 +4,7 @@ import Trash from "lucide-react-native/icons/trash";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { ActionSheet, type SheetAction } from "../../../../components/ActionSheet";
-import { getRowTitle } from "../../core/labels";
+import { getRowTitle, getStepLabel } from "../../core/labels";
 import type { ResultRow } from "../../core/listResultRows";
 import { OMISSION_PENALTY } from "../../core/scoring";
 import { addOmission, deleteTap, removeOmission, toggleBust } from "../../core/sessionEdits";
@@ -32,7 +32,7 @@ function listActions({ session, row, onEdit }: RowActionSheetProps): SheetAction
     },
     {
       title: "Mark an omission",
-      subtitle: `A formation was skipped before this tap. Costs ${OMISSION_PENALTY} and moves the labels on.`,
+      subtitle: `${getStepLabel(row) ?? "A formation"} was skipped, so this tap is the next formation. Costs ${OMISSION_PENALTY}.`,
       icon: SkipForward,
       onPress: () => onEdit(addOmission(session, tapIndex)),
     },

@@ -1,3 +1,4 @@
+import { format } from "date-fns/format";
 import Share from "lucide-react-native/icons/share";
 import { useState, type ReactElement } from "react";
 import { IconButton } from "../../../../components/IconButton";
@@ -25,6 +26,7 @@ export function TimerResult({ session, isSaved }: { session: TimerSession; isSav
   return (
     <Screen
       title="Result"
+      subtitle={format(session.createdAt, "d MMM yyyy, HH:mm")}
       isScrollable={false}
       actions={
         <>

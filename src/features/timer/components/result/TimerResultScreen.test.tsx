@@ -44,6 +44,15 @@ test("filtering 25 points by 13 keeps their numbers and splits", async () => {
   expect(listRowLabels()).toEqual(expectedLabels);
 });
 
+test("filtering by a block in Judge mode keeps its build and inter times apart", async () => {
+  await renderResult({ countingMode: "judge", taps: [2000, 3000, 7000] });
+
+  await pressButton("Show only 13");
+
+  expect(screen.getByLabelText("Median build: 1.00 s")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Median inter: 4.00 s")).toBeOnTheScreen();
+});
+
 test("a bust lowers the total", async () => {
   await renderResult();
   await chooseRowAction("Point 2, 13", /^Mark as bust/);

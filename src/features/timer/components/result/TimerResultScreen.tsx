@@ -2,8 +2,8 @@ import { useState, type ReactElement } from "react";
 import { ErrorState } from "../../../../components/ErrorState";
 import { NotFoundScreen } from "../../../../components/NotFoundScreen";
 import { Screen } from "../../../../components/Screen";
+import { Skeleton, SkeletonBlock } from "../../../../components/Skeleton";
 import { useTimerSession } from "../../hooks/useTimerSession";
-import { LoadingScreen } from "../LoadingScreen";
 import { TimerResult } from "./TimerResult";
 
 export function TimerResultScreen({ sessionId }: { sessionId: string }): ReactElement {
@@ -14,7 +14,17 @@ export function TimerResultScreen({ sessionId }: { sessionId: string }): ReactEl
   if (session) return <TimerResult key={session.id} session={session} isSaved={isSaved} />;
   // The screen stays visible while it slides away after Delete or Discard.
   if (hasShownSession) return <Screen title="Result">{null}</Screen>;
-  if (isLoading) return <LoadingScreen title="Result" />;
+  if (isLoading) {
+    return (
+      <Screen title="Result">
+        <Skeleton>
+          <SkeletonBlock className="h-48" />
+          <SkeletonBlock className="h-9 w-1/2" />
+          <SkeletonBlock className="h-72" />
+        </Skeleton>
+      </Screen>
+    );
+  }
   if (!error) return <NotFoundScreen message="This result has been deleted, or was timed on another phone." />;
   return (
     <Screen title="Result">

@@ -3,10 +3,9 @@ import { View } from "react-native";
 import type { Discipline } from "../../../../api/types";
 import { Text } from "../../../../components/Text";
 import { useFormation } from "../../../catalogue/hooks/useFormation";
+import { PART_SUFFIXES } from "../../core/labels";
 import type { SequenceStep } from "../../core/sequenceSteps";
 import { StepDiagram } from "../StepDiagram";
-
-const PART_LABELS: Record<SequenceStep["part"], string> = { whole: "", first: " · 1 of 2", second: " · 2 of 2" };
 
 interface NextStepProps {
   discipline: Discipline;
@@ -23,7 +22,7 @@ export function NextStep({ discipline, step: { code, part }, label, size }: Next
       <StepDiagram discipline={discipline} code={code} part={part} size={size} />
       <View className={geometry ? "w-[128px]" : "items-center"}>
         <Text variant="overline" color="secondary" maxFontSizeMultiplier={1.2}>
-          {label + PART_LABELS[part]}
+          {label + PART_SUFFIXES[part]}
         </Text>
         <Text variant="display" className="text-[60px] leading-[66px]">
           {code}

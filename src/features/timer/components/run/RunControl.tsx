@@ -14,23 +14,24 @@ import type { TimerRunStore } from "../../services/createTimerRunStore";
 import { TAP_GUARD_MS } from "../../services/timerSignals";
 import { getResultHref } from "../../timerRoutes";
 
-function ControlButton({
-  label,
-  icon,
-  onPress,
-}: {
+interface ControlButtonProps {
   label: string;
   icon: LucideIcon;
+  isPrimary?: boolean;
   onPress: () => void;
-}): ReactElement {
+}
+
+function ControlButton({ label, icon, isPrimary = false, onPress }: ControlButtonProps): ReactElement {
+  const color = isPrimary ? "on-accent" : "primary";
+  const fillClass = isPrimary ? "border-accent bg-accent" : "border-primary bg-background";
   return (
     <Touchable
       accessibilityLabel={label}
       onPress={onPress}
-      className="h-[64px] min-w-36 flex-row items-center justify-center gap-2 rounded-control border-2 border-primary bg-background px-5"
+      className={`h-[64px] min-w-36 flex-row items-center justify-center gap-2 rounded-control border-2 px-5 ${fillClass}`}
     >
-      <Icon icon={icon} />
-      <Text variant="subheading" maxFontSizeMultiplier={1.5}>
+      <Icon icon={icon} color={color} />
+      <Text variant="subheading" color={color} maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Touchable>
@@ -65,6 +66,6 @@ export function RunControl({ run }: { run: TimerRunStore }): ReactElement | null
   if (phase === "running" || phase === "finished") {
     return <ControlButton label="Finish" icon={Square} onPress={run.finishRun} />;
   }
-  if (hasPoints) return <ControlButton label="See result" icon={ListOrdered} onPress={leaveRun} />;
+  if (hasPoints) return <ControlButton label="See result" icon={ListOrdered} isPrimary onPress={leaveRun} />;
   return <ControlButton label="Close" icon={X} onPress={leaveRun} />;
 }

@@ -41,7 +41,11 @@ export function RunDisplay({ run, setup }: { run: TimerRunStore; setup: TimerSet
         </View>
         {headline ? (
           <View className="items-center justify-center" style={{ height: diagramSize }}>
-            <Text variant="display" color="accent" style={{ fontSize: headlineFontSize, lineHeight: diagramSize }}>
+            <Text
+              variant="display"
+              color={phase === "expired" ? "accent" : "warning"}
+              style={{ fontSize: headlineFontSize, lineHeight: diagramSize }}
+            >
               {headline}
             </Text>
           </View>

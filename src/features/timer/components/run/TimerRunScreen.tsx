@@ -5,7 +5,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { Text } from "../../../../components/Text";
 import { ThemeScope } from "../../../../theme/ThemeScope";
+import { COUNTING_MODE_LABELS, getSetupTitle } from "../../core/labels";
 import type { TimerParameters } from "../../core/timerParameters";
 import type { TimerSetup } from "../../core/TimerSession";
 import { useTimerRun } from "../../hooks/useTimerRun";
@@ -17,7 +19,6 @@ import { RunDisplay } from "./RunDisplay";
 
 const SCREEN_OPTIONS = { gestureEnabled: false, animation: "fade" } as const;
 const CONTROL_MARGIN = 12;
-const CONTROL_HEIGHT = 64;
 
 export function TimerRunScreen({ parameters }: { parameters: TimerParameters }): ReactElement {
   const setup = useTimerSetup(parameters);
@@ -46,10 +47,16 @@ function TimerRunView({ setup }: { setup: TimerSetup }): ReactElement {
         onActivate={() => run.logTap(performance.now())}
         className="flex-1"
       >
-        <View
-          className="flex-1 px-4"
-          style={{ paddingTop: controlTop + CONTROL_HEIGHT + CONTROL_MARGIN, paddingBottom: insets.bottom + 12 }}
-        >
+        <View className="flex-1 px-4" style={{ paddingTop: controlTop, paddingBottom: insets.bottom + 12 }}>
+          {/* The control is a sibling of the tap area, laid over this row's left half. */}
+          <View className="mb-3 h-[64px] w-[42%] items-end justify-center self-end">
+            <Text variant="captionStrong" numberOfLines={2} maxFontSizeMultiplier={1.1} className="text-right">
+              {getSetupTitle(setup)}
+            </Text>
+            <Text variant="caption" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              {COUNTING_MODE_LABELS[setup.countingMode]}
+            </Text>
+          </View>
           <RunClock run={run} workingTimeSec={setup.workingTimeSec} />
           <RunDisplay run={run} setup={setup} />
         </View>

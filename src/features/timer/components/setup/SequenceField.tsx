@@ -12,18 +12,17 @@ const STRIP_HEIGHT = 72;
 
 interface SequenceFieldProps {
   discipline: Discipline;
-  title: string | undefined;
   text: string;
   error: string | undefined;
   onChange: (text: string) => void;
 }
 
-export function SequenceField({ discipline, title, text, error, onChange }: SequenceFieldProps): ReactElement {
+export function SequenceField({ discipline, text, error, onChange }: SequenceFieldProps): ReactElement {
   const { sequence } = parseSequenceText(text);
   return (
     <View className="gap-2">
       <TextField
-        label={title ? `Sequence · ${title}` : "Sequence"}
+        label="Sequence"
         placeholder="Tap the codes, or paste a round"
         autoCapitalize="characters"
         autoCorrect={false}
@@ -37,7 +36,7 @@ export function SequenceField({ discipline, title, text, error, onChange }: Sequ
         {sequence.length === 0 ? (
           <View className="grow justify-center rounded-control border border-dashed border-border px-4">
             <Text variant="caption" color="secondary" className="text-center">
-              Leave it empty to count points by number.
+              {error ? "Fix the sequence to see its formations." : "Leave it empty to just count points."}
             </Text>
           </View>
         ) : (

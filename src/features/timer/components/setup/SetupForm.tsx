@@ -34,7 +34,7 @@ export function SetupForm({ title, initialSetup, actions, introduction, renderFo
   const setup = parseSetupForm(values, initialSetup);
 
   return (
-    <Screen title={title} actions={actions} footer={renderFooter(setup)}>
+    <Screen title={title} subtitle={setup?.title || undefined} actions={actions} footer={renderFooter(setup)}>
       <UnsavedSessionNotices />
       {introduction}
       <View className="flex-row flex-wrap gap-2">
@@ -75,7 +75,6 @@ export function SetupForm({ title, initialSetup, actions, introduction, renderFo
         {({ state, handleChange }) => (
           <SequenceField
             discipline={values.discipline}
-            title={setup?.title}
             text={state.value}
             error={state.meta.errors[0]}
             onChange={handleChange}

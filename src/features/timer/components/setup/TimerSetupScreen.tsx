@@ -9,14 +9,14 @@ import { IconButton } from "../../../../components/IconButton";
 import type { TimerParameters } from "../../core/timerParameters";
 import { useTimerSetup } from "../../hooks/useTimerSetup";
 import { getSetupHref } from "../../timerRoutes";
-import { LoadingScreen } from "../LoadingScreen";
 import { SetupForm } from "./SetupForm";
+import { SetupLoadingScreen } from "./SetupLoadingScreen";
 
 const TITLE = "Dive timer";
 
 export function TimerSetupScreen({ parameters }: { parameters: TimerParameters }): ReactElement {
   const initialSetup = useTimerSetup(parameters);
-  if (!initialSetup) return <LoadingScreen title={TITLE} />;
+  if (!initialSetup) return <SetupLoadingScreen title={TITLE} />;
 
   return (
     <SetupForm

@@ -12,7 +12,7 @@ const VENUE_OPTIONS = VENUES.map((value) => ({ value, label: VENUE_LABELS[value]
 const COUNTING_MODE_OPTIONS = COUNTING_MODES.map((value) => ({ value, label: COUNTING_MODE_LABELS[value] }));
 const COUNTING_MODE_HINTS: Record<CountingMode, string> = {
   formation: "One tap per random or block",
-  judge: "Two taps per block",
+  judge: "Meet scoring: two taps per block",
 };
 
 interface FieldProps<Value> {

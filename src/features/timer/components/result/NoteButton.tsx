@@ -1,19 +1,18 @@
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import { useState, type ReactElement } from "react";
 import { Button } from "../../../../components/Button";
-import { Card } from "../../../../components/Card";
-import { ListRow } from "../../../../components/ListRow";
+import { IconButton } from "../../../../components/IconButton";
 import { Sheet } from "../../../../components/Sheet";
 import { TextField } from "../../../../components/TextField";
 import { MAX_NOTE_LENGTH } from "../../core/TimerSession";
 
-interface NoteRowProps {
+interface NoteButtonProps {
   note: string;
   onChange: (note: string) => void;
 }
 
 /** However the sheet is closed, the text is kept. After a failed save it is still there when the sheet reopens. */
-export function NoteRow({ note, onChange }: NoteRowProps): ReactElement {
+export function NoteButton({ note, onChange }: NoteButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState(note);
 
@@ -23,11 +22,11 @@ export function NoteRow({ note, onChange }: NoteRowProps): ReactElement {
   }
 
   return (
-    <Card>
-      <ListRow
+    <>
+      <IconButton
         icon={NotebookPen}
-        title={note ? "Note" : "Add a note"}
-        subtitle={note || undefined}
+        variant="filled"
+        accessibilityLabel={note ? "Edit the note" : "Add a note"}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title="Note" onClose={closeSheet} footer={<Button label="Done" onPress={closeSheet} />}>
@@ -41,6 +40,6 @@ export function NoteRow({ note, onChange }: NoteRowProps): ReactElement {
           onChangeText={setText}
         />
       </Sheet>
-    </Card>
+    </>
   );
 }
