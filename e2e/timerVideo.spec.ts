@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
 import { createNumberedClip } from "./player/createNumberedClip";
-import { getVideoState, pressButton, test, waitForPausedFrame } from "./player/fixtures";
+import { getVideoState, pressButton, scrubTo, test, waitForPausedFrame } from "./player/fixtures";
 import { readDisplayedFrameIndex } from "./player/readDisplayedFrameIndex";
 import { expect } from "./support/fixtures";
+import { createVariableRateClip } from "./timer/createVariableRateClip";
 import { getPointRows, pickClip, readUnsavedTaps } from "./timer/timerPage";
 
 const FRAME_SEC = 1 / 30;
@@ -55,6 +56,55 @@ test("the same clip at 1× and 0.25× gives the same splits within one frame", a
     expect(Math.abs(fullSpeedSplits[index] - expectedMs)).toBeLessThan(FRAME_SEC * 1000);
     expect(Math.abs(fullSpeedSplits[index] - quarterSpeedSplits[index])).toBeLessThan(FRAME_SEC * 1000);
   });
+});
+
+test("with JavaScript stalled for 2 s, a point is logged where the video was at the touch", async ({
+  page,
+  signIn,
+}) => {
+  const { userId } = await signIn({ path: "/timer/video" });
+  await openClip(page);
+  await pressButton(page, "Mark exit");
+  await pressButton(page, "Play");
+  await expect.poll(async () => (await getVideoState(page)).positionSec).toBeGreaterThan(0.5);
+
+  const { touchPositionSec, deliveryPositionSec } = await page.evaluate(async () => {
+    const video = document.querySelector("video") as HTMLVideoElement;
+    // An event is stamped when it is created.
+    const events = ["mousedown", "mouseup"].map((type) => new MouseEvent(type, { bubbles: true }));
+    const touchPositionSec = video.currentTime;
+    const endMs = performance.now() + 2000;
+    while (performance.now() < endMs);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    events.forEach((event) => document.querySelector('[aria-label^="Log "]')?.dispatchEvent(event));
+    return { touchPositionSec, deliveryPositionSec: video.currentTime };
+  });
+
+  await expect.poll(() => readUnsavedTaps(page, userId)).toHaveLength(1);
+  const [tapMs] = (await readUnsavedTaps(page, userId)) ?? [];
+  console.log("STALL", tapMs, touchPositionSec, deliveryPositionSec);
+  expect(Math.abs(tapMs / 1000 - touchPositionSec)).toBeLessThan((deliveryPositionSec - touchPositionSec) / 4);
+});
+
+test("a clip with a variable frame rate gives the times of the marked frames", async ({ page, signIn }) => {
+  const { userId } = await signIn({ path: "/timer/video" });
+  const clipPath = test.info().outputPath("jump.mp4");
+  await createVariableRateClip(clipPath);
+  await pickClip(page, clipPath);
+  await pressButton(page, "Mark exit");
+
+  const frameTimesMs: number[] = [];
+  for (const fraction of [0.15, 0.6]) {
+    await scrubTo(page, fraction);
+    await waitForPausedFrame(page);
+    await pressButton(page, "Log point");
+    frameTimesMs.push(((await readDisplayedFrameIndex(page)) / 60) * 1000);
+  }
+
+  const taps = (await readUnsavedTaps(page, userId)) ?? [];
+  console.log("VFR", taps, frameTimesMs);
+  expect(Math.abs(taps[0] - frameTimesMs[0])).toBeLessThan(1000 / 15);
+  expect(Math.abs(taps[1] - frameTimesMs[1])).toBeLessThan(FRAME_SEC * 1000);
 });
 
 test("a library video freezes on the last frame of working time", async ({ page, signIn, importNumberedClip }) => {
