@@ -1,14 +1,7 @@
 import { formatSequence } from "../../../core/codeSequence";
-import { BLOCK_CODES, RANDOM_CODES } from "../../../core/formationCodes";
-import type { PoolFormation } from "../../draw/core/Draw";
+import { CODE_POOL } from "../../draw/core/codePool";
 import { parseDrawText } from "../../draw/core/parseDrawText";
 import { MAX_SEQUENCE_LENGTH } from "./TimerSession";
-
-/** The codes are the same in both disciplines, so text is read without waiting for the catalogue. */
-const CODE_POOL: readonly PoolFormation[] = [
-  ...RANDOM_CODES.map((code) => ({ code, kind: "random" as const, pointValue: 1 })),
-  ...BLOCK_CODES.map((code) => ({ code, kind: "block" as const, pointValue: 2 })),
-];
 
 const LAST_CODE_PATTERN = /(\d+|\S)[\s,-]*$/u;
 const TRAILING_SEPARATORS_PATTERN = /[\s,-]+$/;
