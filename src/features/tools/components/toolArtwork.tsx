@@ -33,7 +33,7 @@ export function TimerArtwork({ discipline, size }: ArtworkProps): ReactElement {
     <View className="items-center justify-center" style={{ width: size, height: size, paddingTop: size * 0.08 }}>
       <FormationArtwork discipline={discipline} code="M" size={size * 0.7} />
       <Svg width={size} height={size} viewBox="0 0 100 100" style={{ position: "absolute", top: 0 }}>
-        <Rect x={42} y={0} width={16} height={6} rx={3} fill={colors.primary} />
+        <Rect transform="translate(42 0)" width={16} height={6} rx={3} fill={colors.primary} />
         <Circle {...dial} stroke={colors.border} />
         <Circle
           {...dial}

@@ -1,4 +1,4 @@
-import { useForm, useStore } from "@tanstack/react-form";
+import { useForm, useSelector } from "@tanstack/react-form";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { DisciplineToggle } from "../../../../components/DisciplineToggle";
@@ -30,7 +30,7 @@ export function SetupForm({ title, initialSetup, actions, introduction, renderFo
   const venueStore = useUserService(createVenueStore);
   const [defaultValues] = useState(() => createSetupFormValues(initialSetup));
   const form = useForm({ defaultValues });
-  const values = useStore(form.store, (state) => state.values);
+  const values = useSelector(form.store, (state) => state.values);
   const setup = parseSetupForm(values, initialSetup);
 
   return (
