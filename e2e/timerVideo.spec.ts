@@ -82,7 +82,6 @@ test("with JavaScript stalled for 2 s, a point is logged where the video was at 
 
   await expect.poll(() => readUnsavedTaps(page, userId)).toHaveLength(1);
   const [tapMs] = (await readUnsavedTaps(page, userId)) ?? [];
-  console.log("STALL", tapMs, touchPositionSec, deliveryPositionSec);
   expect(Math.abs(tapMs / 1000 - touchPositionSec)).toBeLessThan((deliveryPositionSec - touchPositionSec) / 4);
 });
 
@@ -102,7 +101,6 @@ test("a clip with a variable frame rate gives the times of the marked frames", a
   }
 
   const taps = (await readUnsavedTaps(page, userId)) ?? [];
-  console.log("VFR", taps, frameTimesMs);
   expect(Math.abs(taps[0] - frameTimesMs[0])).toBeLessThan(1000 / 15);
   expect(Math.abs(taps[1] - frameTimesMs[1])).toBeLessThan(FRAME_SEC * 1000);
 });

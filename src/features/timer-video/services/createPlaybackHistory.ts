@@ -1,5 +1,5 @@
 import type { Playback } from "../../player/services/createPlayback";
-import type { PlaybackState } from "../../player/services/createPlaybackStore";
+import { isAdvancing, type PlaybackState } from "../../player/services/createPlaybackStore";
 
 interface PositionSample {
   /** On the clock of `performance.now()`. */
@@ -12,10 +12,6 @@ export interface PlaybackHistory {
   findMovingPositionSec: (timeMs: number) => number | undefined;
   /** Starts following the playback. Returns the function that stops it. */
   connect: () => () => void;
-}
-
-function isAdvancing({ status, isPlaying, isScrubbing }: PlaybackState): boolean {
-  return status === "ready" && isPlaying && !isScrubbing;
 }
 
 /** The native player goes on while JavaScript is stalled, so a past position is a later one less the time between. */
