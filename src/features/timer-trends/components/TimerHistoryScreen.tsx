@@ -66,7 +66,7 @@ export function TimerHistoryScreen({ trendSessionId }: { trendSessionId?: string
       {view === "results" ? (
         <HistoryList sessions={sessions} />
       ) : (
-        <TrendsView sessions={sessions} initialGroup={sessions.find(({ id }) => id === trendSessionId)} />
+        <TrendsView sessions={sessions} initialSession={sessions.find(({ id }) => id === trendSessionId)} />
       )}
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useTheme } from "../../../theme/ThemeScope";
 const PADDING = 6;
 
 interface TrendLineProps {
-  /** Oldest first, evenly spaced. */
+  /** At least two, oldest first. They are evenly spaced. */
   values: number[];
   height: number;
   /** Adds a dot per value, and lines at the highest and the lowest. */
@@ -20,7 +20,7 @@ export function TrendLine({ values, height, isDetailed = false }: TrendLineProps
   const maxValue = Math.max(...values);
   const valueRange = maxValue - Math.min(...values);
   const points = values.map((value, index) => ({
-    x: PADDING + (values.length > 1 ? index / (values.length - 1) : 0.5) * (width - 2 * PADDING),
+    x: PADDING + (index / (values.length - 1)) * (width - 2 * PADDING),
     y: PADDING + (valueRange > 0 ? (maxValue - value) / valueRange : 0.5) * (height - 2 * PADDING),
   }));
 

@@ -28,7 +28,13 @@ export function TrendRow({ trend, onPress }: { trend: FormationTrend; onPress: (
         </Text>
       </View>
       <View className="min-w-12 flex-1">
-        <TrendLine values={chartPoints.map((point) => point.medianMs)} height={36} />
+        {chartPoints.length > 1 ? (
+          <TrendLine values={chartPoints.map((point) => point.medianMs)} height={36} />
+        ) : (
+          <Text variant="caption" color="secondary" className="text-right">
+            1 dive
+          </Text>
+        )}
       </View>
     </Touchable>
   );

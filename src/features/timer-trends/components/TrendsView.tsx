@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { Button } from "../../../components/Button";
 import { Chip } from "../../../components/Chip";
 import { EmptyState } from "../../../components/EmptyState";
@@ -68,13 +68,16 @@ function GroupTrends({ sessions, group }: { sessions: TimerSession[]; group: Tre
 
 interface TrendsViewProps {
   sessions: TimerSession[];
-  /** Defaults to the group of the latest result. */
-  initialGroup: TrendGroup | undefined;
+  /** Its group is listed first and opened. Without it, the latest result's group is. */
+  initialSession: TimerSession | undefined;
 }
 
-export function TrendsView({ sessions, initialGroup }: TrendsViewProps): ReactElement {
-  const groups = useMemo(() => listTrendGroups(sessions), [sessions]);
-  const [chosenGroup, setChosenGroup] = useState(initialGroup);
+export function TrendsView({ sessions, initialSession }: TrendsViewProps): ReactElement {
+  const groups = useMemo(
+    () => listTrendGroups(initialSession ? [initialSession, ...sessions] : sessions),
+    [sessions, initialSession],
+  );
+  const [chosenGroup, setChosenGroup] = useState<TrendGroup>();
   const group = groups.find((candidate) => chosenGroup && isSameGroup(candidate, chosenGroup)) ?? groups[0];
 
   if (!group) {
@@ -88,7 +91,12 @@ export function TrendsView({ sessions, initialGroup }: TrendsViewProps): ReactEl
   }
   return (
     <ScrollView contentContainerStyle={{ gap: 12, padding: 16, paddingTop: 4 }}>
-      <View className="flex-row flex-wrap gap-x-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -16 }}
+        contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
+      >
         {groups.map((candidate) => {
           const label = `${DISCIPLINE_LABELS[candidate.discipline]} · ${getGroupLabel(candidate)}`;
           return (
@@ -100,7 +108,7 @@ export function TrendsView({ sessions, initialGroup }: TrendsViewProps): ReactEl
             />
           );
         })}
-      </View>
+      </ScrollView>
       <GroupTrends sessions={sessions} group={group} />
     </ScrollView>
   );

@@ -58,6 +58,9 @@ function formatSessionLines(session: TimerSession): string {
 export function* generateResultsCsv(sessions: readonly TimerSession[]): Generator<string> {
   yield BYTE_ORDER_MARK + formatCells([...SESSION_COLUMNS, ...DIVE_COLUMNS, ...ROW_COLUMNS, "note"]);
   for (let index = 0; index < sessions.length; index += SESSIONS_PER_PART) {
-    yield sessions.slice(index, index + SESSIONS_PER_PART).map(formatSessionLines).join("");
+    yield sessions
+      .slice(index, index + SESSIONS_PER_PART)
+      .map(formatSessionLines)
+      .join("");
   }
 }

@@ -18,7 +18,7 @@ function describeFailure(failure: VideoFailure, pickClip: () => void): FailureDe
     case "unreadable_clip":
       return {
         title: "This clip can't be played",
-        message: "It was deleted, or its format isn't supported.",
+        message: "It is missing or unsupported.",
         action: { label: "Choose clip", onPress: pickClip },
       };
     case "withdrawn":

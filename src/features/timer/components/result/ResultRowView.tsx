@@ -15,7 +15,7 @@ function getAccessibilityLabel(row: ResultRow): string {
 }
 
 function PointCells({ row, longestSplitMs }: { row: PointRow; longestSplitMs: number }): ReactElement {
-  const mark = [row.part === "second" && "Inter", row.isBust && "Bust"].filter(Boolean).join(" · ");
+  const mark = [row.part === "second" && "Inter", row.isBust && "Bust"].filter(Boolean).join(" ");
   return (
     <>
       <View className="flex-1 gap-0.5">

@@ -37,7 +37,7 @@ function LabelledField({ label, hint, children }: { label: string; hint?: string
 }
 
 export function VenueToggle(props: FieldProps<Venue>): ReactElement {
-  return <SegmentedControl accessibilityLabel="Sky or tunnel" options={VENUE_OPTIONS} {...props} />;
+  return <SegmentedControl accessibilityLabel="Sky or tunnel" options={VENUE_OPTIONS} isSizedByLabels {...props} />;
 }
 
 export function CountingModeField(props: FieldProps<CountingMode>): ReactElement {
