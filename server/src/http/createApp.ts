@@ -3,7 +3,7 @@ import helmet from "helmet";
 import { createAdminRouter } from "../admin/createAdminRouter";
 import type { ServerContext } from "../composition/ServerContext";
 import { ApplicationError } from "../errors";
-import { createFileRouter } from "../features/media/createFileRouter";
+import { addFileRoutes } from "../features/media/addFileRoutes";
 import { apiRoutes } from "./apiRoutes";
 import { createErrorHandler } from "./createErrorHandler";
 import { createRequestLogger } from "./createRequestLogger";
@@ -21,13 +21,14 @@ export function createApp(context: ServerContext): Express {
   const app = express();
   app.set("trust proxy", context.trustedProxyCount);
   app.set("etag", false);
+  app.disable("x-powered-by");
   app.use(createRequestLogger(context.logger));
 
-  // The API comes first, because every router that a request passes through costs a turn of the event loop.
+  // Files and the API are routes of the app itself, because passing through a router costs a turn of the event loop.
+  addFileRoutes(app, context);
   for (const { contract, createHandlers } of apiRoutes) {
     app[contract.method](contract.path.replace(/\{(\w+)\}/g, ":$1"), ...apiMiddleware, ...createHandlers(context));
   }
-  app.use(createFileRouter(context));
   app.use(setSecurityHeaders, createAdminRouter(context));
 
   app.use(preventCaching, (request) => {

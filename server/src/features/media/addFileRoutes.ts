@@ -1,4 +1,4 @@
-import { Router } from "express";
+import type { Express } from "express";
 import helmet from "helmet";
 import type { ServerContext } from "../../composition/ServerContext";
 import { ApplicationError } from "../../errors";
@@ -8,17 +8,17 @@ import { sendStoredFile } from "./sendStoredFile";
 import { verifySignedUrl } from "./signedUrls";
 
 /** Serves the bytes behind signed URLs, and posters. Neither needs a token, since players and image views send none. */
-export function createFileRouter(context: ServerContext): Router {
+export function addFileRoutes(app: Express, context: ServerContext): void {
   // The other security headers concern documents, and would slow every range down.
-  const router = Router().use(helmet.xContentTypeOptions(), helmet.xPoweredBy());
+  const preventSniffing = helmet.xContentTypeOptions();
 
-  router.get("/files/:directoryName/:fileName", async (request, response) => {
+  app.route("/files/:directoryName/:fileName").get(preventSniffing, async (request, response) => {
     verifySignedUrl(context, request.params, request.query);
     // The app keeps its own copies; an HTTP cache on the phone would outlive a sign-out.
     await sendStoredFile(context, response, { ...request.params, cacheControl: "no-store" });
   });
 
-  router.get("/posters/:posterKey", async ({ params: { posterKey } }, response) => {
+  app.route("/posters/:posterKey").get(preventSniffing, async ({ params: { posterKey } }, response) => {
     if (!listPublishedMediaUses(context, posterKey).some(({ isPoster }) => isPoster)) {
       throw new ApplicationError("not_found", "posterKey is not the poster of a published item");
     }
@@ -28,6 +28,4 @@ export function createFileRouter(context: ServerContext): Router {
       cacheControl: "public, max-age=31536000, immutable",
     });
   });
-
-  return router;
 }
