@@ -4,6 +4,10 @@ import BetterSqlite3, { type Database } from "better-sqlite3";
 import { expect, it } from "vitest";
 import { saveRefreshToken } from "../features/auth/refreshTokenQueries";
 import { refreshSession } from "../features/auth/sessions";
+import { toContentItem } from "../features/catalogue/itemRecord";
+import { findItemRecord } from "../features/catalogue/itemStore";
+import { createRevision } from "../features/catalogue/revisions";
+import { createItemRecord } from "../testing/contentFixtures";
 import { createTemporaryDirectory } from "../testing/createTemporaryDirectory";
 import { createTestServer } from "../testing/createTestServer";
 import { applyMigrations } from "./applyMigrations";
@@ -19,6 +23,18 @@ function openDatabaseBefore(migrationNumber: string): Database {
   applyMigrations(database, directory);
   return database;
 }
+
+it("009 keeps a stored item", () => {
+  const { context } = createTestServer({ database: openDatabaseBefore("009") });
+  const record = createItemRecord();
+  context.database
+    .prepare("INSERT INTO content_items VALUES (?, ?, 'published', ?, 1, 0, '{}', ?)")
+    .run(record.id, createRevision(context), record.publishedAt, JSON.stringify(toContentItem(record)));
+
+  applyMigrations(context.database);
+
+  expect(findItemRecord(context, record.id)).toEqual(record);
+});
 
 it("010 keeps a stored session's two newest tokens valid, and no older one", async () => {
   const { context, signIn } = createTestServer({ database: openDatabaseBefore("010") });
