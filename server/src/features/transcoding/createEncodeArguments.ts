@@ -11,6 +11,7 @@ export interface EncodePlan {
   probe: VideoProbe;
   frameRate: number;
   maxDurationSec: number;
+  threadCount: number;
   /** The largest output comes first. */
   outputs: [EncodeOutput, ...EncodeOutput[]];
 }
@@ -76,12 +77,14 @@ function createAudioArguments({ audioStreamIndex, startOffsetSec, streamDuration
 
 /** The ffmpeg arguments that decode the input once and write every output. ffmpeg applies the rotation itself. */
 export function createEncodeArguments(plan: EncodePlan): string[] {
+  const threads = String(plan.threadCount);
   return [
     ...["-y", "-progress", "pipe:1"],
+    ...["-threads", threads, "-filter_complex_threads", threads],
     ...createInputArguments(plan.inputPath),
     ...["-filter_complex", createFilterGraph(plan)],
     ...plan.outputs.flatMap((output, index) => [
-      ...["-map", `[video${index}]`, "-r", String(plan.frameRate), ...H264_ARGUMENTS],
+      ...["-map", `[video${index}]`, "-r", String(plan.frameRate), "-threads", threads, ...H264_ARGUMENTS],
       ...createAudioArguments(plan.probe),
       ...["-t", String(plan.maxDurationSec), ...MP4_ARGUMENTS, `file:${output.path}`],
     ]),

@@ -18,6 +18,8 @@ export interface TranscodeOptions {
   signal?: AbortSignal;
   /** Receives the encoded fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void;
+  /** For each of the decoder, the filters and the encoders. The default, 0, lets ffmpeg use every core. */
+  threadCount?: number;
 }
 
 export interface TranscodedVideo {
@@ -53,7 +55,7 @@ function assertVideoComplete({ streamDurationSec }: VideoProbe, encodedDurationS
 export async function transcodeVideo(
   inputPath: string,
   outputDirectory: string,
-  { signal, onProgress }: TranscodeOptions = {},
+  { signal, onProgress, threadCount = 0 }: TranscodeOptions = {},
 ): Promise<TranscodedVideo> {
   assertSizeWithinLimit((await stat(inputPath)).size, MAX_VIDEO_SIZE_BYTES);
   const probe = await probeVideo(inputPath, signal);
@@ -70,6 +72,7 @@ export async function transcodeVideo(
     frameRate,
     // Bounds a file that states a false duration or none; the check after encoding then refuses it.
     maxDurationSec: MAX_DURATION_SEC + 1,
+    threadCount,
     outputs: hasHighRendition ? [high, standard] : [standard],
   });
   await runMediaTool("ffmpeg", encodeArguments, {

@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import type { ServerContext } from "../../composition/ServerContext";
 import { ApplicationError } from "../../errors";
@@ -16,6 +17,8 @@ import { suggestVideoDetails } from "./suggestVideoDetails";
 export const MAX_ATTEMPT_COUNT = 3;
 /** Each recorded step is a synchronous disk write. */
 const PROGRESS_STEP_PERCENT = 5;
+/** Leaves about half of the cores free. With all of them busy, even ffmpeg's lowest priority triples the API's p99. */
+const THREAD_COUNT = Math.max(1, Math.floor(availableParallelism() / 4));
 
 function createDraftRecord(context: ServerContext, job: VideoJob): ItemRecord {
   const { title, formationCodes, discipline = job.settings.discipline } = suggestVideoDetails(job.fileName);
@@ -40,6 +43,7 @@ function createTranscodeOptions(context: ServerContext, jobId: string, stopSigna
   const cancellation = new AbortController();
   return {
     signal: AbortSignal.any(stopSignal ? [stopSignal, cancellation.signal] : [cancellation.signal]),
+    threadCount: THREAD_COUNT,
     onProgress: (fraction) => {
       // ffmpeg's output handler calls this, where a throw would end the process.
       try {
