@@ -3,7 +3,8 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 import { getSlots } from "../src/core/formations/slots";
-import { excludeAllBlocks, pressButton, savePostedDraw } from "./draw/drawSteps";
+import { excludeAllBlocks, savePostedDraw } from "./draw/drawSteps";
+import { pressButton } from "./support/buttons";
 import { expect, test } from "./support/fixtures";
 
 const POSTED_DRAW = "Spring league\nRd 1: A-21-H-J\nRd 2: 7 B 9";

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
+import { getButton } from "./support/buttons";
 import { expect, test } from "./support/fixtures";
-import { chooseOption, getButton, startDrag } from "./support/formationPages";
+import { chooseOption, startDrag } from "./support/formationPages";
 import { waitForSavedCatalogue } from "./support/libraryPage";
 
 const BOW_DECK_PATH = "/flash-cards/deck?discipline=4way&codes=H&title=Round%201";

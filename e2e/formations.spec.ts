@@ -1,6 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
+import { getButton } from "./support/buttons";
 import { expect, test } from "./support/fixtures";
-import { chooseOption, getButton, startDrag } from "./support/formationPages";
+import { chooseOption, startDrag } from "./support/formationPages";
 import { getItemRows, waitForSavedCatalogue } from "./support/libraryPage";
 
 const getAnimation = (page: Page) => page.getByRole("img", { name: /^Animation of/ });

@@ -1,14 +1,7 @@
 import type { Page } from "@playwright/test";
-import {
-  FREE_VIDEO_PATH,
-  getVideoState,
-  PAID_VIDEO_PATH,
-  pressButton,
-  scrubTo,
-  test,
-  waitForPausedFrame,
-} from "./player/fixtures";
+import { FREE_VIDEO_PATH, getVideoState, PAID_VIDEO_PATH, scrubTo, test, waitForPausedFrame } from "./player/fixtures";
 import { readDisplayedFrameIndex } from "./player/readDisplayedFrameIndex";
+import { pressButton } from "./support/buttons";
 import { expect } from "./support/fixtures";
 
 const PAST_URL_EXPIRY_MS = 7 * 3_600_000;

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 import { getSlot } from "../src/core/formations/slots";
-import { pressButton, savePostedDraw } from "./draw/drawSteps";
+import { savePostedDraw } from "./draw/drawSteps";
 import { getScrubber, stepToPoint } from "./draw/rehearseSteps";
+import { pressButton } from "./support/buttons";
 import { expect, test as baseTest } from "./support/fixtures";
 
 // Block 3 switches Point and Outside Center.

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { createTestTimerSession } from "../src/features/timer/testing/createTestTimerSession";
 import { savePostedDraw } from "./draw/drawSteps";
-import { pressButton } from "./player/fixtures";
+import { pressButton } from "./support/buttons";
 import { expect, test } from "./support/fixtures";
 import {
   createTouchscreen,

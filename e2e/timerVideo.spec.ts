@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 import { createNumberedClip } from "./player/createNumberedClip";
-import { getVideoState, pressButton, scrubTo, test, waitForPausedFrame } from "./player/fixtures";
+import { getVideoState, scrubTo, test, waitForPausedFrame } from "./player/fixtures";
 import { readDisplayedFrameIndex } from "./player/readDisplayedFrameIndex";
+import { pressButton } from "./support/buttons";
 import { expect } from "./support/fixtures";
 import { createVariableRateClip } from "./timer/createVariableRateClip";
 import { getPointRows, pickClip, readUnsavedTaps } from "./timer/timerPage";

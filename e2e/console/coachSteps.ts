@@ -1,5 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
-import { expect, pressButton } from "./fixtures";
+import { pressButton } from "../support/buttons";
+import { expect } from "./fixtures";
 
 export function getJobRow(page: Page, text: string): Locator {
   return page.getByRole("listitem").filter({ hasText: text });

@@ -3,8 +3,9 @@ import { randomUUID } from "node:crypto";
 import { mkdir } from "node:fs/promises";
 import { dirname } from "node:path";
 import { promisify } from "node:util";
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import sharp from "sharp";
+import { pressButton } from "../support/buttons";
 import type { ApiControls } from "../support/createApiControls";
 import { test as baseTest, expect } from "../support/fixtures";
 import { readLatestCode, submitEmail } from "../support/signInSteps";
@@ -53,10 +54,6 @@ export const test = baseTest.extend<Fixtures>({
     expect(errors).toEqual([]);
   },
 });
-
-export function pressButton(scope: Page | Locator, name: string): Promise<void> {
-  return scope.getByRole("button", { name, exact: true }).click();
-}
 
 /** Writes one second of video as an iPhone records it: upright 10-bit HLG HEVC at 59.94 fps, with sound. */
 export async function createPhoneVideo(path: string): Promise<string> {

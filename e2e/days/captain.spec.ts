@@ -1,5 +1,5 @@
-import { pressButton } from "../draw/drawSteps";
 import { getVideoState, waitForPausedFrame } from "../player/fixtures";
+import { pressButton } from "../support/buttons";
 import { expectLocalPlayback, getDownloadRows } from "../support/downloadsPage";
 import { expect, test } from "../support/fixtures";
 import { createTouchscreen, getPointRows } from "../timer/timerPage";

@@ -1,5 +1,5 @@
-import { pressButton } from "../draw/drawSteps";
 import { askQuestion, getThreadRow } from "../support/askSteps";
+import { pressButton } from "../support/buttons";
 import { expect, test } from "../support/fixtures";
 import { chooseOption } from "../support/formationPages";
 import { enterCode, openCodeStep } from "../support/signInSteps";

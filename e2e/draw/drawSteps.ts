@@ -1,9 +1,6 @@
 import type { Page } from "@playwright/test";
+import { pressButton } from "../support/buttons";
 import { expect } from "../support/fixtures";
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 /** Starts on the paste screen and ends on the saved draw. */
 export async function savePostedDraw(page: Page, text: string) {

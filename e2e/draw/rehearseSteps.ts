@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
+import { pressButton } from "../support/buttons";
 import { expect } from "../support/fixtures";
-import { pressButton } from "./drawSteps";
 
 export function getScrubber(page: Page) {
   return page.getByRole("slider", { name: "Position in the round" });

@@ -34,10 +34,6 @@ export const test = baseTest.extend<Fixtures>({
   },
 });
 
-export function pressButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 export function getVideoState(page: Page) {
   return page.locator("video").evaluate((video: HTMLVideoElement) => ({
     positionSec: video.currentTime,

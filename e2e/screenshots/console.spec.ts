@@ -1,7 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { Page } from "@playwright/test";
-import { COACH_EMAIL, expect, pressButton, PROCESSING_TIMEOUT, sendQuestion, test } from "../console/fixtures";
+import { COACH_EMAIL, expect, PROCESSING_TIMEOUT, sendQuestion, test } from "../console/fixtures";
+import { pressButton } from "../support/buttons";
 import { captureScreen } from "../support/captureScreen";
 import { submitEmail } from "../support/signInSteps";
 

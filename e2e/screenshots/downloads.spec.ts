@@ -14,7 +14,7 @@ import { expect, test } from "../support/fixtures";
 const ROUND_PATH = "/videos?discipline=4way&codes=J-21-M&title=Round%203%20videos";
 const DAY_MS = 86_400_000;
 
-function pressButton(page: Page, name: string | RegExp) {
+function pressLastButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name }).last().click();
 }
 
@@ -45,13 +45,13 @@ test("empty and unreadable", async ({ page, signIn, setNetwork }) => {
   const { userId } = await signIn({ path: "/downloads" });
   await setNetwork("offline");
   await captureScreen(page, "downloads-empty");
-  await pressButton(page, "Download settings");
+  await pressLastButton(page, "Download settings");
   await captureScreen(page, "downloads-settings");
   await page.evaluate((key) => localStorage.setItem(key, "{"), `user/${userId}/data/downloads`);
   await page.reload();
   await expect(page.getByText("Couldn't open your downloads")).toBeVisible();
   await captureScreen(page, "downloads-error");
-  await pressButton(page, "Start again");
+  await pressLastButton(page, "Start again");
   await captureScreen(page, "downloads-start-again");
 });
 
@@ -77,22 +77,22 @@ test("a round's videos, from the sheet to the queue", async ({ page, signIn }) =
   await captureScreen(page, "videos");
   await stallTransfers(page);
   await page.evaluate(() => localStorage.setItem("dev/freeBytes", "52000000"));
-  await pressButton(page, /^Download \d/);
+  await pressLastButton(page, /^Download \d/);
   await captureScreen(page, "download-all");
-  await pressButton(page, /^Download \d/);
+  await pressLastButton(page, /^Download \d/);
   await captureScreen(page, "download-all-no-storage");
   await page.evaluate(() => localStorage.removeItem("dev/freeBytes"));
-  await pressButton(page, /^Download \d/);
+  await pressLastButton(page, /^Download \d/);
   await expect(page.getByRole("dialog")).toBeHidden();
   await expect(page.getByRole("status")).toBeHidden();
   await captureScreen(page, "videos-downloading");
-  await pressButton(page, "Open Downloads");
+  await pressLastButton(page, "Open Downloads");
   await captureScreen(page, "downloads-downloading");
 });
 
 test("locked and absent videos", async ({ page, signIn }) => {
   await signIn({ path: ROUND_PATH });
-  await pressButton(page, /^Download \d/);
+  await pressLastButton(page, /^Download \d/);
   await captureScreen(page, "download-all-locked");
   await page.goto("/videos?discipline=8way&codes=Q&title=Videos%20of%20Q");
   await expect(page.getByRole("heading", { name: "No videos yet" })).toBeVisible();
@@ -124,9 +124,9 @@ test("saved, playing, replaced and expired", async ({ page, signIn, api, setNetw
   await page.getByRole("button", { name: "Download all" }).waitFor();
   await captureScreen(page, "library-downloads");
   await page.goto("/downloads");
-  await pressButton(page, /^Delete all/);
+  await pressLastButton(page, /^Delete all/);
   await captureScreen(page, "downloads-delete-all");
-  await pressButton(page, "Keep");
+  await pressLastButton(page, "Keep");
   await getDownloadRows(page).first().click();
   await expectLocalPlayback(page);
   await captureScreen(page, "player-local");
@@ -169,7 +169,7 @@ test("withdrawn and waiting for Wi-Fi", async ({ page, signIn, setNetwork }) => 
   await editCatalogue(page, (items) => items.filter(({ id }) => id !== FREE_VIDEO_ID));
   await page.goto("/downloads");
   await expect(page.getByText("Withdrawn by the coaches")).toBeVisible();
-  await pressButton(page, "Download settings");
+  await pressLastButton(page, "Download settings");
   await page.getByRole("switch", { name: "Download on Wi-Fi only" }).check();
   await setNetwork("cellular");
   await requestDownload(page, PAID_VIDEO_ID);

@@ -1,4 +1,5 @@
-import { excludeAllBlocks, pressButton, savePostedDraw } from "../draw/drawSteps";
+import { excludeAllBlocks, savePostedDraw } from "../draw/drawSteps";
+import { pressButton } from "../support/buttons";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 

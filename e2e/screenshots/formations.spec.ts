@@ -1,6 +1,7 @@
+import { getButton } from "../support/buttons";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { chooseOption, getButton } from "../support/formationPages";
+import { chooseOption } from "../support/formationPages";
 import { waitForSavedCatalogue } from "../support/libraryPage";
 
 const FULL_PAGE_SIZES = [

@@ -1,4 +1,5 @@
-import { FREE_VIDEO_PATH, PAID_VIDEO_PATH, pressButton, scrubTo, test, waitForPausedFrame } from "../player/fixtures";
+import { FREE_VIDEO_PATH, PAID_VIDEO_PATH, scrubTo, test, waitForPausedFrame } from "../player/fixtures";
+import { pressButton } from "../support/buttons";
 import { captureScreen } from "../support/captureScreen";
 import { expect } from "../support/fixtures";
 

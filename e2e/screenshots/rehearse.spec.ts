@@ -1,5 +1,6 @@
-import { pressButton, savePostedDraw } from "../draw/drawSteps";
+import { savePostedDraw } from "../draw/drawSteps";
 import { stepToPoint } from "../draw/rehearseSteps";
+import { pressButton } from "../support/buttons";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 

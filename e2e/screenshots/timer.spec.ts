@@ -1,6 +1,7 @@
 import { createTestTimerSession } from "../../src/features/timer/testing/createTestTimerSession";
 import { createTimerHistory } from "../../src/features/timer/testing/createTimerHistory";
-import { pressButton, scrubTo, test, waitForPausedFrame } from "../player/fixtures";
+import { scrubTo, test, waitForPausedFrame } from "../player/fixtures";
+import { pressButton } from "../support/buttons";
 import { captureScreen } from "../support/captureScreen";
 import { expect } from "../support/fixtures";
 import { createTouchscreen, getPointRows, storeSavedSessions } from "../timer/timerPage";

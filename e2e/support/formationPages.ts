@@ -1,8 +1,5 @@
 import type { Locator, Page } from "@playwright/test";
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
+import { getButton } from "./buttons";
 
 export async function chooseOption(page: Page, buttonName: RegExp, optionName: string): Promise<void> {
   await getButton(page, buttonName).click();

@@ -1,7 +1,8 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import type { TimerSession } from "../../src/features/timer/core/TimerSession";
-import { pressButton, waitForPausedFrame } from "../player/fixtures";
+import { waitForPausedFrame } from "../player/fixtures";
+import { pressButton } from "../support/buttons";
 import { expect } from "../support/fixtures";
 
 const TAP_POINT = { x: 160, y: 420 };
