@@ -1,6 +1,13 @@
 import { appendFile } from "node:fs/promises";
 import { getJobRow } from "./console/coachSteps";
-import { createPhoneVideo, createPictureFile, expect, PROCESSING_TIMEOUT, sendQuestion, test } from "./console/fixtures";
+import {
+  createPhoneVideo,
+  createPictureFile,
+  expect,
+  PROCESSING_TIMEOUT,
+  sendQuestion,
+  test,
+} from "./console/fixtures";
 import { pressButton } from "./support/buttons";
 
 test("an upload of several chunks survives a lost reply, and a bad file does not stop the batch", async ({

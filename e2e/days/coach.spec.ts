@@ -7,7 +7,14 @@ import {
   pressAndConfirm,
   readItemId,
 } from "../console/coachSteps";
-import { createPhoneVideo, createPictureFile, expect, PROCESSING_TIMEOUT, sendQuestion, test } from "../console/fixtures";
+import {
+  createPhoneVideo,
+  createPictureFile,
+  expect,
+  PROCESSING_TIMEOUT,
+  sendQuestion,
+  test,
+} from "../console/fixtures";
 import { pressButton } from "../support/buttons";
 
 test("a coach's monthly publishing reaches an athlete's app", async ({ page, coachPage, api, signIn }, testInfo) => {
